@@ -1,0 +1,110 @@
+import js from '@eslint/js';
+import imports from 'eslint-plugin-import-x';
+import react from 'eslint-plugin-react';
+import hooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+// From the top down: a layer imports only itself and the layers below it.
+const LAYERS = [
+  ['App.js'],
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks', 'providers'],
+  ['actions'],
+  ['db', 'services'],
+  ['rules'],
+  ['config'],
+].map((names) => names.map((name) => `./src/${name}`));
+
+const upwardImports = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point down the layers; see docs/architecture.md.',
+}));
+
+const NOT_IN_HERMES = 'Hermes lacks this, though Node and Chromium have it.';
+
+export default [
+  { ignores: ['dist', 'out', 'android', 'ios', 'vendor'] },
+  js.configs.recommended,
+  react.configs.flat.recommended,
+  react.configs.flat['jsx-runtime'],
+  {
+    languageOptions: {
+      ecmaVersion: 'latest',
+      globals: globals['shared-node-browser'],
+    },
+    plugins: { 'import-x': imports, 'react-hooks': hooks },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'react/prop-types': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['index.js', 'src/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      // Logs can be read off the phone, so the app writes none.
+      'no-console': 'error',
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...upwardImports,
+            { target: './src', from: ['./preview', './testing', './e2e'] },
+            {
+              target: LAYERS.slice(0, 4).flat(),
+              from: ['./src/db', './src/services'],
+              message: 'The interface goes through actions.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['structuredClone', 'TextDecoder'].map((name) => ({
+          name,
+          message: NOT_IN_HERMES,
+        })),
+        ...['fetch', 'WebSocket'].map((name) => ({
+          name,
+          message: 'Nothing leaves the phone.',
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Intl', property: 'RelativeTimeFormat' },
+          { object: 'Intl', property: 'PluralRules' },
+          { object: 'Intl', property: 'Segmenter' },
+        ].map((banned) => ({ ...banned, message: NOT_IN_HERMES })),
+      ],
+    },
+  },
+  {
+    files: ['src/{actions,rules,db,config}/**'],
+    rules: {
+      'no-restricted-imports': ['error', 'react', 'react-native'],
+    },
+  },
+  {
+    files: ['preview/**', 'e2e/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['*.config.js', '**/*.mjs', '{e2e,bench,release,billing}/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['**/*.test.js', 'testing/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+];
