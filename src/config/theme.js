@@ -1,0 +1,43 @@
+const shape = { radius: 10, touch: 44 };
+
+export const lightTheme = {
+  ...shape,
+  dark: false,
+  colors: {
+    page: '#FFFFFF',
+    card: '#EFEFEF',
+    text: '#414A62',
+    muted: '#5F6472',
+    accent: '#5C6C92',
+    line: '#D5D7DE',
+    outline: '#858CA0',
+    success: '#1E7A34',
+    warning: '#855300',
+    warningCard: '#FFF3D6',
+    danger: '#B3261E',
+    highlight: '#FFDF7E',
+    onHighlight: '#1C1C1C',
+    onLabel: '#FFFFFF',
+  },
+};
+
+export const darkTheme = {
+  ...shape,
+  dark: true,
+  colors: {
+    page: '#121212',
+    card: '#1C1C1C',
+    text: '#F9FAFB',
+    muted: '#A9AEB8',
+    accent: '#9DB1D0',
+    line: '#33363C',
+    outline: '#6C7484',
+    success: '#66BB6A',
+    warning: '#FFC107',
+    warningCard: '#2E2510',
+    danger: '#FF8A80',
+    highlight: '#FFDF7E',
+    onHighlight: '#1C1C1C',
+    onLabel: '#FFFFFF',
+  },
+};

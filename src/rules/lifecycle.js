@@ -1,0 +1,164 @@
+// Each rule takes the data and a moment, { now, newId }, and returns the next
+// data or throws a Refusal.
+import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { FREE_ACTIVE_CONTACTS } from '../config/limits';
+import { expiryFrom, expiryOf } from './expiry';
+import { activeContacts, contactById, isActive } from './lists';
+import { Refusal } from './Refusal';
+
+const iso = (time) => new Date(time).toISOString();
+
+const eventAt = ({ now, newId }, contactId, type, detail = null) => ({
+  id: newId(),
+  contactId,
+  type,
+  at: iso(now),
+  detail,
+});
+
+const requireContact = (data, id) => {
+  const contact = contactById(data.contacts, id);
+  if (!contact) throw new Refusal('missing');
+  return contact;
+};
+
+const requireRoom = ({ contacts, settings }) => {
+  const full = activeContacts(contacts).length >= FREE_ACTIVE_CONTACTS;
+  if (full && !settings.premiumActive) throw new Refusal('cap');
+};
+
+const amend = (data, moment, contact, fields, type, detail) => ({
+  ...data,
+  contacts: data.contacts.map((each) =>
+    each === contact ? { ...contact, ...fields } : each,
+  ),
+  events: data.events.concat(eventAt(moment, contact.id, type, detail)),
+});
+
+export const changeSettings = (data, fields) => ({
+  ...data,
+  settings: { ...data.settings, ...fields },
+});
+
+/** Archives what has expired, dated at its expiry however late this runs. */
+export const archiveDue = (data, moment) => {
+  const due = new Set(
+    takeWhile(
+      activeContacts(data.contacts),
+      (contact) => expiryOf(contact) <= moment.now,
+    ),
+  );
+  if (due.size === 0) return data;
+  return {
+    ...data,
+    contacts: data.contacts.map((contact) =>
+      due.has(contact)
+        ? { ...contact, status: 'archived', archivedAt: contact.expiresAt }
+        : contact,
+    ),
+    events: data.events.concat(
+      [...due].map((contact) => ({
+        ...eventAt(moment, contact.id, 'archived', 'expired'),
+        at: contact.expiresAt,
+      })),
+    ),
+  };
+};
+
+export const addContact = (data, moment, entry) => {
+  requireRoom(data);
+  const { id, name, phone, labelId, timer } = entry;
+  return {
+    ...changeSettings(data, { lastTimerChoice: timer.id }),
+    contacts: data.contacts.concat({
+      id,
+      name,
+      phone,
+      labelId,
+      status: 'active',
+      createdAt: iso(moment.now),
+      expiresAt: iso(expiryFrom(moment.now, timer)),
+      timerChoice: timer.id,
+      archivedAt: null,
+      savedToPhone: false,
+      deviceContactId: null,
+      callCount: 0,
+      messageCount: 0,
+      reminderNotificationId: null,
+      expiryNotificationId: null,
+    }),
+    events: data.events.concat(
+      eventAt(moment, id, 'created', `created ${timer.id}`),
+    ),
+  };
+};
+
+/** Starts a new timer from now: an extend if active, a restore if archived. */
+export const renewContact = (data, moment, id, timer) => {
+  const contact = requireContact(data, id);
+  if (timer.custom && !data.settings.premiumActive) {
+    throw new Refusal('premium-only');
+  }
+  if (!isActive(contact)) requireRoom(data);
+  const type = isActive(contact) ? 'extended' : 'restored';
+  const fields = {
+    status: 'active',
+    archivedAt: null,
+    expiresAt: iso(expiryFrom(moment.now, timer)),
+    timerChoice: timer.custom ? contact.timerChoice : timer.id,
+  };
+  return amend(data, moment, contact, fields, type, `${type} ${timer.id}`);
+};
+
+export const renewWithoutShortening = (data, moment, id, timer) => {
+  const contact = requireContact(data, id);
+  if (isActive(contact) && expiryOf(contact) >= expiryFrom(moment.now, timer)) {
+    throw new Refusal('already-longer');
+  }
+  return renewContact(data, moment, id, timer);
+};
+
+export const archiveContact = (data, moment, id) => {
+  const contact = requireContact(data, id);
+  const fields = { status: 'archived', archivedAt: iso(moment.now) };
+  return isActive(contact)
+    ? amend(data, moment, contact, fields, 'archived')
+    : data;
+};
+
+const EDITABLE = { name: 'name', phone: 'number', labelId: 'label' };
+
+export const editContact = (data, moment, id, { name, phone, labelId }) => {
+  const contact = requireContact(data, id);
+  const fields = { name, phone, labelId };
+  const changed = Object.keys(EDITABLE)
+    .filter((field) => fields[field] !== contact[field])
+    .map((field) => EDITABLE[field]);
+  return changed.length > 0
+    ? amend(data, moment, contact, fields, 'edited', changed.join(', '))
+    : data;
+};
+
+const COUNTERS = { called: 'callCount', messaged: 'messageCount' };
+
+export const logOutreach = (data, moment, id, type) => {
+  const contact = requireContact(data, id);
+  const counter = COUNTERS[type];
+  const fields = { [counter]: contact[counter] + 1 };
+  return amend(data, moment, contact, fields, type);
+};
+
+export const markSavedToPhone = (data, moment, id, deviceContactId) => {
+  const contact = requireContact(data, id);
+  const fields = { savedToPhone: true, deviceContactId };
+  return amend(data, moment, contact, fields, 'saved_to_phone');
+};
+
+export const deleteContact = (data, id) => {
+  const contact = requireContact(data, id);
+  return {
+    ...data,
+    contacts: data.contacts.filter((each) => each !== contact),
+    events: data.events.filter((event) => event.contactId !== id),
+  };
+};

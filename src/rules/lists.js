@@ -1,0 +1,33 @@
+import { cachePerObject } from './cachePerObject';
+import { expiryOf } from './expiry';
+
+export const isActive = (contact) => contact.status === 'active';
+
+export const archiveTimeOf = (contact) =>
+  Date.parse(contact.archivedAt ?? contact.expiresAt);
+
+const sortedBy = (contacts, rank) =>
+  contacts
+    .map((contact) => ({ contact, rank: rank(contact) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ contact }) => contact);
+
+/** Soonest expiry first. */
+export const activeContacts = cachePerObject((contacts) =>
+  sortedBy(contacts.filter(isActive), expiryOf),
+);
+
+/** Most recently archived first. */
+export const archivedContacts = cachePerObject((contacts) =>
+  sortedBy(
+    contacts.filter((contact) => !isActive(contact)).reverse(),
+    (contact) => -archiveTimeOf(contact),
+  ),
+);
+
+export const contactById = (contacts, id) =>
+  contacts.find((contact) => contact.id === id);
+
+/** Newest first by the order of logging, which a clock change cannot upset. */
+export const timelineOf = (events, contactId) =>
+  events.filter((event) => event.contactId === contactId).reverse();

@@ -1,0 +1,69 @@
+// Turns stored facts into the words that the screens show.
+import { timerById } from '../config/timers';
+import { countdown, expiresSoon } from './expiry';
+import { archiveTimeOf, isActive } from './lists';
+
+const DAY = { month: 'short', day: 'numeric' };
+
+const format = (time, now, options) => {
+  const date = new Date(time);
+  const thisYear = date.getFullYear() === new Date(now).getFullYear();
+  return date.toLocaleString(undefined, {
+    ...options,
+    ...(!thisYear && { year: 'numeric' }),
+  });
+};
+
+export const formatDay = (time, now) => format(time, now, DAY);
+
+export const formatMoment = (time, now) =>
+  format(time, now, {
+    ...DAY,
+    weekday: 'short',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+
+export const counted = (count, one, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;
+
+const timerNote = (detail) => {
+  const id = detail.split(' ').at(-1);
+  const days = /^(\d+)d$/.exec(id)?.[1];
+  const name = days ? counted(Number(days), 'day') : timerById(id)?.name;
+  return name ? `for ${name}` : `(${detail})`;
+};
+
+const EVENTS = {
+  created: ['Created', timerNote],
+  extended: ['Extended', timerNote],
+  restored: ['Restored', timerNote],
+  edited: ['Edited', (detail) => detail],
+  archived: ['Archived', () => 'when its timer ended'],
+  called: ['Called'],
+  messaged: ['Messaged'],
+  saved_to_phone: ['Saved to phone'],
+};
+
+export const describeEvent = ({ type, detail }) => {
+  const [title, note] = EVENTS[type];
+  return detail && note ? `${title} ${note(detail)}` : title;
+};
+
+const PERIOD_UNITS = { D: 'day', W: 'week', M: 'month', Y: 'year' };
+
+/** "month" or "3 months", from a store's ISO 8601 period. */
+export const describePeriod = (period) => {
+  const count = Number(period.slice(1, -1));
+  const unit = PERIOD_UNITS[period.at(-1)];
+  return count === 1 ? unit : counted(count, unit);
+};
+
+/** { status, soon }: a countdown or an archive date, and whether it is amber. */
+export const describeStatus = (contact, now) =>
+  isActive(contact)
+    ? { status: countdown(contact, now), soon: expiresSoon(contact, now) }
+    : {
+        status: `Archived ${formatDay(archiveTimeOf(contact), now)}`,
+        soon: false,
+      };
