@@ -1,0 +1,67 @@
+import { createStore as createState } from 'zustand/vanilla';
+import { createStore } from '../db/store';
+import { createWriteQueue } from '../db/writeQueue';
+import { createContactActions } from './contactActions';
+import { createNotificationSync } from './notificationSync';
+import { createNotificationTaps } from './notificationTaps';
+import { createPhoneActions } from './phoneActions';
+import { createPremiumActions } from './premiumActions';
+import { createSettingsActions } from './settingsActions';
+
+/**
+ * The whole app but its screens: `state`, and everything that the owner and the
+ * clock can do. An action resolves to an object, with `refused` if it failed.
+ */
+export const createApp = (services) => {
+  const { storage, scheduler, billing, device } = services;
+  const state = createState(() => ({
+    data: undefined,
+    openFailure: undefined,
+    now: device.now(),
+    notificationPermission: 'undetermined',
+    storeUnreachable: false,
+    tap: undefined,
+  }));
+  const queue = createWriteQueue({
+    store: createStore(storage),
+    now: device.now,
+    publish: state.setState,
+  });
+  const notifications = createNotificationSync({ ...services, state });
+
+  let latestSync;
+  const change = async (rule) => {
+    const result = await queue.change(rule);
+    // Not awaited: a slow Scheduler must not hold up a saved contact.
+    latestSync = notifications.sync();
+    return result;
+  };
+
+  const parts = { ...services, state, queue, change, notifications };
+  const premium = createPremiumActions(parts);
+  const taps = createNotificationTaps(parts);
+
+  /** Archives what is due, and resolves once the notifications match. */
+  const sweep = async () => {
+    await change((data) => data);
+    await latestSync;
+  };
+
+  // Awaiting the sync keeps a headless Android task alive until it is done.
+  scheduler.onTap((tap) => taps.openNotification(tap).then(() => latestSync));
+  scheduler.runPeriodically(sweep);
+  billing.onChange(premium.checkPremium);
+
+  return {
+    state,
+    device,
+    sweep,
+    /** For launch and each return to the foreground. */
+    wake: () => Promise.all([sweep(), premium.checkPremium()]),
+    ...createContactActions(parts),
+    ...createPhoneActions(parts),
+    ...createSettingsActions(parts),
+    ...premium,
+    ...taps,
+  };
+};
