@@ -1,0 +1,45 @@
+import styled from 'styled-components/native';
+import { Icon } from '../Icons/Icon';
+import { Text } from '../Texts/Text';
+import { Touchable } from './Touchable';
+
+const Surface = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  max-width: 100%;
+  min-width: ${({ theme }) => theme.touch}px;
+  min-height: ${({ theme }) => theme.touch}px;
+  padding: 6px ${({ $plain }) => ($plain ? 4 : 16)}px;
+  border-radius: ${({ theme }) => theme.radius}px;
+  border-width: ${({ $plain }) => ($plain ? 0 : 1)}px;
+  border-color: ${({ theme, $tone }) => theme.colors[$tone]};
+  background-color: ${({ theme, $tone, $filled }) =>
+    $filled ? theme.colors[$tone] : 'transparent'};
+`;
+
+const Label = styled(Text)`
+  flex-shrink: 1;
+`;
+
+/** `kind` is 'filled', 'outlined' or 'plain'. */
+export const Button = ({
+  label,
+  icon,
+  kind = 'filled',
+  tone = 'accent',
+  ...props
+}) => {
+  const filled = kind === 'filled';
+  const plain = kind === 'plain';
+  const ink = filled ? 'page' : tone;
+  return (
+    <Surface $tone={tone} $filled={filled} $plain={plain} {...props}>
+      {icon && <Icon name={icon} size={20} tone={ink} />}
+      <Label $size={plain ? 14 : 16} $bold $tone={ink} $center={!plain}>
+        {label}
+      </Label>
+    </Surface>
+  );
+};

@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import styled from 'styled-components/native';
+import { labelById } from '../../config/labels';
+import { useApp } from '../../providers/AppProvider';
+import { formatPhone } from '../../rules/numbers';
+import { highlightName, highlightPhone } from '../../rules/search/highlight';
+import { Touchable } from '../Buttons/Touchable';
+import { Avatar } from '../Icons/Avatar';
+import { Column } from '../Layout/Column';
+import { Row } from '../Layout/Row';
+import { Highlighted } from '../Texts/Highlighted';
+import { Text } from '../Texts/Text';
+import { ContactStatus } from './ContactStatus';
+
+const Surface = styled(Row)`
+  padding-right: 10px;
+  border-radius: ${({ theme }) => theme.radius}px;
+  background-color: ${({ theme, $soon }) =>
+    $soon ? theme.colors.warningCard : theme.colors.card};
+`;
+
+const Main = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding: 10px;
+`;
+
+/** `words` are the query's, to highlight. `children` is the button at the right. */
+export const ContactCard = ({
+  contact: { name, phone, labelId },
+  status,
+  soon,
+  words,
+  testID,
+  children,
+  ...press
+}) => {
+  const { device } = useApp();
+  const shown = useMemo(() => formatPhone(phone), [phone]);
+  const byNumber = words.some(({ isNumber }) => isNumber);
+  const spoken = [name, shown, labelById(labelId)?.name, status];
+  return (
+    <Surface testID={testID} $soon={soon} $gap={0}>
+      <Main aria-label={spoken.filter(Boolean).join(', ')} {...press}>
+        <Avatar name={name} />
+        <Column $fill $gap={3}>
+          <Text $bold>
+            {words.length > 0 ? (
+              <Highlighted runs={highlightName(name, words)} />
+            ) : (
+              name
+            )}
+          </Text>
+          <Text $tone="accent">
+            {byNumber ? (
+              <Highlighted
+                runs={highlightPhone(shown, phone, words, device.region())}
+              />
+            ) : (
+              shown
+            )}
+          </Text>
+          <ContactStatus labelId={labelId} status={status} soon={soon} />
+        </Column>
+      </Main>
+      {children}
+    </Surface>
+  );
+};

@@ -1,0 +1,40 @@
+import styled from 'styled-components/native';
+import { labelById } from '../../config/labels';
+import { Icon } from '../Icons/Icon';
+import { Row } from '../Layout/Row';
+import { Text } from '../Texts/Text';
+
+const Tag = styled(Text)`
+  padding: 2px 8px;
+  border-radius: 10px;
+  overflow: hidden;
+  background-color: ${({ $color }) => $color};
+`;
+
+const Status = styled(Text)`
+  flex-shrink: 1;
+`;
+
+const Fitted = styled(Row)`
+  max-width: 100%;
+`;
+
+/** The label chip, and the countdown or archive date from `describeStatus`. */
+export const ContactStatus = ({ labelId, status, soon }) => {
+  const label = labelById(labelId);
+  return (
+    <Row $wrap $gap={6}>
+      {label && (
+        <Tag $size={12} $bold $tone="onLabel" $color={label.color}>
+          {label.name}
+        </Tag>
+      )}
+      <Fitted $gap={3}>
+        {soon && <Icon name="clock-alert-outline" size={15} tone="warning" />}
+        <Status $size={13} $bold={soon} $tone={soon ? 'warning' : 'muted'}>
+          {status}
+        </Status>
+      </Fitted>
+    </Row>
+  );
+};

@@ -1,0 +1,28 @@
+import styled from 'styled-components/native';
+import { initialsOf } from '../../rules/names';
+import { Text } from '../Texts/Text';
+import { Icon } from './Icon';
+
+const Circle = styled.View`
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  border-radius: ${({ $size }) => $size / 2}px;
+  align-items: center;
+  justify-content: center;
+  background-color: ${({ theme }) => theme.colors.accent};
+`;
+
+export const Avatar = ({ name, size = 46 }) => {
+  const initials = initialsOf(name);
+  return (
+    <Circle $size={size} aria-hidden>
+      {initials ? (
+        <Text $size={size * 0.38} $bold $tone="page" allowFontScaling={false}>
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="account" size={size * 0.55} tone="page" />
+      )}
+    </Circle>
+  );
+};

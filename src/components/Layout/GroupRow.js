@@ -1,0 +1,37 @@
+import styled from 'styled-components/native';
+import { Touchable } from '../Buttons/Touchable';
+import { Icon } from '../Icons/Icon';
+import { Text } from '../Texts/Text';
+import { Column } from './Column';
+import { Row } from './Row';
+
+const Surface = styled(Row)`
+  min-height: 60px;
+  padding: 10px 16px;
+  background-color: ${({ theme }) => theme.colors.card};
+`;
+
+export const GroupRow = ({
+  icon,
+  title,
+  caption,
+  tone,
+  children,
+  ...press
+}) => {
+  const row = (
+    <Surface $gap={14}>
+      {icon && <Icon name={icon} tone={tone} />}
+      <Column $fill $gap={2}>
+        <Text $tone={tone}>{title}</Text>
+        {caption && (
+          <Text $size={14} $tone="muted">
+            {caption}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Surface>
+  );
+  return press.onPress ? <Touchable {...press}>{row}</Touchable> : row;
+};

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { Button } from '../Buttons/Button';
+import { Field } from '../Inputs/Field';
+import { Row } from '../Layout/Row';
+import { Text } from '../Texts/Text';
+import { Dialog } from './Dialog';
+
+/** Answers true or false. With `wordToType`, that word has to be typed first. */
+export const ConfirmModal = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  wordToType,
+  onDone,
+}) => {
+  const [typed, setTyped] = useState('');
+  const cancel = () => onDone(false);
+  return (
+    <Dialog title={title} onDismiss={cancel}>
+      <Text>{message}</Text>
+      {wordToType && (
+        <Field
+          testID="confirm-input"
+          label={`Type ${wordToType} to confirm`}
+          value={typed}
+          onChangeText={setTyped}
+          autoCapitalize="characters"
+          autoFocus
+        />
+      )}
+      <Row $wrap $justify="flex-end">
+        <Button label={cancelLabel} kind="outlined" onPress={cancel} />
+        <Button
+          testID="confirm"
+          label={confirmLabel}
+          tone={destructive ? 'danger' : 'accent'}
+          disabled={
+            Boolean(wordToType) && typed.trim().toUpperCase() !== wordToType
+          }
+          onPress={() => onDone(true)}
+        />
+      </Row>
+    </Dialog>
+  );
+};

@@ -1,0 +1,81 @@
+import { useCallback, useEffect, useState } from 'react';
+import { usePremium } from '../../hooks/usePremium';
+import { useApp } from '../../providers/AppProvider';
+import { describePeriod } from '../../rules/wording';
+import { Button } from '../Buttons/Button';
+import { Row } from '../Layout/Row';
+import { Text } from '../Texts/Text';
+
+const useOffer = () => {
+  const app = useApp();
+  const [answer, setAnswer] = useState({});
+  const load = useCallback(
+    () =>
+      app.premiumOffer().then(
+        (offer) => setAnswer({ offer }),
+        () => setAnswer({ failed: true }),
+      ),
+    [app],
+  );
+  useEffect(() => {
+    load();
+  }, [load]);
+  return { ...answer, load };
+};
+
+/** What both stores require before a purchase: name, price, terms and links. */
+export const PremiumOffer = () => {
+  const { openLink } = useApp().device;
+  const { offer, failed, load } = useOffer();
+  const { buy, restore, busy } = usePremium();
+
+  if (failed) {
+    return (
+      <>
+        <Text $tone="danger" role="alert">
+          Could not reach the store. Check your connection.
+        </Text>
+        <Button testID="buy-premium" label="Try again" onPress={load} />
+      </>
+    );
+  }
+  if (!offer) return <Text $tone="muted">Asking the store for its price…</Text>;
+
+  const period = describePeriod(offer.period);
+  const link = (label, url) => (
+    <Button
+      kind="plain"
+      role="link"
+      label={label}
+      onPress={() => openLink(url)}
+    />
+  );
+  return (
+    <>
+      <Text $bold>
+        {offer.title}: {offer.price} every {period}
+      </Text>
+      <Text $size={13} $tone="muted">
+        Charged to your store account. It renews every {period} at this price
+        until you cancel in the store’s subscription settings, at least 24 hours
+        before the period ends.
+      </Text>
+      <Row $wrap $gap={4} $justify="space-between">
+        {link('Terms of use', offer.termsUrl)}
+        {link('Privacy policy', offer.privacyUrl)}
+        <Button
+          kind="plain"
+          label="Restore purchases"
+          disabled={busy}
+          onPress={restore}
+        />
+      </Row>
+      <Button
+        testID="buy-premium"
+        label="Buy Premium"
+        disabled={busy}
+        onPress={buy}
+      />
+    </>
+  );
+};

@@ -1,0 +1,68 @@
+import { formatPhone } from '../../rules/numbers';
+import { Button } from '../Buttons/Button';
+import { Column } from '../Layout/Column';
+import { Row } from '../Layout/Row';
+import { Banner } from '../Notices/Banner';
+import { Text } from '../Texts/Text';
+
+/** Under the number: the duplicate warning, or the quiet offers. */
+export const NumberHints = ({
+  form: { activeTwin, archivedTwin, plusForm, valid, set },
+  insist,
+  onOpen,
+  onSaveAnyway,
+  onRestore,
+}) => {
+  if (activeTwin) {
+    const ask = insist ? ' Choose one to go on.' : '';
+    return (
+      <Banner
+        icon="content-duplicate"
+        text={`${activeTwin.name} already has this number.${ask}`}
+      >
+        <Button
+          label="Open existing"
+          tone="warning"
+          kind="outlined"
+          onPress={() => onOpen(activeTwin.id)}
+        />
+        <Button
+          label="Save anyway"
+          tone="warning"
+          kind={insist ? 'filled' : 'outlined'}
+          disabled={!valid}
+          onPress={onSaveAnyway}
+        />
+      </Banner>
+    );
+  }
+  return (
+    <>
+      {archivedTwin && (
+        <Row>
+          <Column $fill>
+            <Text $size={14} $tone="muted">
+              {archivedTwin.name} in the Archive has this number.
+            </Text>
+          </Column>
+          <Button
+            kind="plain"
+            icon="restore"
+            label="Restore"
+            onPress={() => onRestore(archivedTwin.id)}
+          />
+        </Row>
+      )}
+      {plusForm && (
+        <Row>
+          <Button
+            kind="plain"
+            icon="earth"
+            label={`Use ${formatPhone(plusForm)}`}
+            onPress={() => set('phone', formatPhone(plusForm))}
+          />
+        </Row>
+      )}
+    </>
+  );
+};

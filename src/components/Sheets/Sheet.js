@@ -1,0 +1,98 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { IconButton } from '../Buttons/IconButton';
+import { Column } from '../Layout/Column';
+import { Row } from '../Layout/Row';
+import { Text } from '../Texts/Text';
+
+const ANIMATION = { duration: 200 };
+// Stays open, so that `onStray` decides.
+const OPEN_INDEX = 0;
+
+/**
+ * `control` is from useSheet. `onStray` takes over the exits that can happen by
+ * accident, a tap outside and Android's back, and turns off swiping down.
+ */
+export const Sheet = ({ control, title, action, onStray, children }) => {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const leave = onStray ?? control.cancel;
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      leave();
+      return true;
+    });
+    return () => listener.remove();
+  }, [leave]);
+
+  const renderBackdrop = useCallback(
+    (props) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={OPEN_INDEX}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+        accessible={false}
+        pressBehavior={onStray ? OPEN_INDEX : 'close'}
+        onPress={onStray}
+      />
+    ),
+    [onStray],
+  );
+
+  return (
+    <BottomSheet
+      ref={control.ref}
+      onClose={control.onClosed}
+      animationConfigs={ANIMATION}
+      topInset={top}
+      enablePanDownToClose={!onStray}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      // Otherwise a screen reader treats the whole sheet as one slider.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={{
+        overflow: 'hidden',
+        borderTopLeftRadius: 16,
+        borderTopRightRadius: 16,
+        borderTopWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.page,
+      }}
+    >
+      <BottomSheetScrollView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={leave}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={{ paddingBottom: bottom }}
+      >
+        <Column $padding={16} $gap={10}>
+          <Row $gap={4}>
+            <Column $fill>
+              <Text $size={20} $bold role="heading">
+                {title}
+              </Text>
+            </Column>
+            <IconButton icon="close" label="Cancel" onPress={control.cancel} />
+            {action}
+          </Row>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+};

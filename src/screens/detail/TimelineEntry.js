@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import { Icon } from '../../components/Icons/Icon';
+import { Column } from '../../components/Layout/Column';
+import { Row } from '../../components/Layout/Row';
+import { Text } from '../../components/Texts/Text';
+import { describeEvent, formatMoment } from '../../rules/wording';
+
+const ICONS = {
+  created: 'plus-circle-outline',
+  called: 'phone-outline',
+  messaged: 'message-text-outline',
+  extended: 'timer-plus-outline',
+  edited: 'pencil-outline',
+  archived: 'archive-outline',
+  restored: 'restore',
+  saved_to_phone: 'account-plus-outline',
+};
+
+const Entry = styled(Row)`
+  padding: 10px 4px;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({ theme }) => theme.colors.line};
+`;
+
+export const TimelineEntry = memo(function TimelineEntry({ event, now }) {
+  return (
+    <Entry testID="timeline-entry" accessible $gap={14}>
+      <Icon name={ICONS[event.type]} size={22} />
+      <Column $fill $gap={1}>
+        <Text $size={15}>{describeEvent(event)}</Text>
+        <Text $size={13} $tone="muted">
+          {formatMoment(event.at, now)}
+        </Text>
+      </Column>
+    </Entry>
+  );
+});

@@ -1,0 +1,61 @@
+import { memo, useCallback, useRef, useState } from 'react';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { IconButton } from '../../components/Buttons/IconButton';
+import { ContactCard } from '../../components/Cards/ContactCard';
+import { ROW_ACTIONS, SwipeActions } from './SwipeActions';
+
+const ACCESSIBILITY_ACTIONS = ROW_ACTIONS.map(({ name, label }) => ({
+  name,
+  label,
+}));
+
+export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
+  const { contact } = card;
+  const swipeable = useRef();
+  const [swiped, setSwiped] = useState(false);
+  const onOpening = useCallback(() => setSwiped(true), []);
+  const onClosed = useCallback(() => setSwiped(false), []);
+
+  const renderActions = useCallback(
+    () => (
+      <SwipeActions
+        shown={swiped}
+        onAction={(name) => {
+          swipeable.current.close();
+          commands[name](contact);
+        }}
+      />
+    ),
+    [swiped, commands, contact],
+  );
+
+  // Letting go of a swipe also presses whatever is under the finger.
+  const press = (command) => () => swiped || command(contact);
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={onOpening}
+      onSwipeableClose={onClosed}
+    >
+      <ContactCard
+        {...card}
+        onPress={press(commands.show)}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          commands[nativeEvent.actionName](contact)
+        }
+      >
+        <IconButton
+          icon="phone"
+          label={`Call ${contact.name}`}
+          tone="success"
+          ground="page"
+          onPress={press(commands.call)}
+        />
+      </ContactCard>
+    </Swipeable>
+  );
+});

@@ -1,0 +1,60 @@
+import styled from 'styled-components/native';
+import { Button } from '../../components/Buttons/Button';
+import { Touchable } from '../../components/Buttons/Touchable';
+import { Icon } from '../../components/Icons/Icon';
+import { Column } from '../../components/Layout/Column';
+import { Banner } from '../../components/Notices/Banner';
+import { Text } from '../../components/Texts/Text';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useApp, useAppState } from '../../providers/AppProvider';
+
+const Strip = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 8px;
+  min-height: ${({ theme }) => theme.touch}px;
+  padding: 0px 14px;
+  background-color: ${({ theme }) => theme.colors.warningCard};
+`;
+
+export const RemindersOff = () => {
+  const { device } = useApp();
+  const permission = useAppState((state) => state.notificationPermission);
+  return (
+    permission === 'denied' && (
+      <Strip
+        accessibilityHint="Opens system settings"
+        onPress={() => device.openSettings()}
+      >
+        <Icon name="bell-off-outline" size={20} tone="warning" />
+        <Column $fill>
+          <Text $size={15} $bold $tone="warning">
+            Reminders off
+          </Text>
+        </Column>
+        <Icon name="chevron-right" tone="warning" />
+      </Strip>
+    )
+  );
+};
+
+export const DamageNotice = () => {
+  const app = useApp();
+  const attempt = useAttempt();
+  const unseen = useAppState(({ data }) => data.settings.unseenDamage);
+  return (
+    unseen && (
+      <Banner
+        icon="alert-outline"
+        text="Some saved data was damaged and could not be read. A copy of it is kept on this phone, and everything else is here."
+      >
+        <Button
+          label="Got it"
+          kind="outlined"
+          tone="warning"
+          onPress={() => attempt(app.acknowledgeDamage)}
+        />
+      </Banner>
+    )
+  );
+};

@@ -1,0 +1,123 @@
+import { useEffect, useRef } from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Buttons/Button';
+import { IconButton } from '../../components/Buttons/IconButton';
+import { SearchBox } from '../../components/Inputs/SearchBox';
+import { Column } from '../../components/Layout/Column';
+import { EmptyState } from '../../components/Notices/EmptyState';
+import { useContactCommands } from '../../hooks/useContactCommands';
+import { useAppState } from '../../providers/AppProvider';
+import { NO_FILTER, useFilters } from '../../providers/FilterProvider';
+import { ALL_LABELS } from '../../rules/search/search';
+import { describeStatus } from '../../rules/wording';
+import { FilterChips } from './FilterChips';
+import { DamageNotice, RemindersOff } from './ListNotices';
+import { NoMatches } from './NoMatches';
+import { ResultLine } from './ResultLine';
+import { TABS } from './tabs';
+import { useListSearch } from './useListSearch';
+
+/** Both the Active list and the Archive. */
+export const ListScreen = ({ route: { name: tab }, navigation }) => {
+  const { Row, other, empty } = TABS[tab];
+  const isHome = tab === 'Active';
+  const commands = useContactCommands(navigation);
+  const filters = useFilters();
+  const search = useListSearch(tab);
+  const now = useAppState((state) => state.now);
+  const { query, chip, words } = search;
+
+  const list = useRef();
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query, chip]);
+
+  const renderRow = (contact, testID) => (
+    <Row
+      key={contact.id}
+      testID={testID}
+      contact={contact}
+      words={words}
+      commands={commands}
+      {...describeStatus(contact, now)}
+    />
+  );
+
+  const whenEmpty = search.filtering ? (
+    <NoMatches
+      search={search}
+      renderSuggestion={(contact) => renderRow(contact, 'suggestion-row')}
+      onClear={() => filters.set(tab, NO_FILTER)}
+      onAdd={commands.add}
+    />
+  ) : (
+    <EmptyState {...empty}>
+      {isHome && (
+        <Button icon="plus" label="Add" onPress={() => commands.add()} />
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <Column $fill $gap={0}>
+      {isHome && <RemindersOff />}
+      <SearchBox
+        value={query}
+        onChange={(text) => filters.set(tab, { query: text })}
+        onFocus={search.prepare}
+      />
+      <FilterChips
+        search={search}
+        onChoose={(id) => filters.set(tab, { chip: id })}
+      />
+      <ResultLine
+        search={search}
+        otherTab={other}
+        onLiftChip={() => filters.set(tab, { chip: ALL_LABELS })}
+        onOpenOther={(chipThere) => {
+          filters.set(other, { query, chip: chipThere });
+          navigation.navigate(other);
+        }}
+      />
+      <FlatList
+        ref={list}
+        testID="contact-list"
+        data={search.shown}
+        renderItem={({ item }) => (
+          <View style={styles.row}>{renderRow(item, 'contact-row')}</View>
+        )}
+        ListHeaderComponent={isHome ? DamageNotice : null}
+        ListEmptyComponent={whenEmpty}
+        initialNumToRender={8}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={styles.rows}
+      />
+      {isHome && (
+        <IconButton
+          testID="add-contact"
+          icon="plus"
+          label="Add contact"
+          size={60}
+          tone="page"
+          ground="accent"
+          style={styles.add}
+          onPress={() => commands.add()}
+        />
+      )}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The bottom padding lets the last row scroll clear of the add button.
+  rows: { flexGrow: 1, paddingHorizontal: 10, paddingBottom: 92 },
+  row: { paddingVertical: 5 },
+  add: {
+    position: 'absolute',
+    right: 16,
+    bottom: 16,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',
+  },
+});

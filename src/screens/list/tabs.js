@@ -1,0 +1,27 @@
+import { activeContacts, archivedContacts } from '../../rules/lists';
+import { ActiveRow } from './ActiveRow';
+import { ArchivedRow } from './ArchivedRow';
+
+/** All that differs between the two lists. */
+export const TABS = {
+  Active: {
+    other: 'Archive',
+    select: activeContacts,
+    Row: ActiveRow,
+    empty: {
+      icon: 'account-clock-outline',
+      title: 'No temporary contacts yet',
+      hint: 'Keep a number for an hour, a day, a week or a month, outside your address book.',
+    },
+  },
+  Archive: {
+    other: 'Active',
+    select: archivedContacts,
+    Row: ArchivedRow,
+    empty: {
+      icon: 'archive-outline',
+      title: 'Archive is empty',
+      hint: 'When a timer ends, its contact moves here and stays until you delete it.',
+    },
+  },
+};

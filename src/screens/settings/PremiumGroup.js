@@ -1,0 +1,49 @@
+import { Group } from '../../components/Layout/Group';
+import { GroupRow } from '../../components/Layout/GroupRow';
+import { PremiumModal } from '../../components/Modals/PremiumModal';
+import { FREE_ACTIVE_CONTACTS } from '../../config/limits';
+import { usePremium } from '../../hooks/usePremium';
+import { useApp, useAppState } from '../../providers/AppProvider';
+import { useOverlay } from '../../providers/OverlayProvider';
+import { activeContacts } from '../../rules/lists';
+
+const describePlan = ({ data, storeUnreachable }) => {
+  const count = activeContacts(data.contacts).length;
+  const plan = data.settings.premiumActive
+    ? 'Unlimited active contacts and custom extends.'
+    : `${count} of ${FREE_ACTIVE_CONTACTS} active contacts.`;
+  return storeUnreachable
+    ? `${plan} This is the last known status: the store could not be reached.`
+    : plan;
+};
+
+export const PremiumGroup = () => {
+  const { premiumOnSale } = useApp();
+  const open = useOverlay();
+  const { restore, busy } = usePremium();
+  const active = useAppState(({ data }) => data.settings.premiumActive);
+  return (
+    <Group title="Premium">
+      <GroupRow
+        icon={active ? 'star' : 'star-outline'}
+        title={active ? 'Premium is active' : 'Free plan'}
+        caption={useAppState(describePlan)}
+      />
+      {!active && (
+        <GroupRow
+          icon="cart-outline"
+          title="Buy Premium"
+          onPress={() => open(PremiumModal)}
+        />
+      )}
+      {premiumOnSale && (
+        <GroupRow
+          icon="restore"
+          title="Restore purchases"
+          disabled={busy}
+          onPress={restore}
+        />
+      )}
+    </Group>
+  );
+};
