@@ -58,6 +58,7 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: 2500,
     rolldownOptions: {
+      checks: { pluginTimings: false },
       onLog: (level, log, report) =>
         log.code === 'MODULE_LEVEL_DIRECTIVE' || report(level, log),
     },

@@ -1,0 +1,32 @@
+const { execSync } = require('node:child_process');
+const { defineConfig } = require('@playwright/test');
+
+const PORT = 4183;
+
+module.exports = defineConfig({
+  outputDir: 'out/browser',
+  reporter: 'list',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  projects: [
+    { name: 'checks', testDir: 'e2e' },
+    { name: 'bench', testDir: 'bench', testMatch: 'screens.js' },
+  ],
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 15_000,
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM ?? String(execSync('command -v chromium')).trim(),
+    },
+  },
+  webServer: {
+    command: `npm run web:build && npx vite preview --config preview/vite.config.mjs --port ${PORT} --strictPort`,
+    port: PORT,
+    timeout: 300_000,
+  },
+});

@@ -1,0 +1,83 @@
+// Drives the real screens under Jest. e2e/browserUser.js is its twin.
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { mapValues } from 'es-toolkit';
+import { App } from '../src/App';
+import { withShortcuts } from './journeys/shortcuts';
+import { createTestPhone } from './testPhone';
+
+const PATIENCE = { timeout: 10_000 };
+const ICON_GLYPHS = /[\u{F0000}-\u{FFFFD}]/gu;
+
+const textOf = (node) =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
+
+export const launchJestUser = async (adapt) => {
+  const testPhone = createTestPhone();
+  let run;
+  const start = async () => {
+    run = testPhone.launch(adapt);
+    render(<App app={run.app} />);
+    await act(async () => {});
+  };
+  await start();
+
+  const byId = (id) => screen.findByTestId(id, {}, PATIENCE);
+  const fire = async (finding, ...event) => {
+    const element = await finding;
+    await act(async () => {
+      fireEvent(element, ...event);
+    });
+  };
+
+  return withShortcuts({
+    testPhone,
+    expect,
+    phone: mapValues(
+      run.phone,
+      (_, name) =>
+        (...args) =>
+          act(async () => run.phone[name](...args)),
+    ),
+    until: (check) => waitFor(check, PATIENCE),
+    tap: (id) => fire(byId(id), 'press'),
+    async doubleTap(id) {
+      const element = await byId(id);
+      await act(async () => {
+        fireEvent.press(element);
+        fireEvent.press(element);
+      });
+    },
+    press: (name) =>
+      fire(
+        screen
+          .findAllByRole('button', { name }, PATIENCE)
+          .then(([first]) => first),
+        'press',
+      ),
+    type: (id, text) => fire(byId(id), 'changeText', text),
+    submit: (id) => fire(byId(id), 'submitEditing'),
+    back: () =>
+      fire(byId('contact-detail'), 'dismissed', {
+        nativeEvent: { dismissCount: 1 },
+      }),
+    value: async (id) => (await byId(id)).props.value,
+    isDisabled: async (id) =>
+      (await byId(id)).props.accessibilityState.disabled === true,
+    isChecked: async (id) => (await byId(id)).props.accessibilityState.checked,
+    countText: async (text) => screen.queryAllByText(text).length,
+    texts: async (id) =>
+      screen
+        .queryAllByTestId(id)
+        .map((node) => textOf(node).replace(ICON_GLYPHS, '')),
+    async restart() {
+      screen.unmount();
+      await start();
+    },
+  });
+};

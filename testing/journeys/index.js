@@ -1,0 +1,16 @@
+// Written once, and run through the screens under both Jest and Chromium.
+import { acceptance } from './acceptance';
+import { adding } from './adding';
+import { managing } from './managing';
+import { reminders } from './reminders';
+import { searching } from './searching';
+
+export const JOURNEYS = Object.entries({
+  acceptance,
+  adding,
+  reminders,
+  managing,
+  searching,
+}).flatMap(([group, journeys]) =>
+  Object.entries(journeys).map(([name, run]) => [`${group}: ${name}`, run]),
+);

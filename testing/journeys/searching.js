@@ -1,0 +1,114 @@
+import { contactRecord, DAY } from '../records';
+
+const PEOPLE = [
+  ['Mira Vale', '2025550143', 'dating'],
+  ['Jörg Weiß', '+442079460123', 'services'],
+  ['Miran Host', '5551234567', null],
+];
+
+const people = (sign, prefix = '') =>
+  PEOPLE.map(([name, phone, labelId], index) =>
+    contactRecord(prefix + name, {
+      phone,
+      labelId,
+      left: sign * (index + 1) * DAY,
+    }),
+  );
+
+const onTab = (tab, sign, otherTab) => {
+  const start = async (user, others = []) => {
+    await user.startWith({ contacts: [...people(sign), ...others] });
+    await user.tap(`tab-${tab}`);
+  };
+
+  return {
+    async [`${tab}: matches names and numbers, and highlights them`](user) {
+      await start(user);
+      await user.type('search-input', 'WEISS jor');
+      await user.seeRows('Jörg Weiß');
+      await user.seeList('match', /^Jör$/, /^Weiß$/);
+      await user.see('1 result');
+      await user.type('search-input', '020 7946');
+      await user.seeList('match', /^20 7946$/);
+      await user.type('search-input', '555 12');
+      await user.seeRows('Miran Host');
+      await user.press('Clear search');
+      await user.seeRows('Mira Vale', 'Jörg Weiß', 'Miran Host');
+    },
+
+    async [`${tab}: chips count, combine and own up to what they hide`](user) {
+      await start(user);
+      await user.tap('filter-dating');
+      await user.seeRows('Mira Vale');
+      await user.type('search-input', 'mira');
+      await user.seeList('filter-all', /^All2$/);
+      await user.seeList('filter-services', /^Services0$/);
+      await user.press('1 more under other labels');
+      await user.seeRows('Mira Vale', 'Miran Host');
+      await user.tap('filter-none');
+      await user.seeRows('Miran Host');
+      await user.tap('filter-none');
+      await user.seeRows('Mira Vale', 'Miran Host');
+    },
+
+    async [`${tab}: points to matches in the other tab`](user) {
+      await start(user, people(-sign, 'Other '));
+      await user.type('search-input', 'mira');
+      await user.see(`2 more in ${otherTab}`);
+      await user.tap('filter-dating');
+      await user.press(`1 more in ${otherTab}`);
+      await user.seeRows('Other Mira Vale');
+      user.expect(await user.value('search-input')).toBe('mira');
+      user.expect(await user.isChecked('filter-dating')).toBe(true);
+    },
+
+    async [`${tab}: with no match, suggests, adds and clears`](user) {
+      await start(user);
+      await user.type('search-input', 'vael');
+      await user.see('Nothing matches');
+      await user.seeList('suggestion-row', 'Mira Vale');
+      await user.type('search-input', 'Sam Reed 555 0177');
+      await user.seeList('suggestion-row');
+      await user.press('Add as a new contact');
+      user.expect(await user.value('name-input')).toBe('Sam Reed');
+      user.expect(await user.value('phone-input')).toBe('555 0177');
+      await user.press('Cancel');
+      await user.press('Clear filters');
+      await user.seeRows('Mira Vale', 'Jörg Weiß', 'Miran Host');
+    },
+
+    async [`${tab}: filters survive the detail, but are never stored`](user) {
+      await start(user);
+      await user.tap('filter-dating');
+      await user.type('search-input', 'mir va');
+      await user.openRow('Mira Vale');
+      await user.seeFact('Calls0');
+      await user.back();
+      await user.seeRows('Mira Vale');
+      user.expect(await user.value('search-input')).toBe('mir va');
+      await user.restart();
+      await user.tap(`tab-${tab}`);
+      user.expect(await user.value('search-input')).toBe('');
+    },
+  };
+};
+
+export const searching = {
+  ...onTab('active', 1, 'Archive'),
+  ...onTab('archive', -1, 'Active'),
+
+  async 'saving or restoring lifts the filters that would hide it'(user) {
+    await user.startWith({ contacts: people(-1) });
+    await user.seeList('filter-none');
+    await user.tap('filter-travel');
+    await user.type('search-input', 'sam');
+    await user.add('Sam', '5550177', '1h');
+    await user.seeRows('Sam');
+    user.expect(await user.value('search-input')).toBe('sam');
+    await user.tap('tab-archive');
+    await user.press('Restore Mira Vale');
+    await user.tap('timer-1d');
+    await user.tap('tab-active');
+    await user.seeRows('Sam', 'Mira Vale');
+  },
+};

@@ -1,0 +1,22 @@
+import { createStore } from 'zustand/vanilla';
+import { launchSimulatedPhone } from '../preview/simulatedPhone';
+import { createMemoryStorage } from '../src/services/standIns/storage';
+import { newWorld } from '../src/services/standIns/world';
+
+/** A simulated phone in memory. Each `launch` is a fresh start of the app. */
+export const createTestPhone = ({ now = () => Date.now(), values } = {}) => {
+  const world = createStore(newWorld);
+  const storage = createMemoryStorage(values);
+  const device = {
+    now,
+    region: () => 'US',
+    timeZone: () => world.getState().timeZone,
+    openSettings: () => world.setState({ settingsOpened: true }),
+    openLink: (openedLink) => world.setState({ openedLink }),
+  };
+  return {
+    world,
+    storage,
+    launch: (adapt) => launchSimulatedPhone({ world, storage, device, adapt }),
+  };
+};
