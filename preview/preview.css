@@ -25,6 +25,20 @@ body {
   isolation: isolate;
 }
 
+/* A browser scrolls even hidden overflow to a focused input; a phone does not. */
+#app [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
+/* The size of a phone's own back button. */
+#app [aria-label$=', back'] {
+  align-items: center;
+  justify-content: center;
+  min-width: 44px;
+  min-height: 44px;
+  margin: 0;
+}
+
 /* A phone shows focus with its caret and keyboard. */
 #app input {
   outline: none;
@@ -40,6 +54,11 @@ body {
   border: 0;
   background: none;
   color: inherit;
+}
+
+/* A tall sheet has its own buttons in this corner. */
+body:has([role='dialog']) .toggle {
+  display: none;
 }
 
 .toggle span {

@@ -41,7 +41,7 @@ export const Navigator = () => {
         <Stack.Screen
           name="Tabs"
           component={Tabs}
-          options={{ headerShown: false }}
+          options={{ headerShown: false, title: 'Contacts' }}
         />
         <Stack.Screen
           name="Detail"

@@ -41,7 +41,7 @@ export const Tabs = () => {
         ...HEADER,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 12, fontWeight: '600' },
+        tabBarLabelStyle: { fontSize: 11, fontWeight: '500' },
         tabBarItemStyle: { paddingTop: 3 },
         tabBarStyle: { height: 68 + bottom },
       }}

@@ -25,7 +25,7 @@ export const adding = {
     await user.add('Mira', '+1 202 555 0143');
     await user.fillIn('Twin', '(202) 555-0143');
     await user.tap('save-contact');
-    await user.see(/Mira already has this number/);
+    await user.see(/already saved as Mira$/);
     await user.press('Open existing');
     await user.seeTimeline('Created');
     await user.back();
@@ -37,7 +37,7 @@ export const adding = {
   async 'an archived duplicate is offered for restoring'(user) {
     await user.startWith({ contacts: [contactRecord('Host', { left: -DAY })] });
     await user.fillIn('Someone', '555-0100');
-    await user.see('Host in the Archive has this number.');
+    await user.see('This number is in the Archive as Host');
     await user.press('Restore');
     await user.seeRows('Host');
   },

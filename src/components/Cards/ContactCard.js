@@ -6,7 +6,6 @@ import { formatPhone } from '../../rules/numbers';
 import { highlightName, highlightPhone } from '../../rules/search/highlight';
 import { Touchable } from '../Buttons/Touchable';
 import { Avatar } from '../Icons/Avatar';
-import { Column } from '../Layout/Column';
 import { Row } from '../Layout/Row';
 import { Highlighted } from '../Texts/Highlighted';
 import { Text } from '../Texts/Text';
@@ -21,10 +20,14 @@ const Surface = styled(Row)`
 
 const Main = styled(Touchable)`
   flex: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  padding: 10px;
+  gap: 3px;
+  padding: 10px 10px 10px 68px;
+`;
+
+// Over the button rather than in it, so initials are no part of its name.
+const AvatarSlot = styled.View`
+  position: absolute;
+  left: 10px;
 `;
 
 /** `words` are the query's, to highlight. `children` is the button at the right. */
@@ -44,27 +47,27 @@ export const ContactCard = ({
   return (
     <Surface testID={testID} $soon={soon} $gap={0}>
       <Main aria-label={spoken.filter(Boolean).join(', ')} {...press}>
-        <Avatar name={name} />
-        <Column $fill $gap={3}>
-          <Text $bold>
-            {words.length > 0 ? (
-              <Highlighted runs={highlightName(name, words)} />
-            ) : (
-              name
-            )}
-          </Text>
-          <Text $tone="accent">
-            {byNumber ? (
-              <Highlighted
-                runs={highlightPhone(shown, phone, words, device.region())}
-              />
-            ) : (
-              shown
-            )}
-          </Text>
-          <ContactStatus labelId={labelId} status={status} soon={soon} />
-        </Column>
+        <Text $bold>
+          {words.length > 0 ? (
+            <Highlighted runs={highlightName(name, words)} />
+          ) : (
+            name
+          )}
+        </Text>
+        <Text $tone="accent">
+          {byNumber ? (
+            <Highlighted
+              runs={highlightPhone(shown, phone, words, device.region())}
+            />
+          ) : (
+            shown
+          )}
+        </Text>
+        <ContactStatus labelId={labelId} status={status} soon={soon} />
       </Main>
+      <AvatarSlot pointerEvents="none">
+        <Avatar name={name} />
+      </AvatarSlot>
       {children}
     </Surface>
   );

@@ -23,7 +23,7 @@ const Fitted = styled(Row)`
 export const ContactStatus = ({ labelId, status, soon }) => {
   const label = labelById(labelId);
   return (
-    <Row $wrap $gap={6}>
+    <Fitted $wrap $gap={6}>
       {label && (
         <Tag $size={12} $bold $tone="onLabel" $color={label.color}>
           {label.name}
@@ -35,6 +35,6 @@ export const ContactStatus = ({ labelId, status, soon }) => {
           {status}
         </Status>
       </Fitted>
-    </Row>
+    </Fitted>
   );
 };

@@ -30,7 +30,7 @@ export const SearchBox = ({ value, onChange, onFocus }) => (
     <Input
       testID="search-input"
       aria-label="Search by name or number"
-      placeholder="Name or number"
+      placeholder="Search"
       placeholderTextColor={useTheme().colors.muted}
       value={value}
       onChangeText={onChange}

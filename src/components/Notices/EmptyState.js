@@ -9,10 +9,10 @@ const Centered = styled(Column)`
   justify-content: center;
 `;
 
-/** `compact` leaves room under it, and stays above an open keyboard. */
-export const EmptyState = ({ icon, title, hint, compact, children }) => (
-  <Centered $compact={compact} $padding={compact ? 12 : 24} $gap={12}>
-    <Icon name={icon} size={compact ? 48 : 120} />
+/** With no icon it is compact, so what follows stays above a keyboard. */
+export const EmptyState = ({ icon, title, hint, children }) => (
+  <Centered $compact={!icon} $padding={icon ? 24 : 0} $gap={12}>
+    {icon && <Icon name={icon} size={120} />}
     <Text $size={20} $bold $center role="heading">
       {title}
     </Text>

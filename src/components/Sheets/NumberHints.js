@@ -14,11 +14,11 @@ export const NumberHints = ({
   onRestore,
 }) => {
   if (activeTwin) {
-    const ask = insist ? ' Choose one to go on.' : '';
+    const ask = insist ? 'Choose one to go on. ' : '';
     return (
       <Banner
         icon="content-duplicate"
-        text={`${activeTwin.name} already has this number.${ask}`}
+        text={`${ask}This number is already saved as ${activeTwin.name}`}
       >
         <Button
           label="Open existing"
@@ -42,7 +42,7 @@ export const NumberHints = ({
         <Row>
           <Column $fill>
             <Text $size={14} $tone="muted">
-              {archivedTwin.name} in the Archive has this number.
+              This number is in the Archive as {archivedTwin.name}
             </Text>
           </Column>
           <Button

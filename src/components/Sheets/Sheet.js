@@ -3,17 +3,29 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { IconButton } from '../Buttons/IconButton';
 import { Column } from '../Layout/Column';
 import { Row } from '../Layout/Row';
 import { Text } from '../Texts/Text';
 
 const ANIMATION = { duration: 200 };
-// Stays open, so that `onStray` decides.
 const OPEN_INDEX = 0;
+
+const TitleRow = styled(Row)`
+  padding: 12px 16px 6px;
+  background-color: ${({ theme }) => theme.colors.page};
+`;
+
+const Title = styled(Text)`
+  flex-grow: 1;
+`;
+
+const Body = styled(Column)`
+  padding: 0px 16px 16px;
+`;
 
 /**
  * `control` is from useSheet. `onStray` takes over the exits that can happen by
@@ -78,20 +90,19 @@ export const Sheet = ({ control, title, action, onStray, children }) => {
         aria-label={title}
         onAccessibilityEscape={leave}
         keyboardShouldPersistTaps="always"
+        stickyHeaderIndices={[0]}
         contentContainerStyle={{ paddingBottom: bottom }}
       >
-        <Column $padding={16} $gap={10}>
-          <Row $gap={4}>
-            <Column $fill>
-              <Text $size={20} $bold role="heading">
-                {title}
-              </Text>
-            </Column>
+        <View>
+          <TitleRow $wrap $gap={4} $justify="flex-end">
+            <Title $size={20} $bold role="heading">
+              {title}
+            </Title>
             <IconButton icon="close" label="Cancel" onPress={control.cancel} />
             {action}
-          </Row>
-          {children}
-        </Column>
+          </TitleRow>
+        </View>
+        <Body $gap={12}>{children}</Body>
       </BottomSheetScrollView>
     </BottomSheet>
   );

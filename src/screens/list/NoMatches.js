@@ -10,7 +10,7 @@ export const NoMatches = ({ search, renderSuggestion, onClear, onAdd }) => {
   const draft = { ...draftFromWords(words), labelId: labelById(chip)?.id };
   return (
     <Column $gap={10}>
-      <EmptyState compact icon="magnify-close" title="Nothing matches">
+      <EmptyState title="Nothing matches">
         <Button label="Clear filters" kind="outlined" onPress={onClear} />
       </EmptyState>
       {suggestions.length > 0 && <Caption>Did you mean</Caption>}

@@ -10,6 +10,7 @@ const Line = styled(Row)`
   min-height: ${({ theme, $open }) => ($open ? theme.touch : 0)}px;
   padding: 0px 12px;
   row-gap: 0px;
+  align-content: center;
 `;
 
 /** The result count, and the way to every match that is out of sight. */
