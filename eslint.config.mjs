@@ -105,6 +105,8 @@ export default [
   },
   {
     files: ['**/*.test.js', 'testing/**'],
-    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    languageOptions: {
+      globals: { ...globals.jest, ...globals.node, setTimeZone: 'readonly' },
+    },
   },
 ];

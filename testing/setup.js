@@ -2,3 +2,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Seeded, so that a failure repeats.
+require('fast-check').configureGlobal({
+  seed: Number(process.env.SEED ?? 2027),
+  numRuns: 300,
+});

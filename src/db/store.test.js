@@ -1,0 +1,219 @@
+import fc from 'fast-check';
+import { contactRecord, eventRecords } from '../../testing/records';
+import { LABELS } from '../config/labels';
+import { createMemoryStorage } from '../services/standIns/storage';
+import { emptyData } from './format';
+import released from './samples/format-1.json';
+import { createStore } from './store';
+
+const contacts = [contactRecord('Mira'), contactRecord('Host')];
+
+const storageWith = async (data) => {
+  const storage = createMemoryStorage();
+  const store = createStore(storage);
+  await store.save({ ...(await store.load()), ...data });
+  return storage;
+};
+
+/** Loads and saves, as a launch does. */
+const reopen = async (storage) => {
+  const store = createStore(storage);
+  const data = await store.load();
+  await store.save(data);
+  return data;
+};
+
+const keys = (storage) => [...storage.values.keys()].sort();
+const sideTexts = (storage) =>
+  keys(storage)
+    .filter((key) => key.startsWith('damaged.'))
+    .map((key) => storage.values.get(key));
+
+test('a first launch writes the four keys, with labels and a version', async () => {
+  const storage = await storageWith({});
+  expect(keys(storage)).toEqual(['contacts', 'events', 'labels', 'settings']);
+  expect(JSON.parse(storage.values.get('labels'))).toEqual(LABELS);
+  expect(JSON.parse(storage.values.get('settings')).formatVersion).toBe(1);
+});
+
+test('the released format opens whole', async () => {
+  const storage = createMemoryStorage(released);
+  const data = await reopen(storage);
+  const { formatVersion, ...settings } = JSON.parse(released.settings);
+  expect(data).toEqual({
+    contacts: JSON.parse(released.contacts),
+    events: [
+      ...JSON.parse(released['events.0']),
+      ...JSON.parse(released['events.1']),
+    ],
+    settings,
+    labels: JSON.parse(released.labels),
+  });
+  expect(data.contacts).toHaveLength(3);
+  expect(sideTexts(storage)).toEqual([]);
+});
+
+test('a newer format is refused', async () => {
+  const storage = createMemoryStorage({
+    settings: '{"formatVersion":2}',
+    contacts: '{"new":1}',
+  });
+  await expect(reopen(storage)).rejects.toMatchObject({
+    reason: 'newer-format',
+  });
+  expect(keys(storage)).toEqual(['contacts', 'settings']);
+});
+
+describe.each([
+  ['contacts', '[{"id":"a","na'],
+  ['contacts', '{"id":"a"}'],
+  ['contacts', ''],
+  ['events', 'null'],
+  ['settings', '{"remindersEn'],
+  ['settings', '[]'],
+  ['settings', '{"premiumActive":"yes"}'],
+  ['labels', '[{"id":"dat'],
+])('%s holding %j', (key, text) => {
+  test('is set aside, and costs no other key', async () => {
+    const storage = await storageWith({ contacts });
+    storage.values.set(key, text);
+    await reopen(storage);
+    const empty = emptyData();
+    expect(await reopen(storage)).toEqual({
+      ...empty,
+      contacts: key === 'contacts' ? [] : contacts,
+      settings: { ...empty.settings, unseenDamage: true },
+    });
+    expect(sideTexts(storage)).toEqual([text]);
+  });
+
+  test('is still set aside if the first write fails', async () => {
+    const storage = createMemoryStorage({ [key]: text });
+    jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('full'));
+    const store = createStore(storage);
+    const data = await store.load();
+    await expect(store.save(data)).rejects.toThrow('full');
+    await store.save(data);
+    expect(sideTexts(storage)).toEqual([text]);
+  });
+});
+
+test('a second damage does not replace the first, and clear removes both', async () => {
+  const storage = createMemoryStorage({ contacts: 'first' });
+  await reopen(storage);
+  storage.values.set('contacts', 'second');
+  await reopen(storage);
+  expect(sideTexts(storage).sort()).toEqual(['first', 'second']);
+  await createStore(storage).clear();
+  expect(keys(storage)).toEqual([]);
+});
+
+test('bad records do not cost the good ones, and are mended if they can be', async () => {
+  const bad = [
+    null,
+    7,
+    { ...contacts[0], expiresAt: 'soon' },
+    { ...contacts[1], callCount: -1 },
+  ];
+  const storage = await storageWith({ contacts: [contacts[0], ...bad] });
+  expect((await reopen(storage)).contacts).toEqual(contacts);
+  expect(sideTexts(storage)).toEqual([JSON.stringify(bad)]);
+});
+
+test('changed labels are reseeded', async () => {
+  const storage = createMemoryStorage({ labels: '[]' });
+  await reopen(storage);
+  expect(JSON.parse(storage.values.get('labels'))).toEqual(LABELS);
+});
+
+describe('a large list', () => {
+  const events = eventRecords(20_000, 'id-Mira');
+
+  test('of 100,000 events survives a restart', async () => {
+    const many = eventRecords(100_000, 'id-Mira');
+    const data = await reopen(await storageWith({ events: many }));
+    expect(JSON.stringify(data.events) === JSON.stringify(many)).toBe(true);
+    expect(data.settings.unseenDamage).toBeUndefined();
+  });
+
+  test('is measured in bytes, not characters', async () => {
+    const wide = Array(2300).fill(contactRecord('林'.repeat(60), { id: 'a' }));
+    expect(JSON.stringify(wide).length).toBeLessThan(1e6);
+    expect((await storageWith({ contacts: wide })).values.get('contacts')).toBe(
+      '{"parts":3}',
+    );
+  });
+
+  test.each([
+    ['a missing part', (values) => values.delete('events.3'), 19_000],
+    ['a missing last part', (values) => values.delete('events.19'), 19_000],
+    ['a truncated part', (values) => values.set('events.3', '[{"id'), 19_000],
+    ['a truncated count', (values) => values.set('events', '{"par'), 20_000],
+    ['a missing count', (values) => values.delete('events'), 20_000],
+  ])('with %s keeps the rest and says so', async (_, harm, left) => {
+    const storage = await storageWith({ events });
+    harm(storage.values);
+    await reopen(storage);
+    const data = await reopen(storage);
+    expect([data.events.length, data.settings.unseenDamage]).toEqual([
+      left,
+      true,
+    ]);
+    expect(sideTexts(storage)).toHaveLength(1);
+  });
+
+  test('takes one write, of only the part that changed', async () => {
+    const storage = await storageWith({ events: events.slice(0, -1) });
+    const store = createStore(storage);
+    const data = await store.load();
+    const write = jest.spyOn(storage, 'setMany');
+    await store.save({
+      ...data,
+      contacts,
+      events: [...data.events, events.at(-1)],
+    });
+    expect(
+      write.mock.calls.map(([entries]) => Object.keys(entries).sort()),
+    ).toEqual([['contacts', 'events', 'events.19']]);
+  });
+
+  test('reads back as last saved, however it grows, shrinks or fails', () => {
+    const change = fc.record({
+      from: fc.constantFrom(0, 1, 1000),
+      to: fc.constantFrom(0, 3000, 9500, 10_000, 12_000),
+      fault: fc.constantFrom('none', 'none', 'setMany', 'removeMany', 'reply'),
+    });
+    return fc.assert(
+      fc.asyncProperty(
+        fc.array(change, { minLength: 4, maxLength: 6 }),
+        async (changes) => {
+          const disk = createMemoryStorage();
+          const storage = { ...disk };
+          const store = createStore(storage);
+          const data = await store.load();
+          const fail = () => Promise.reject(new Error('failed'));
+          for (const { from, to, fault } of changes) {
+            Object.assign(storage, disk, { [fault]: fail });
+            if (fault === 'reply')
+              storage.setMany = (entries) => disk.setMany(entries).then(fail);
+            const next = events.slice(from, to);
+            const saved = await store.save({ ...data, events: next }).then(
+              () => true,
+              () => false,
+            );
+            expect(saved).toBe(fault === 'none' || fault === 'removeMany');
+            if (!saved) continue;
+            const read = await createStore(disk).load();
+            expect(
+              JSON.stringify(read) ===
+                JSON.stringify({ ...data, events: next }),
+            ).toBe(true);
+            if (fault === 'none' && next.length < 5000)
+              expect(keys(disk)).toHaveLength(4);
+          }
+        },
+      ),
+      { numRuns: 25 },
+    );
+  });
+});

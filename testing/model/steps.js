@@ -1,0 +1,96 @@
+import fc from 'fast-check';
+import { TIMERS } from '../../src/config/timers';
+import { DAY, HOUR, MINUTE } from '../records';
+
+const often = (weight, arbitrary) => ({ weight, arbitrary });
+const step = (type, fields) =>
+  fc.record({ type: fc.constant(type), ...fields });
+
+const timer = fc.constantFrom(...TIMERS);
+const customTimer = fc
+  .integer({ min: 1, max: 365 })
+  .map((days) => ({ id: `${days}d`, add: { days }, custom: true }));
+// Picks a contact, or a notification, modulo how many there are.
+const pick = fc.nat(999);
+const mostly = fc.constantFrom(true, true, true, false);
+
+const ownerStep = fc.oneof(
+  often(6, step('add', { timer })),
+  often(
+    4,
+    step('renew', { pick, timer: fc.oneof(often(4, timer), customTimer) }),
+  ),
+  often(
+    4,
+    step('tap', {
+      pick,
+      action: fc.constantFrom(undefined, 'save', 'extend', 'extend'),
+      twice: fc.boolean(),
+    }),
+  ),
+  ...['edit', 'archive', 'remove', 'call', 'message', 'saveToPhone'].map(
+    (type) => step(type, { pick }),
+  ),
+  step('reminders', { on: mostly }),
+);
+
+const anyStep = fc.oneof(
+  often(30, ownerStep),
+  // The background task runs at the same time.
+  often(6, step('race', { inner: ownerStep, backgroundFirst: fc.boolean() })),
+  // The process dies after this many calls and replies.
+  often(6, step('crash', { inner: ownerStep, after: fc.nat(10) })),
+  often(
+    10,
+    step('jump', {
+      ms: fc.constantFrom(
+        MINUTE,
+        HOUR,
+        DAY,
+        3 * DAY,
+        4 * DAY,
+        8 * DAY,
+        -HOUR,
+        -5 * DAY,
+      ),
+      // Android may hold back what is due, and the app may be asleep.
+      deliver: fc.boolean(),
+      wake: mostly,
+    }),
+  ),
+  often(
+    8,
+    step('flip', {
+      name: fc.constantFrom(
+        'writes',
+        'reads',
+        'scheduler',
+        'notifications',
+        'contacts',
+        'canCall',
+        'storeReachable',
+      ),
+      on: mostly,
+    }),
+  ),
+  often(4, step('restart')),
+  often(
+    2,
+    step('zone', {
+      zone: fc.constantFrom('UTC', 'America/New_York', 'Australia/Lord_Howe'),
+    }),
+  ),
+  often(2, step('premium', { paid: fc.boolean() })),
+  step('deleteAll', { really: fc.constantFrom(true, false, false) }),
+);
+
+export const STEPS_PER_RUN = 50;
+
+export const scenario = fc.record({
+  // Near the cap of 25, and past the limit of 50 notifications.
+  guests: fc.constantFrom(0, 3, 24, 25, 28),
+  steps: fc.array(anyStep, {
+    minLength: STEPS_PER_RUN,
+    maxLength: STEPS_PER_RUN,
+  }),
+});
