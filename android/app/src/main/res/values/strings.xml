@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TempContacts</string>
+    <string name="app_name">Temp Contacts</string>
 </resources>
