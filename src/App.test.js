@@ -1,7 +1,66 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { launchJestUser } from '../testing/jestUser';
 import { JOURNEYS } from '../testing/journeys';
+import { HOUR } from '../testing/records';
+import { createBilling } from './services/billing';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 test.each(JOURNEYS)('%s', async (_, run) => run(await launchJestUser()));
+
+test('a row offers its swipe actions to screen readers', async () => {
+  const user = await launchJestUser();
+  await user.add('Host', '5550100');
+  const row = screen.getByRole('button', { name: /^Host,/ });
+  expect(row.props.accessibilityActions.map(({ label }) => label)).toEqual([
+    'Call',
+    'Message',
+    'Archive now',
+  ]);
+  await act(async () =>
+    fireEvent(row, 'accessibilityAction', {
+      nativeEvent: { actionName: 'archive' },
+    }),
+  );
+  await user.see('No temporary contacts yet');
+});
+
+test('iOS reads out the result count', async () => {
+  const user = await launchJestUser();
+  await user.add('Host', '5550100');
+  await user.type('search-input', 'ho');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '1 result',
+  );
+});
+
+test('returning to the foreground archives what is due', async () => {
+  const user = await launchJestUser();
+  await user.add('Host', '5550100', '1h');
+  user.testPhone.world.setState({ clockOffset: HOUR });
+  const [, onChange] = AppState.addEventListener.mock.calls.at(-1);
+  await act(async () => onChange('active'));
+  await user.see('No temporary contacts yet');
+});
+
+test('a refusal of the contacts permission links to system settings', async () => {
+  const user = await launchJestUser();
+  await user.add('Host', '5550100');
+  await user.phone.set({ contacts: false });
+  await user.openRow('Host');
+  await user.tap('detail-save-to-phone');
+  await user.press('Open system settings');
+  expect(user.testPhone.world.getState().settingsOpened).toBe(true);
+});
+
+test('a build with no product id says that premium is not on sale', async () => {
+  const user = await launchJestUser(() => ({
+    billing: createBilling(undefined, {}),
+  }));
+  await user.tap('tab-settings');
+  await user.press('Buy Premium');
+  await user.see('Premium is not on sale in this build.');
+  await user.seeList('buy-premium');
+});

@@ -1,10 +1,5 @@
 // Drives the real screens under Jest. e2e/browserUser.js is its twin.
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { mapValues } from 'es-toolkit';
 import { App } from '../src/App';
 import { withShortcuts } from './journeys/shortcuts';
@@ -65,9 +60,7 @@ export const launchJestUser = async (adapt) => {
     },
     press: (name) =>
       fire(
-        screen
-          .findAllByRole('button', { name })
-          .then(([first]) => first),
+        screen.findAllByRole('button', { name }).then(([first]) => first),
         'press',
       ),
     type: (id, text) => fire(byId(id), 'changeText', text),

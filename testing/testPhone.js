@@ -12,7 +12,6 @@ export const createTestPhone = ({ now = () => Date.now(), values } = {}) => {
     region: () => 'US',
     timeZone: () => world.getState().timeZone,
     openSettings: () => world.setState({ settingsOpened: true }),
-    openLink: (openedLink) => world.setState({ openedLink }),
   };
   return {
     world,

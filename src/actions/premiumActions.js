@@ -25,7 +25,7 @@ export const createPremiumActions = ({ change, state, billing }) => {
 
   return {
     premiumOnSale: billing.onSale,
-    premiumOffer: () => billing.getOffer(),
+    premiumOffer: () => inTurn(() => billing.getOffer()),
     checkPremium: () => ask(() => billing.getStatus()),
     buyPremium: () => ask(() => billing.purchase()),
     restorePremium: () => ask(() => billing.restore()),

@@ -9,9 +9,15 @@ const OverlayContext = createContext();
  */
 export const useOverlay = () => useContext(OverlayContext);
 
-// What is covered is out of reach for screen readers and keyboards too.
+// What is covered is out of reach for screen readers and keyboards too. A
+// collapsable view would re-parent its native children each time that changes.
 const Layer = ({ covered, children }) => (
-  <View style={StyleSheet.absoluteFill} aria-hidden={covered} inert={covered}>
+  <View
+    collapsable={false}
+    style={StyleSheet.absoluteFill}
+    aria-hidden={covered}
+    inert={covered}
+  >
     {children}
   </View>
 );

@@ -41,7 +41,10 @@ const countByChip = (contacts) => {
   return counts;
 };
 
-const resultOf = (matches) => ({ matches, counts: countByChip(matches) });
+export const resultOf = (matches) => ({
+  matches,
+  counts: countByChip(matches),
+});
 
 /** Whatever matches all of `words` also matches `wider`. */
 const implies = (words, wider) =>

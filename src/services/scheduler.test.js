@@ -1,0 +1,181 @@
+// Runs the notification library's real JavaScript, validators included. Only
+// its native module is faked.
+import { fakeNativeModule, onPlatform } from '../../testing/onPlatform';
+import { contactRecord } from '../../testing/records';
+import { planNotifications } from '../rules/notificationPlan';
+
+jest.mock('./backgroundTask', () => ({}));
+
+const NAME = '<b>A & B</b>';
+const [reminder, expiry] = planNotifications(
+  { contacts: [contactRecord(NAME)], settings: { remindersEnabled: true } },
+  Date.now(),
+);
+const settle = () => new Promise((resolve) => setImmediate(resolve));
+
+const start = (os, answers) => {
+  const native = fakeNativeModule({
+    getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
+    ...answers,
+  });
+  return onPlatform(os, { NotifeeApiModule: native }, () => {
+    const { AppRegistry, DeviceEventEmitter } = require('react-native');
+    const headless = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+    const scheduler = require('./scheduler').createScheduler();
+    const events = require('react-native-notify-kit/dist/utils');
+    const foreground = events.kReactNativeNotifeeNotificationEvent;
+    return {
+      native,
+      scheduler,
+      schedule: ({ id, fireAt, title, body, actions }) =>
+        scheduler.schedule(id, fireAt, { title, body }, actions),
+      emitWhileOpen: (event) => DeviceEventEmitter.emit(foreground, event),
+      emitWhileClosed: (event) =>
+        os === 'ios'
+          ? DeviceEventEmitter.emit(
+              events.kReactNativeNotifeeNotificationBackgroundEvent,
+              event,
+            )
+          : headless.mock.calls.find(([name]) => name === foreground)[1]()(
+              event,
+            ),
+    };
+  });
+};
+
+test('Android gets escaped text, an inexact alarm and actions that open the app', async () => {
+  const { native, schedule } = start('android');
+  await schedule(reminder);
+  const [[notification, trigger]] = native.createTriggerNotification.mock.calls;
+  const opens = (id) => ({ pressAction: { id, launchActivity: 'default' } });
+  expect(notification).toMatchObject({
+    id: reminder.id,
+    title: '&lt;b&gt;A &amp; B&lt;/b&gt; expires in 3 days',
+    android: {
+      ...opens('default'),
+      smallIcon: 'ic_notification',
+      actions: [opens('extend'), opens('save')],
+    },
+  });
+  expect(native.createChannel).toHaveBeenCalledWith(
+    expect.objectContaining({
+      id: notification.android.channelId,
+      sound: 'default',
+    }),
+  );
+  const { AlarmType } = require('react-native-notify-kit');
+  expect(trigger).toMatchObject({
+    timestamp: reminder.fireAt,
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+test('iOS gets plain text, and a category on reminders only', async () => {
+  const { native, schedule } = start('ios');
+  await Promise.all([schedule(reminder), schedule(expiry)]);
+  const [first, second] = native.createTriggerNotification.mock.calls.map(
+    ([sent]) => sent,
+  );
+  expect(first.title).toBe(`${NAME} expires in 3 days`);
+  expect(second.ios.categoryId).toBeUndefined();
+  const actions = ['extend', 'save'].map((id) => ({ id, foreground: true }));
+  expect(native.setNotificationCategories.mock.calls).toMatchObject([
+    [[{ id: first.ios.categoryId, actions }]],
+  ]);
+});
+
+test('a channel that failed is made at the next try', async () => {
+  const { native, schedule } = start('android');
+  native.createChannel.mockRejectedValueOnce(new Error('busy'));
+  await expect(schedule(reminder)).rejects.toThrow('busy');
+  await schedule(reminder);
+  expect(native.createTriggerNotification).toHaveBeenCalledTimes(1);
+});
+
+test('a blocked Android channel counts as denied', async () => {
+  const { scheduler } = start('android', {
+    getNotificationSettings: async () => ({ authorizationStatus: 1 }),
+    isChannelBlocked: async () => true,
+  });
+  expect(await scheduler.permissionStatus()).toBe('denied');
+});
+
+describe.each(['android', 'ios'])('on %s', (os) => {
+  const notification = { id: reminder.id };
+  const extended = { notification, pressAction: { id: 'extend' } };
+  const [PRESS, ACTION_PRESS, DELIVERED] = [1, 2, 3];
+
+  const listen = (initial) => {
+    const run = start(os, { getInitialNotification: async () => initial });
+    const taps = [];
+    run.scheduler.onTap(async (tap) => taps.push(tap));
+    return { ...run, taps };
+  };
+
+  test('a time in the past rejects', () =>
+    expect(
+      start(os).schedule({ ...expiry, fireAt: Date.now() - 1 }),
+    ).rejects.toThrow(/future/));
+
+  test.each([
+    [-1, 'undetermined'],
+    [0, 'denied'],
+    [1, 'granted'],
+    [2, 'granted'],
+  ])('status %i is %s', async (authorizationStatus, expected) => {
+    const { scheduler } = start(os, {
+      getNotificationSettings: async () => ({ authorizationStatus }),
+    });
+    expect(await scheduler.permissionStatus()).toBe(expected);
+  });
+
+  test('lists what is pending and displayed, and cancels both kinds', async () => {
+    const { scheduler, native } = start(os, {
+      getTriggerNotificationIds: async () => ['a'],
+      getDisplayedNotifications: async () => [
+        { id: 'b', notification: { id: 'b' } },
+      ],
+    });
+    expect(await scheduler.list()).toEqual({
+      pending: ['a'],
+      displayed: ['b'],
+    });
+    await scheduler.cancel('b');
+    const ALL_KINDS = 0;
+    if (os === 'ios')
+      expect(native.cancelNotification).toHaveBeenCalledWith('b');
+    else
+      expect(native.cancelAllNotificationsWithIds).toHaveBeenCalledWith(
+        ['b'],
+        ALL_KINDS,
+        null,
+      );
+  });
+
+  test('a tap is relayed, and a delivery is not', () => {
+    const { emitWhileOpen, taps } = listen(null);
+    emitWhileOpen({ type: DELIVERED, detail: { notification } });
+    emitWhileOpen({
+      type: PRESS,
+      detail: { notification, pressAction: { id: 'default' } },
+    });
+    expect(taps).toEqual([{ id: reminder.id, action: undefined }]);
+  });
+
+  test('a tap on a closed app acts once, event first', async () => {
+    const { emitWhileClosed, taps } = listen({ notification });
+    emitWhileClosed({ type: ACTION_PRESS, detail: extended });
+    await settle();
+    expect(taps).toEqual([{ id: reminder.id, action: 'extend' }]);
+  });
+
+  test.each([extended, { notification }])(
+    'and once with the event last',
+    async (initial) => {
+      const { emitWhileClosed, taps } = listen(initial);
+      await settle();
+      emitWhileClosed({ type: ACTION_PRESS, detail: extended });
+      expect(taps.filter(({ action }) => action === 'extend')).toHaveLength(1);
+    },
+  );
+});
