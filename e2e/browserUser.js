@@ -14,7 +14,7 @@ const PHONE_CALLS = [
   'seed',
 ];
 
-const createBrowserUser = (page) => {
+export const createBrowserUser = (page) => {
   // Like a screen reader, it leaves out what is covered or on another tab.
   const reachable = (locator) =>
     locator.and(page.locator(':not([aria-hidden="true"] *):visible'));

@@ -40,7 +40,7 @@ for (const platform of ['android', 'ios']) {
       [],
     );
 
-    // The flags of React Native's own release build.
+    // The flags of the release builds; ios/.xcode.env turns the last one on.
     const flags = ['-emit-binary', '-O', '-w', '-output-source-map'];
     execFileSync(HERMESC, [...flags, '-out', `${bundle}.hbc`, bundle], {
       cwd: ROOT,

@@ -3,7 +3,7 @@ import { FIELD_CAPACITY, NAME_MAX_LENGTH } from '../config/limits';
 // Direction marks and zero-width spaces come along with pasted text. The two
 // joiners stay: emoji and Persian spelling need them.
 const STRAY_MARKS =
-  /[\u200B\u200E\u200F\u061C\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+  /[\u200B\u200E\u200F\u061C\u202A-\u202E\u2060-\u2069\uFEFF\uFFFF]/g;
 const VISIBLE = /[^\s\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
 
 const TOO_LONG = `Name is too long: use at most ${NAME_MAX_LENGTH} characters`;

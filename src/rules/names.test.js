@@ -3,6 +3,7 @@ import { initialsOf, readName } from './names';
 test.each([
   ['  Mira \n Vale ', 'Mira Vale'],
   ['\u2068Mira\u2069', 'Mira'],
+  ['Mi\uFFFFra', 'Mira'],
   ['Ine\u0301s', 'Inés'],
   ['👩‍🔧', '👩‍🔧'],
   ['🔧'.repeat(60), '🔧'.repeat(60)],

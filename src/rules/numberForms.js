@@ -47,7 +47,7 @@ export const internationalDigits = (phone, region) => {
 /** How the digits after a + are dialled inside their own country. */
 export const nationalForm = (digits) => {
   const plan = planOfInternational(digits);
-  return plan && plan.trunk + digits.slice(plan.code.length);
+  return plan ? plan.trunk + digits.slice(plan.code.length) : '';
 };
 
 export const parseInRegion = (phone, region) => {

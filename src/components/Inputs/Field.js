@@ -31,9 +31,11 @@ export const Field = ({ label, error, Input = TextInput, ...props }) => {
         {...props}
       />
       {/* Always there, so an error does not move the controls under a thumb. */}
-      <Text $size={13} $tone="danger" aria-live="polite">
-        {error || '\u00A0'}
-      </Text>
+      <Column aria-live="polite">
+        <Text $size={13} $tone="danger">
+          {error || '\u00A0'}
+        </Text>
+      </Column>
     </Column>
   );
 };

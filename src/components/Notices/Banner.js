@@ -14,8 +14,8 @@ export const Banner = ({ icon, text, children, ...props }) => (
   <Surface $padding={12} $gap={10} {...props}>
     <Row>
       <Icon name={icon} size={20} tone="warning" />
-      <Column $fill>
-        <Text $size={15} $bold $tone="warning" aria-live="polite">
+      <Column $fill aria-live="polite">
+        <Text $size={15} $bold $tone="warning">
           {text}
         </Text>
       </Column>

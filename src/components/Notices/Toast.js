@@ -31,8 +31,8 @@ const Message = ({ message: { message, type } }) => {
   return (
     <Surface $top={useSafeAreaInsets().top} $failed={failed} role="alert">
       <Icon name={failed ? 'alert-circle' : 'check-circle'} tone="page" />
-      <Column $fill>
-        <Text $bold $tone="page" aria-live="polite">
+      <Column $fill aria-live="polite">
+        <Text $bold $tone="page">
           {message}
         </Text>
       </Column>

@@ -55,7 +55,6 @@ const foldCharacter = (character) => {
     return String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA);
   }
   const plain = character
-    .toLowerCase()
     .normalize('NFD')
     .replace(ACCENTS, '')
     .replace(SEPARATORS, '')
@@ -63,16 +62,32 @@ const foldCharacter = (character) => {
   return VARIANTS.get(plain) ?? deburr(toLatinDigits(plain));
 };
 
-// Indexed by code point. Folding a character is slow, but few are in use.
-const folded = [];
-
-export const fold = (text) => {
-  const normal = text.normalize('NFKC');
-  let result = '';
-  for (let index = 0; index < normal.length; index += 1) {
-    const code = normal.codePointAt(index);
-    if (code > 0xffff) index += 1;
-    result += folded[code] ??= foldCharacter(String.fromCodePoint(code));
+// Folding a character is slow, but few are in use.
+const folded = new Map();
+const foldKnown = (character) => {
+  let result = folded.get(character);
+  if (result === undefined) {
+    result = foldCharacter(character);
+    folded.set(character, result);
   }
   return result;
 };
+
+// A noncharacter, which no stored name holds.
+const BETWEEN_TEXTS = '\uFFFF';
+
+// Skips the common letters that fold to themselves.
+const MAY_CHANGE =
+  /[^a-z0-9а-ик-яα-ρσ-ω\u062A-\u063A\u0641-\u0648\u4E00-\u9FFF\uFFFF\uD800-\uDBFF]|[\uD800-\uDBFF][\uDC00-\uDFFF]?/g;
+
+/** Folds many texts as one string, which keeps the work in native code. */
+export const foldAll = (texts) =>
+  texts
+    .join(BETWEEN_TEXTS)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll(' ', '')
+    .replace(MAY_CHANGE, foldKnown)
+    .split(BETWEEN_TEXTS);
+
+export const fold = (text) => foldAll([text]).join('');

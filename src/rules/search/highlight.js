@@ -1,5 +1,5 @@
-import { fold } from './fold';
-import { keyOf, NATIONAL_START } from './keys';
+import { foldAll } from './fold';
+import { NATIONAL_START, phoneKeyOf } from './keys';
 
 // What is drawn as one character: a flag, or a base with its marks, skin tone
 // and joined parts. A highlight never splits one.
@@ -9,7 +9,7 @@ const CLUSTER =
 /** Splits `shown` into runs, { text, matched }, by where needles lie in it. */
 const toRuns = (shown, findNeedles) => {
   const clusters = shown.match(CLUSTER) ?? [];
-  const folds = clusters.map(fold);
+  const folds = foldAll(clusters);
   const whole = folds.join('');
   const spans = findNeedles(whole)
     .map((needle) => [whole.indexOf(needle), needle.length])
@@ -41,7 +41,7 @@ const longestEndWithin = (needle, digits) => {
 };
 
 export const highlightPhone = (shown, phone, words, region) => {
-  const key = keyOf({ name: '', phone }, region);
+  const key = phoneKeyOf(phone, region);
   return toRuns(shown, (digits) =>
     words
       .flatMap(({ needles }) => needles)

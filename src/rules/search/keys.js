@@ -7,18 +7,22 @@ import {
   planOfInternational,
   planOfRegion,
 } from '../numberForms';
-import { fold } from './fold';
+import { foldAll } from './fold';
 
 // Folding removes both, so no query can contain them.
-export const FIELD_BREAK = '\n';
+const FIELD_BREAK = '\n';
 export const NATIONAL_START = '\t';
 
-export const keyOf = ({ name, phone }, region) => {
+export const phoneKeyOf = (phone, region) => {
   const digits = internationalDigits(phone, region);
-  if (digits === undefined) return fold(name) + NATIONAL_START + phone;
+  if (digits === undefined) return NATIONAL_START + phone;
   const plusForm = phone[0] === '+' ? '' : `${FIELD_BREAK}+${digits}`;
-  const national = FIELD_BREAK + (nationalForm(digits) ?? '');
-  return fold(name) + FIELD_BREAK + phone + plusForm + national;
+  return FIELD_BREAK + phone + plusForm + FIELD_BREAK + nationalForm(digits);
+};
+
+export const keysOf = (contacts, region) => {
+  const names = foldAll(contacts.map(({ name }) => name));
+  return contacts.map(({ phone }, at) => names[at] + phoneKeyOf(phone, region));
 };
 
 const NORTH_AMERICA = '1';

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit/function/memoize';
-import { cachePerObject } from '../cachePerObject';
-import { keyOf } from './keys';
+import { LABELS } from '../../config/labels';
+import { keysOf } from './keys';
 import { findTypos } from './typos';
 
 export const ALL_LABELS = 'all';
@@ -12,39 +12,45 @@ export const underChip = (contact, chip) =>
   chip === ALL_LABELS || chipOf(contact) === chip;
 
 // Kept per contact, so changing one does not refold the rest.
-const entryMakerFor = memoize((region) =>
-  cachePerObject((contact) => ({ contact, key: keyOf(contact, region) })),
-);
+const knownEntriesIn = memoize(() => new WeakMap());
 
-// Plain loops: Hermes has no JIT, so a callback per contact would be most of
-// the cost.
+const entriesOf = (contacts, region) => {
+  const known = knownEntriesIn(region);
+  const entries = contacts.map(known.get, known);
+  const fresh = contacts.filter((_, at) => !entries[at]);
+  const keys = keysOf(fresh, region);
+  let next = 0;
+  return entries.map((entry, at) => {
+    if (entry) return entry;
+    const contact = contacts[at];
+    const made = { contact, key: keys[next++] };
+    known.set(contact, made);
+    return made;
+  });
+};
+
 const narrow = (entries, { needles }) => {
-  const kept = [];
-  for (let index = 0; index < entries.length; index += 1) {
-    const entry = entries[index];
-    for (let each = 0; each < needles.length; each += 1) {
-      if (entry.key.includes(needles[each])) {
-        kept.push(entry);
-        break;
-      }
+  const [first] = needles;
+  const count = needles.length;
+  return entries.filter(({ key }) => {
+    if (key.includes(first)) return true;
+    for (let at = 1; at < count; at += 1) {
+      if (key.includes(needles[at])) return true;
     }
-  }
-  return kept;
+    return false;
+  });
 };
 
-const countByChip = (contacts) => {
-  const counts = { [ALL_LABELS]: contacts.length };
-  for (let index = 0; index < contacts.length; index += 1) {
-    const chip = contacts[index].labelId ?? NO_LABEL;
-    counts[chip] = (counts[chip] ?? 0) + 1;
-  }
-  return counts;
-};
+const CHIPS = [NO_LABEL, ...LABELS.map(({ id }) => id)];
 
-export const resultOf = (matches) => ({
-  matches,
-  counts: countByChip(matches),
-});
+export const resultOf = (matches) => {
+  const counts = { [ALL_LABELS]: matches.length };
+  for (const chip of CHIPS) counts[chip] = 0;
+  matches.forEach(({ labelId }) => {
+    counts[labelId ?? NO_LABEL] += 1;
+  });
+  return { matches, counts };
+};
 
 /** Whatever matches all of `words` also matches `wider`. */
 const implies = (words, wider) =>
@@ -62,7 +68,7 @@ export const createSearch = (contacts, region) => {
   const steps = [];
 
   const prepare = () => {
-    steps[0] ??= { words: [], entries: contacts.map(entryMakerFor(region)) };
+    steps[0] ??= { words: [], entries: entriesOf(contacts, region) };
   };
 
   const stepFor = (words) => {
@@ -82,7 +88,7 @@ export const createSearch = (contacts, region) => {
     everything,
     prepare,
 
-    /** { matches, counts }, with a count for each chip that has a match. */
+    /** { matches, counts }, with a count for each chip. */
     find(words) {
       if (words.length === 0) return everything;
       const step = stepFor(words);

@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton } from '../../components/Buttons/IconButton';
 import { ContactCard } from '../../components/Cards/ContactCard';
@@ -15,6 +15,13 @@ export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
   const [swiped, setSwiped] = useState(false);
   const onOpening = useCallback(() => setSwiped(true), []);
   const onClosed = useCallback(() => setSwiped(false), []);
+
+  // During a search a row is reused for whoever takes its place.
+  const shownId = useRef(contact.id);
+  useEffect(() => {
+    if (swiped && shownId.current !== contact.id) swipeable.current.close();
+    shownId.current = contact.id;
+  }, [swiped, contact.id]);
 
   const renderActions = useCallback(
     () => (

@@ -1,5 +1,4 @@
-import { useEffect, useRef } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Buttons/Button';
 import { IconButton } from '../../components/Buttons/IconButton';
 import { SearchBox } from '../../components/Inputs/SearchBox';
@@ -10,6 +9,7 @@ import { useAppState } from '../../providers/AppProvider';
 import { NO_FILTER, useFilters } from '../../providers/FilterProvider';
 import { ALL_LABELS } from '../../rules/search/search';
 import { describeStatus } from '../../rules/wording';
+import { ContactList } from './ContactList';
 import { FilterChips } from './FilterChips';
 import { DamageNotice, RemindersOff } from './ListNotices';
 import { NoMatches } from './NoMatches';
@@ -25,16 +25,10 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const filters = useFilters();
   const search = useListSearch(tab);
   const now = useAppState((state) => state.now);
-  const { query, chip, words } = search;
-
-  const list = useRef();
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query, chip]);
+  const { query, words } = search;
 
   const renderRow = (contact, testID) => (
     <Row
-      key={contact.id}
       testID={testID}
       contact={contact}
       words={words}
@@ -79,20 +73,11 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
           navigation.navigate(other);
         }}
       />
-      <FlatList
-        ref={list}
-        testID="contact-list"
-        data={search.shown}
-        renderItem={({ item }) => (
-          <View style={styles.row}>{renderRow(item, 'contact-row')}</View>
-        )}
-        ListHeaderComponent={isHome ? DamageNotice : null}
-        ListEmptyComponent={whenEmpty}
-        initialNumToRender={8}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={styles.rows}
+      <ContactList
+        search={search}
+        renderRow={(contact) => renderRow(contact, 'contact-row')}
+        header={isHome ? DamageNotice : null}
+        whenEmpty={whenEmpty}
       />
       {isHome && (
         <IconButton
@@ -111,9 +96,6 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  // The bottom padding lets the last row scroll clear of the add button.
-  rows: { flexGrow: 1, paddingHorizontal: 10, paddingBottom: 92 },
-  row: { paddingVertical: 5 },
   add: {
     position: 'absolute',
     right: 16,

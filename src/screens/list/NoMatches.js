@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { Button } from '../../components/Buttons/Button';
 import { Column } from '../../components/Layout/Column';
 import { EmptyState } from '../../components/Notices/EmptyState';
@@ -14,7 +15,9 @@ export const NoMatches = ({ search, renderSuggestion, onClear, onAdd }) => {
         <Button label="Clear filters" kind="outlined" onPress={onClear} />
       </EmptyState>
       {suggestions.length > 0 && <Caption>Did you mean</Caption>}
-      {suggestions.map(renderSuggestion)}
+      {suggestions.map((contact, place) => (
+        <Fragment key={place}>{renderSuggestion(contact)}</Fragment>
+      ))}
       {words.length > 0 && (
         <Button
           icon="plus"
