@@ -86,6 +86,7 @@ const tour = async (user, people, look) => {
   await user.type('phone-input', '202-555-0166 x12');
   await look('error');
   await user.press('Cancel');
+  await user.press('Discard');
 
   await user.openRow(people[0][0]);
   await user.tap('detail-call');

@@ -12,6 +12,12 @@ import {
 const sameRecords = (a, b) =>
   a.length === b.length && a.every((record, index) => record === b[index]);
 
+// Encoding a megabyte costs more than writing it, so ASCII is only counted.
+const byteLength = (text) => {
+  const wide = text.replace(/[ -~]+/g, '');
+  return text.length - wide.length + new TextEncoder().encode(wide).length;
+};
+
 const encodeList = (key, list, partsOnDisk = []) => {
   const entries = {};
   const parts = chunk(list, RECORDS_PER_PART).map((records, index) => {
@@ -29,7 +35,7 @@ const encodeList = (key, list, partsOnDisk = []) => {
         entries[partKey(key, index)] ?? JSON.stringify(records),
     );
     const whole = `[${texts.map((text) => text.slice(1, -1)).join(',')}]`;
-    if (new TextEncoder().encode(whole).length <= MAX_VALUE_BYTES) {
+    if (byteLength(whole) <= MAX_VALUE_BYTES) {
       return { entries: { [key]: whole } };
     }
   }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { ConfirmModal } from '../components/Modals/ConfirmModal';
 import { showRefusal, showToast } from '../components/Notices/Toast';
 import { ContactSheet } from '../components/Sheets/ContactSheet';
@@ -89,8 +90,10 @@ export const useContactCommands = (navigation) => {
   const open = useOverlay();
   const attempt = useAttempt();
   return useMemo(() => {
-    const showContact = (contactId) =>
+    const showContact = (contactId) => {
+      Keyboard.dismiss();
       navigation.navigate('Detail', { contactId });
+    };
     return createCommands({ app, open, attempt, showContact });
   }, [app, open, attempt, navigation]);
 };

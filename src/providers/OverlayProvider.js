@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 const OverlayContext = createContext();
 
@@ -30,6 +30,7 @@ export const OverlayProvider = ({ children }) => {
   const open = useCallback(
     (Component, props) =>
       new Promise((resolve) => {
+        Keyboard.dismiss();
         const key = (lastKey += 1);
         const onDone = (answer) => {
           setOverlays((all) => all.filter((each) => each.key !== key));

@@ -90,6 +90,7 @@ export const adding = {
     await user.see(/Too long: use at most 20 digits/);
     user.expect(await user.isDisabled('save-contact')).toBe(true);
     await user.press('Cancel');
+    await user.press('Discard');
     await user.type('search-input', 'ab'.repeat(5e5));
     await user.see('Nothing matches');
   },

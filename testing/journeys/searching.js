@@ -97,6 +97,19 @@ export const searching = {
   ...onTab('active', 1, 'Archive'),
   ...onTab('archive', -1, 'Active'),
 
+  async 'No label is offered only while labels are mixed'(user) {
+    await user.add('Mira', '5550101', '1d', 'dating');
+    await user.seeRows('Mira');
+    await user.seeList('filter-none');
+    await user.add('Host', '5550102');
+    await user.seeList('filter-none', /^No label1$/);
+    await user.openRow('Mira');
+    await user.press('Archive now');
+    await user.back();
+    await user.seeRows('Host');
+    await user.seeList('filter-none');
+  },
+
   async 'saving or restoring lifts the filters that would hide it'(user) {
     await user.startWith({ contacts: people(-1) });
     await user.seeList('filter-none');

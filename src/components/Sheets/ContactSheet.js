@@ -77,7 +77,7 @@ export const ContactSheet = ({ contact, draft, onDone }) => {
     <Sheet
       control={sheet}
       title={contact ? 'Edit contact' : 'New contact'}
-      onStray={form.dirty ? askToDiscard : undefined}
+      onLeave={form.dirty ? askToDiscard : undefined}
       // In the title row, where no keyboard can cover it.
       action={
         <Button

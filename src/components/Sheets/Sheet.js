@@ -28,13 +28,13 @@ const Body = styled(Column)`
 `;
 
 /**
- * `control` is from useSheet. `onStray` takes over the exits that can happen by
- * accident, a tap outside and Android's back, and turns off swiping down.
+ * `control` is from useSheet. `onLeave` decides in place of closing on Cancel, a
+ * tap outside or Android's back, and turns off swiping down.
  */
-export const Sheet = ({ control, title, action, onStray, children }) => {
+export const Sheet = ({ control, title, action, onLeave, children }) => {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const leave = onStray ?? control.cancel;
+  const leave = onLeave ?? control.cancel;
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -53,11 +53,11 @@ export const Sheet = ({ control, title, action, onStray, children }) => {
         disappearsOnIndex={-1}
         opacity={0.6}
         accessible={false}
-        pressBehavior={onStray ? OPEN_INDEX : 'close'}
-        onPress={onStray}
+        pressBehavior={onLeave ? OPEN_INDEX : 'close'}
+        onPress={onLeave}
       />
     ),
-    [onStray],
+    [onLeave],
   );
 
   return (
@@ -66,7 +66,7 @@ export const Sheet = ({ control, title, action, onStray, children }) => {
       onClose={control.onClosed}
       animationConfigs={ANIMATION}
       topInset={top}
-      enablePanDownToClose={!onStray}
+      enablePanDownToClose={!onLeave}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
       backgroundComponent={null}
@@ -98,7 +98,7 @@ export const Sheet = ({ control, title, action, onStray, children }) => {
             <Title $size={20} $bold role="heading">
               {title}
             </Title>
-            <IconButton icon="close" label="Cancel" onPress={control.cancel} />
+            <IconButton icon="close" label="Cancel" onPress={leave} />
             {action}
           </TitleRow>
         </View>

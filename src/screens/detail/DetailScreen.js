@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,12 +36,14 @@ export const DetailScreen = ({ route, navigation }) => {
   }, [contact, navigation]);
   if (!contact) return null;
 
+  // Steadier than `now`, so a tick does not redraw the timeline.
+  const today = startOfDay(now).getTime();
   const reminded = isActive(contact) && remindedOf === expiryOf(contact);
   return (
     <FlatList
       testID="contact-detail"
       data={timeline}
-      renderItem={({ item }) => <TimelineEntry event={item} now={now} />}
+      renderItem={({ item }) => <TimelineEntry event={item} today={today} />}
       windowSize={7}
       contentContainerStyle={{ padding: 12, paddingBottom: bottom + 24 }}
       ListHeaderComponent={

@@ -23,14 +23,14 @@ const Entry = styled(Row)`
   border-bottom-color: ${({ theme }) => theme.colors.line};
 `;
 
-export const TimelineEntry = memo(function TimelineEntry({ event, now }) {
+export const TimelineEntry = memo(function TimelineEntry({ event, today }) {
   return (
     <Entry testID="timeline-entry" accessible $gap={14}>
       <Icon name={ICONS[event.type]} size={22} />
       <Column $fill $gap={1}>
         <Text $size={15}>{describeEvent(event)}</Text>
         <Text $size={13} $tone="muted">
-          {formatMoment(event.at, now)}
+          {formatMoment(event.at, today)}
         </Text>
       </Column>
     </Entry>

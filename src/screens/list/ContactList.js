@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
-const SCREENFUL = 8;
+const SCREENFUL = 7;
 
 const byId = ({ id }) => id;
 // A keystroke replaces most rows, and refilling one is cheaper than making one.

@@ -8,7 +8,7 @@ const WITH_NO_LABEL = [...CHIPS, { id: NO_LABEL, name: 'No label' }];
 
 export const FilterChips = ({ search, onChoose }) => {
   const { chip, counts, unfilteredCounts: totals } = search;
-  const mixed = totals[NO_LABEL] < totals[ALL_LABELS];
+  const mixed = totals[NO_LABEL] > 0 && totals[NO_LABEL] < totals[ALL_LABELS];
   const chips = mixed || chip === NO_LABEL ? WITH_NO_LABEL : CHIPS;
   return (
     <ScrollView
@@ -24,7 +24,7 @@ export const FilterChips = ({ search, onChoose }) => {
           testID={`filter-${id}`}
           name={name}
           color={color}
-          count={counts[id] ?? 0}
+          count={counts[id]}
           chosen={id === chip}
           onPress={() => onChoose(id === chip ? ALL_LABELS : id)}
         />
