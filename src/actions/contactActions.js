@@ -12,10 +12,15 @@ const readEntry = (typed) => {
 };
 
 export const createContactActions = ({ change, notifications }) => {
+  const changeContact = async (contactId, rule) => ({
+    ...(await change(rule)),
+    contactId,
+  });
+
   const activate = async (contactId, rule) => {
-    const result = await change(rule);
+    const result = await changeContact(contactId, rule);
     if (!result.refused) notifications.askPermissionOnce();
-    return { ...result, contactId };
+    return result;
   };
 
   return {
@@ -32,7 +37,7 @@ export const createContactActions = ({ change, notifications }) => {
       ),
 
     editContact: (id, typed) =>
-      change((data, moment) =>
+      changeContact(id, (data, moment) =>
         lifecycle.editContact(data, moment, id, readEntry(typed)),
       ),
 

@@ -1,12 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useCallback, useRef, useState } from 'react';
 import { timerById } from '../../config/timers';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useContactForm } from '../../hooks/useContactForm';
 import { useSheet } from '../../hooks/useSheet';
-import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { useApp, useAppState } from '../../providers/AppProvider';
-import { useFilters } from '../../providers/FilterProvider';
 import { useOverlay } from '../../providers/OverlayProvider';
 import { Button } from '../Buttons/Button';
 import { Field } from '../Inputs/Field';
@@ -32,32 +30,18 @@ const DISCARD = {
 export const ContactSheet = ({ contact, draft, onDone }) => {
   const app = useApp();
   const open = useOverlay();
-  const attempt = useAttempt();
-  const filters = useFilters();
   const sheet = useSheet(onDone);
+  const submit = useSheetSubmit(sheet);
   const form = useContactForm(contact, draft);
   const lastTimer = useAppState(({ data }) => data.settings.lastTimerChoice);
   const [timer, setTimer] = useState(timerById(lastTimer));
   const [askedTwin, setAskedTwin] = useState();
-  const [run] = useSingleFlight();
   const phoneInput = useRef();
-
-  const finish = (action, message) =>
-    run(async () => {
-      if (sheet.isClosing()) return;
-      const { refused, contactId = contact?.id } = await attempt(
-        action,
-        message,
-      );
-      if (refused) return;
-      filters.reveal(contactId);
-      sheet.close();
-    });
 
   const saveAnyway = () =>
     contact
-      ? finish(() => app.editContact(contact.id, form.values), 'Changes saved')
-      : finish(
+      ? submit(() => app.editContact(contact.id, form.values), 'Changes saved')
+      : submit(
           () => app.addContact({ ...form.values, timer }),
           'Contact saved',
         );
@@ -124,7 +108,7 @@ export const ContactSheet = ({ contact, draft, onDone }) => {
           onOpen={(existingId) => sheet.close({ existingId })}
           onSaveAnyway={saveAnyway}
           onRestore={(id) =>
-            finish(() => app.renewContact(id, timer), 'Contact restored')
+            submit(() => app.renewContact(id, timer), 'Contact restored')
           }
         />
       </Column>

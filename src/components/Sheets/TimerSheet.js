@@ -1,9 +1,7 @@
 import { TIMERS } from '../../config/timers';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useSheet } from '../../hooks/useSheet';
-import { useSingleFlight } from '../../hooks/useSingleFlight';
+import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { useApp, useAppState } from '../../providers/AppProvider';
-import { useFilters } from '../../providers/FilterProvider';
 import { expiryFrom, expiryOf } from '../../rules/expiry';
 import { isActive } from '../../rules/lists';
 import { formatMoment } from '../../rules/wording';
@@ -13,27 +11,19 @@ import { Text } from '../Texts/Text';
 import { CustomDays } from './CustomDays';
 import { Sheet } from './Sheet';
 
-/** Extend or Restore. A tap on a timer applies it; answers true if one did. */
+/** Extend or Restore. A tap on a timer applies it. */
 export const TimerSheet = ({ contact, onDone }) => {
   const app = useApp();
-  const attempt = useAttempt();
-  const filters = useFilters();
   const sheet = useSheet(onDone);
+  const submit = useSheetSubmit(sheet);
   const now = useAppState((state) => state.now);
-  const [run] = useSingleFlight();
   const extending = isActive(contact);
 
   const apply = (timer) =>
-    run(async () => {
-      if (sheet.isClosing()) return;
-      const { refused } = await attempt(
-        () => app.renewContact(contact.id, timer),
-        extending ? 'Timer updated' : 'Contact restored',
-      );
-      if (refused) return;
-      filters.reveal(contact.id);
-      sheet.close(true);
-    });
+    submit(
+      () => app.renewContact(contact.id, timer),
+      extending ? 'Timer updated' : 'Contact restored',
+    );
 
   const describe = (timer) => {
     const expiry = expiryFrom(now, timer);

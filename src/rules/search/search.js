@@ -6,10 +6,8 @@ import { findTypos } from './typos';
 export const ALL_LABELS = 'all';
 export const NO_LABEL = 'none';
 
-export const chipOf = (contact) => contact.labelId ?? NO_LABEL;
-
 export const underChip = (contact, chip) =>
-  chip === ALL_LABELS || chipOf(contact) === chip;
+  chip === ALL_LABELS || (contact.labelId ?? NO_LABEL) === chip;
 
 // Kept per contact, so changing one does not refold the rest.
 const knownEntriesIn = memoize(() => new WeakMap());

@@ -1,11 +1,8 @@
 import styled from 'styled-components/native';
-import { Button } from '../../components/Buttons/Button';
 import { Touchable } from '../../components/Buttons/Touchable';
 import { Icon } from '../../components/Icons/Icon';
 import { Column } from '../../components/Layout/Column';
-import { Banner } from '../../components/Notices/Banner';
 import { Text } from '../../components/Texts/Text';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useApp, useAppState } from '../../providers/AppProvider';
 
 const Strip = styled(Touchable)`
@@ -34,27 +31,6 @@ export const RemindersOff = () => {
         </Column>
         <Icon name="chevron-right" tone="warning" />
       </Strip>
-    )
-  );
-};
-
-export const DamageNotice = () => {
-  const app = useApp();
-  const attempt = useAttempt();
-  const unseen = useAppState(({ data }) => data.settings.unseenDamage);
-  return (
-    unseen && (
-      <Banner
-        icon="alert-outline"
-        text="Some saved data was damaged and could not be read. A copy of it is kept on this phone, and everything else is here."
-      >
-        <Button
-          label="Got it"
-          kind="outlined"
-          tone="warning"
-          onPress={() => attempt(app.acknowledgeDamage)}
-        />
-      </Banner>
     )
   );
 };
