@@ -30,14 +30,16 @@ export const createApp = (services) => {
   const notifications = createNotificationSync({ ...services, state });
 
   let latestSync;
-  const change = async (rule) => {
-    const result = await queue.change(rule);
+  const thenSync = async (writing) => {
+    const result = await writing;
     // Not awaited: a slow Scheduler must not hold up a saved contact.
     latestSync = notifications.sync();
     return result;
   };
+  const change = (rule) => thenSync(queue.change(rule));
+  const clear = () => thenSync(queue.clear());
 
-  const parts = { ...services, state, queue, change, notifications };
+  const parts = { ...services, state, change, clear, notifications };
   const premium = createPremiumActions(parts);
   const taps = createNotificationTaps(parts);
 

@@ -163,6 +163,18 @@ test('a lapse ends premium, dates the check and removes nothing', async () => {
   });
 });
 
+test('even a failed Delete all brings the notifications up to date', async () => {
+  const { app, phone, world } = await withHost('1w');
+  await phone.skip(5 * DAY);
+  world.setState({ clockOffset: 0, writes: false });
+  expect(await app.deleteAllData()).toEqual({ refused: 'unwritable' });
+  await new Promise((resolve) => setImmediate(resolve));
+  expect(phone.pending().map(({ kind }) => kind)).toEqual([
+    'reminder',
+    'expiry',
+  ]);
+});
+
 test('deleting all data removes the keys, but not a subscription', async () => {
   const { app, storage, phone } = await withHost('1w');
   await app.deleteAllData();

@@ -2,7 +2,7 @@ import { changeSettings } from '../rules/lifecycle';
 
 export const createSettingsActions = ({
   change,
-  queue,
+  clear,
   state,
   notifications,
 }) => ({
@@ -17,10 +17,9 @@ export const createSettingsActions = ({
 
   async deleteAllData() {
     const before = state.getState().data?.settings;
-    const result = await queue.clear();
+    const result = await clear();
     if (result.refused) return result;
     notifications.cancelAll();
-    notifications.sync();
     // A paid subscription is not the owner's data, and must work offline too.
     if (before?.premiumActive) {
       const { premiumActive, premiumCheckedAt } = before;
