@@ -1,5 +1,10 @@
 // What only a browser can show: focus, gestures, scrolling and real timers.
-import { contactRecord, contactRecords, MINUTE } from '../testing/records';
+import {
+  contactRecord,
+  contactRecords,
+  eventRecords,
+  MINUTE,
+} from '../testing/records';
 import { test } from './browserUser';
 
 test('a contact takes three taps: add, next, save', async ({ user, page }) => {
@@ -121,4 +126,35 @@ test('a contact’s whole life, through the simulated phone’s panel', async ({
   await user.tap('timer-1d');
   await user.tap('tab-active');
   await user.seeRows('Host');
+});
+
+test('on a small phone the form scrolls, and Save stays in reach', async ({
+  user,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 360 });
+  await user.fillIn('Plumber', '5550100');
+  await user.byId('phone-input').hover();
+  await page.mouse.wheel(0, 600);
+  await user.expect(user.byId('label-gig')).toBeInViewport();
+  await user.expect(user.byId('save-contact')).toBeInViewport();
+});
+
+test('a long timeline draws only what is near the screen', async ({ user }) => {
+  await user.startWith({
+    contacts: [contactRecord('Host')],
+    events: eventRecords(5000, 'id-Host'),
+  });
+  await user.openRow('Host');
+  await user.until(async () => {
+    await user
+      .byId('contact-detail')
+      .evaluate((node) => node.scrollBy(0, 2000));
+    user
+      .expect(
+        await user.byId('contact-detail').evaluate((node) => node.scrollTop),
+      )
+      .toBeGreaterThan(15_000);
+  });
+  user.expect(await user.byId('timeline-entry').count()).toBeLessThan(200);
 });

@@ -1,8 +1,8 @@
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton } from '../../components/Buttons/IconButton';
 import { ContactCard } from '../../components/Cards/ContactCard';
 import { ROW_ACTIONS, SwipeActions } from './SwipeActions';
+import { SwipeFrame } from './SwipeFrame';
 
 const ACCESSIBILITY_ACTIONS = ROW_ACTIONS.map(({ name, label }) => ({
   name,
@@ -23,29 +23,20 @@ export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
     shownId.current = contact.id;
   }, [swiped, contact.id]);
 
-  const renderActions = useCallback(
-    () => (
-      <SwipeActions
-        shown={swiped}
-        onAction={(name) => {
-          swipeable.current.close();
-          commands[name](contact);
-        }}
-      />
-    ),
-    [swiped, commands, contact],
-  );
+  const runAction = (name) => {
+    swipeable.current.close();
+    commands[name](contact);
+  };
 
   // Letting go of a swipe also presses whatever is under the finger.
   const press = (command) => () => swiped || command(contact);
 
   return (
-    <Swipeable
+    <SwipeFrame
       ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={onOpening}
-      onSwipeableClose={onClosed}
+      onOpening={onOpening}
+      onClosed={onClosed}
+      actions={<SwipeActions shown={swiped} onAction={runAction} />}
     >
       <ContactCard
         {...card}
@@ -63,6 +54,6 @@ export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
           onPress={press(commands.call)}
         />
       </ContactCard>
-    </Swipeable>
+    </SwipeFrame>
   );
 });
