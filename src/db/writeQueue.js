@@ -53,9 +53,13 @@ export const createWriteQueue = ({ store, now, publish }) => {
 
   return {
     change: (rule) =>
-      run((moment) =>
-        write(stampNotificationIds(rule(data, moment), moment.now)),
-      ),
+      run((moment) => {
+        const next = rule(data, moment);
+        // Catching up has just stamped data that the rule left alone.
+        return write(
+          next === data ? data : stampNotificationIds(next, moment.now),
+        );
+      }),
 
     clear: () =>
       run(async () => {

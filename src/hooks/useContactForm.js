@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useApp, useAppState } from '../providers/AppProvider';
-import { isActive } from '../rules/lists';
+import { contactById, isActive } from '../rules/lists';
 import { readName } from '../rules/names';
 import { contactsWithNumber, suggestedPlusForm } from '../rules/numberForms';
 import { readPhone } from '../rules/numbers';
@@ -10,7 +10,7 @@ export const useContactForm = (contact, draft) => {
   const region = useApp().device.region();
   const currentContacts = useAppState(({ data }) => data.contacts);
   // As the form found them, so a contact just saved is not its own duplicate.
-  const [known] = useState(() => new Set(currentContacts.map(({ id }) => id)));
+  const [known] = useState(currentContacts);
   const [initial] = useState(() => {
     const { name = '', phone = '', labelId = null } = contact ?? draft ?? {};
     return { name, phone, labelId };
@@ -30,7 +30,7 @@ export const useContactForm = (contact, draft) => {
     () =>
       newPhone
         ? contactsWithNumber(currentContacts, newPhone, region).filter(
-            ({ id }) => id !== contact?.id && known.has(id),
+            ({ id }) => id !== contact?.id && contactById(known, id),
           )
         : [],
     [currentContacts, newPhone, region, contact, known],
