@@ -2,7 +2,6 @@
 import { test as base, expect } from '@playwright/test';
 import { withShortcuts } from '../testing/journeys/shortcuts';
 
-const ICON_GLYPHS = /[\u{F0000}-\u{FFFFD}]/gu;
 const PHONE_CALLS = [
   'skip',
   'pending',
@@ -50,10 +49,7 @@ export const createBrowserUser = (page) => {
     isChecked: (id) => byId(id).isChecked(),
     countText: (text) =>
       reachable(page.getByText(text, { exact: true })).count(),
-    texts: async (id) =>
-      (await byId(id).allTextContents()).map((text) =>
-        text.replace(ICON_GLYPHS, ''),
-      ),
+    texts: (id) => byId(id).allTextContents(),
     async restart() {
       await page.reload();
       await opened();

@@ -5,8 +5,6 @@ import { App } from '../src/App';
 import { withShortcuts } from './journeys/shortcuts';
 import { createTestPhone } from './testPhone';
 
-const ICON_GLYPHS = /[\u{F0000}-\u{FFFFD}]/gu;
-
 const textOf = (node) =>
   typeof node === 'string' ? node : node.children.map(textOf).join('');
 
@@ -74,10 +72,7 @@ export const launchJestUser = async (adapt) => {
       (await byId(id)).props.accessibilityState.disabled === true,
     isChecked: async (id) => (await byId(id)).props.accessibilityState.checked,
     countText: async (text) => screen.queryAllByText(text).length,
-    texts: async (id) =>
-      screen
-        .queryAllByTestId(id)
-        .map((node) => textOf(node).replace(ICON_GLYPHS, '')),
+    texts: async (id) => screen.queryAllByTestId(id).map(textOf),
     async restart() {
       screen.unmount();
       await start();

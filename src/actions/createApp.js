@@ -1,6 +1,7 @@
 import { createStore as createState } from 'zustand/vanilla';
 import { createStore } from '../db/store';
 import { createWriteQueue } from '../db/writeQueue';
+import { contactById } from '../rules/lists';
 import { createContactActions } from './contactActions';
 import { createNotificationSync } from './notificationSync';
 import { createNotificationTaps } from './notificationTaps';
@@ -39,7 +40,17 @@ export const createApp = (services) => {
   const change = (rule) => thenSync(queue.change(rule));
   const clear = () => thenSync(queue.clear());
 
-  const parts = { ...services, state, change, clear, notifications };
+  const findContact = (id) =>
+    contactById(state.getState().data?.contacts ?? [], id);
+
+  const parts = {
+    ...services,
+    state,
+    findContact,
+    change,
+    clear,
+    notifications,
+  };
   const premium = createPremiumActions(parts);
   const taps = createNotificationTaps(parts);
 
@@ -57,6 +68,7 @@ export const createApp = (services) => {
   return {
     state,
     device,
+    findContact,
     sweep,
     /** For launch and each return to the foreground. */
     wake: () => Promise.all([sweep(), premium.checkPremium()]),

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '../../testing/records';
+import { settle } from '../../testing/settle';
 import { createTestPhone } from '../../testing/testPhone';
 import { timerById } from '../config/timers';
 
@@ -168,7 +169,7 @@ test('even a failed Delete all brings the notifications up to date', async () =>
   await phone.skip(5 * DAY);
   world.setState({ clockOffset: 0, writes: false });
   expect(await app.deleteAllData()).toEqual({ refused: 'unwritable' });
-  await new Promise((resolve) => setImmediate(resolve));
+  await settle();
   expect(phone.pending().map(({ kind }) => kind)).toEqual([
     'reminder',
     'expiry',

@@ -1,11 +1,10 @@
 // What a contact does with the rest of the phone: dialer and address book.
 import { labelById } from '../config/labels';
 import { logOutreach, markSavedToPhone } from '../rules/lifecycle';
-import { contactById } from '../rules/lists';
 
 export const createPhoneActions = ({
   change,
-  state,
+  findContact,
   dialer,
   deviceContacts,
 }) => {
@@ -14,7 +13,7 @@ export const createPhoneActions = ({
   const unrecorded = new Map();
 
   const withContact = (action) => async (id) => {
-    const contact = contactById(state.getState().data?.contacts ?? [], id);
+    const contact = findContact(id);
     return contact ? action(contact) : { refused: 'missing' };
   };
 

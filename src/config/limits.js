@@ -1,6 +1,8 @@
 export const NAME_MAX_LENGTH = 60;
 export const PHONE_MIN_DIGITS = 3;
 export const PHONE_MAX_DIGITS = 20;
+// Fewer digits are a short code, or only part of a number.
+export const SHORTEST_FULL_NUMBER = 7;
 // A field stops taking text here, far past anything valid, and shows an error.
 export const FIELD_CAPACITY = 1000;
 export const QUERY_MAX_LENGTH = 200;

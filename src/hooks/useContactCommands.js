@@ -7,6 +7,7 @@ import { TimerSheet } from '../components/Sheets/TimerSheet';
 import { useApp } from '../providers/AppProvider';
 import { useOverlay } from '../providers/OverlayProvider';
 import { isActive } from '../rules/lists';
+import { oneAtATime } from './oneAtATime';
 import { useAttempt } from './useAttempt';
 
 const QUESTIONS = {
@@ -35,13 +36,6 @@ const QUESTIONS = {
     confirmLabel: 'Delete',
     destructive: true,
   },
-};
-
-// Ignores a command while the same one is under way, so a double tap acts once.
-const oneAtATime = (command) => {
-  let running;
-  return (...args) =>
-    (running ??= command(...args).finally(() => (running = undefined)));
 };
 
 const createCommands = ({ app, open, attempt, showContact }) => {

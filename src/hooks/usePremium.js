@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { showRefusal, showToast } from '../components/Notices/Toast';
 import { useApp } from '../providers/AppProvider';
-import { useSingleFlight } from './useSingleFlight';
+import { oneAtATime } from './oneAtATime';
 
 const report = ({ refused, active, outcome }) => {
   if (refused) showRefusal(refused);
@@ -12,10 +13,18 @@ const report = ({ refused, active, outcome }) => {
 
 export const usePremium = () => {
   const app = useApp();
-  const [run, busy] = useSingleFlight();
+  const [busy, setBusy] = useState(false);
+  const [askStore] = useState(() =>
+    oneAtATime((request) => {
+      setBusy(true);
+      return request()
+        .then(report)
+        .finally(() => setBusy(false));
+    }),
+  );
   return {
     busy,
-    buy: () => run(() => app.buyPremium().then(report)),
-    restore: () => run(() => app.restorePremium().then(report)),
+    buy: () => askStore(app.buyPremium),
+    restore: () => askStore(app.restorePremium),
   };
 };

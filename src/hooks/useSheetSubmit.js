@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { useFilters } from '../providers/FilterProvider';
+import { oneAtATime } from './oneAtATime';
 import { useAttempt } from './useAttempt';
-import { useSingleFlight } from './useSingleFlight';
 
 /**
  * `submit(action, successMessage)` runs a sheet's action once. On success it
@@ -9,13 +10,15 @@ import { useSingleFlight } from './useSingleFlight';
 export const useSheetSubmit = (sheet) => {
   const attempt = useAttempt();
   const filters = useFilters();
-  const [run] = useSingleFlight();
-  return (action, successMessage) =>
-    run(async () => {
-      if (sheet.isClosing()) return;
-      const { refused, contactId } = await attempt(action, successMessage);
-      if (refused) return;
-      filters.reveal(contactId);
-      sheet.close();
-    });
+  return useMemo(
+    () =>
+      oneAtATime(async (action, successMessage) => {
+        if (sheet.isClosing()) return;
+        const { refused, contactId } = await attempt(action, successMessage);
+        if (refused) return;
+        filters.reveal(contactId);
+        sheet.close();
+      }),
+    [sheet, attempt, filters],
+  );
 };

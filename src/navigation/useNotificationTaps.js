@@ -4,7 +4,6 @@ import { useAttempt } from '../hooks/useAttempt';
 import { useContactCommands } from '../hooks/useContactCommands';
 import { useApp, useAppState } from '../providers/AppProvider';
 import { useFilters } from '../providers/FilterProvider';
-import { contactById } from '../rules/lists';
 
 const EXTENDED = 'Kept for 1 week from now';
 
@@ -22,10 +21,7 @@ export const useNotificationTaps = (navigation, ready) => {
         navigation.navigate('Tabs', { screen: 'Active' }, { pop: true });
         return;
       }
-      const contact = contactById(
-        app.state.getState().data.contacts,
-        contactId,
-      );
+      const contact = app.findContact(contactId);
       if (!contact) {
         showRefusal('missing');
         return;

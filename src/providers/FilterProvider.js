@@ -1,6 +1,6 @@
 import { createContext, useContext, useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { contactById, isActive } from '../rules/lists';
+import { isActive } from '../rules/lists';
 import { parseQuery } from '../rules/search/query';
 import { ALL_LABELS, createSearch, underChip } from '../rules/search/search';
 import { useApp } from './AppProvider';
@@ -20,7 +20,7 @@ const createFilters = (app) => {
 
     /** Lifts whichever of its tab's filters would hide the contact. */
     reveal(id) {
-      const contact = contactById(app.state.getState().data.contacts, id);
+      const contact = app.findContact(id);
       if (!contact) return;
       const tab = isActive(contact) ? 'Active' : 'Archive';
       const { query, chip } = store.getState()[tab];

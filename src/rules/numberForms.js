@@ -57,11 +57,17 @@ export const parseInRegion = (phone, region) => {
     : parsePhoneNumberFromString(`+${digits}`);
 };
 
+/** Like `nationalForm`, but from a parse, which knows each country's quirks. */
+export const nationalDigits = (parsed) =>
+  parsed.formatNational().replace(/\D/g, '');
+
 /** The + form to offer for a number typed without one. */
 export const suggestedPlusForm = (phone, region) => {
   const parsed = phone[0] === '+' ? undefined : parseInRegion(phone, region);
   return parsed?.isValid() ? parsed.number : undefined;
 };
+
+const SHARED_ENDING = 6;
 
 const formsOf = (phone, region) => {
   const parsed = parseInRegion(phone, region);
@@ -69,30 +75,23 @@ const formsOf = (phone, region) => {
   return {
     full: parsed?.number ?? phone,
     // Lets a foreign number typed in its own national form meet its + form.
-    atHome:
-      international && parsed
-        ? [parsed.formatNational().replace(/\D/g, '')]
-        : [],
+    atHome: international && parsed ? nationalDigits(parsed) : undefined,
+    ending: (parsed?.nationalNumber ?? phone).slice(-SHARED_ENDING),
   };
 };
-
-const SHARED_ENDING = 6;
 
 /** The contacts that have this number, in whichever form. */
 export const contactsWithNumber = (contacts, phone, region) => {
   const wanted = formsOf(phone, region);
-  const ending = (parseInRegion(phone, region)?.nationalNumber ?? phone).slice(
-    -SHARED_ENDING,
-  );
   return contacts.filter((contact) => {
     if (contact.phone === phone) return true;
     // Parsing is slow, so only numbers that end alike are parsed.
-    if (!contact.phone.endsWith(ending)) return false;
+    if (!contact.phone.endsWith(wanted.ending)) return false;
     const known = formsOf(contact.phone, region);
     return (
       known.full === wanted.full ||
-      known.atHome.includes(phone) ||
-      wanted.atHome.includes(contact.phone)
+      known.atHome === phone ||
+      wanted.atHome === contact.phone
     );
   });
 };

@@ -3,12 +3,12 @@ import {
   FIELD_CAPACITY,
   PHONE_MAX_DIGITS,
   PHONE_MIN_DIGITS,
+  SHORTEST_FULL_NUMBER,
 } from '../config/limits';
 import { cleanTyped } from './typedText';
 
 const PUNCTUATION = /[\s\p{Pd}−ー.·()[\]/,;]/gu;
 const BETWEEN_NUMBERS = /[/,;|&\n]|\b(?:or|and)\b|(?=\+)/i;
-const SHORTEST_FULL_NUMBER = 7;
 
 const countDigits = (text) => text.replace(/\D/g, '').length;
 

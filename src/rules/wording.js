@@ -24,8 +24,8 @@ export const formatMoment = (time, now) =>
     minute: '2-digit',
   });
 
-export const counted = (count, one, many = `${one}s`) =>
-  `${count} ${count === 1 ? one : many}`;
+export const counted = (count, noun) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 const timerNote = (detail) => {
   const id = detail.split(' ').at(-1);

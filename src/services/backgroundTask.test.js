@@ -1,6 +1,5 @@
 import { fakeNativeModule, onPlatform } from '../../testing/onPlatform';
-
-const settle = () => new Promise((resolve) => setImmediate(resolve));
+import { settle } from '../../testing/settle';
 
 const start = (task, answers) => {
   const native = fakeNativeModule(answers);

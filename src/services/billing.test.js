@@ -1,5 +1,6 @@
 import { DeviceEventEmitter } from 'react-native';
 import { fakeNativeModule } from '../../testing/onPlatform';
+import { settle } from '../../testing/settle';
 import { createTestPhone } from '../../testing/testPhone';
 import { createBilling } from './billing';
 
@@ -63,7 +64,7 @@ test.each([
 test('a purchase that completes later is picked up', async () => {
   const { settings } = start([paid]);
   DeviceEventEmitter.emit('purchasesChanged');
-  await new Promise((resolve) => setImmediate(resolve));
+  await settle();
   expect(await settings()).toMatchObject({ premiumActive: true });
 });
 

@@ -1,6 +1,7 @@
 // Runs the notification library's real JavaScript, validators included. Only
 // its native module is faked.
 import { fakeNativeModule, onPlatform } from '../../testing/onPlatform';
+import { settle } from '../../testing/settle';
 import { contactRecord } from '../../testing/records';
 import { planNotifications } from '../rules/notificationPlan';
 
@@ -11,7 +12,6 @@ const [reminder, expiry] = planNotifications(
   { contacts: [contactRecord(NAME)], settings: { remindersEnabled: true } },
   Date.now(),
 );
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 
 const start = (os, answers) => {
   const native = fakeNativeModule({

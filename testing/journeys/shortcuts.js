@@ -1,8 +1,13 @@
 import { MINUTE } from '../records';
 
+const ICON_GLYPHS = /[\u{F0000}-\u{FFFFD}]/gu;
+
 /** Steps that many journeys share, built on either driver. */
 export const withShortcuts = (user) => {
   const { expect, until, phone } = user;
+
+  const texts = async (id) =>
+    (await user.texts(id)).map((text) => text.replace(ICON_GLYPHS, ''));
 
   const fillIn = async (name, number, timer, label) => {
     await user.tap('add-contact');
@@ -15,7 +20,7 @@ export const withShortcuts = (user) => {
   /** The elements with that testID contain these texts, in this order. */
   const seeList = (id, ...parts) =>
     until(async () =>
-      expect(await user.texts(id)).toEqual(
+      expect(await texts(id)).toEqual(
         parts.map((part) =>
           part instanceof RegExp
             ? expect.stringMatching(part)
@@ -26,6 +31,7 @@ export const withShortcuts = (user) => {
 
   return {
     ...user,
+    texts,
     fillIn,
     seeList,
     see: (text) =>
@@ -35,7 +41,7 @@ export const withShortcuts = (user) => {
     seeRows: (...parts) => seeList('contact-row', ...parts),
     seeTimeline: (...parts) => seeList('timeline-entry', ...parts),
     seeFact: (text) =>
-      until(async () => expect(await user.texts('fact')).toContain(text)),
+      until(async () => expect(await texts('fact')).toContain(text)),
     openRow: (name) => user.press(new RegExp(`^${name},`)),
 
     async add(...entry) {

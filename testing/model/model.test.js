@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { TIMERS } from '../../src/config/timers';
+import { settle } from '../settle';
 import { checkPending, checkTimelines, summarize } from './invariants';
 import { OWNER_STEPS } from './ownerSteps';
 import { scenario, STEPS_PER_RUN } from './steps';
@@ -10,7 +11,6 @@ import { createUnreliablePhone } from './unreliablePhone';
 
 // Ten days before the clocks change in New York.
 const START = Date.UTC(2027, 2, 4, 7, 30);
-const settle = () => new Promise((resolve) => setImmediate(resolve));
 const activeIds = ({ contacts }) =>
   contacts.filter(({ status }) => status === 'active').map(({ id }) => id);
 

@@ -1,13 +1,10 @@
 import styled from 'styled-components/native';
 import { Icon } from '../Icons/Icon';
+import { circle } from '../Layout/circle';
 import { Touchable } from './Touchable';
 
 const Circle = styled(Touchable)`
-  width: ${({ $size }) => $size}px;
-  height: ${({ $size }) => $size}px;
-  border-radius: ${({ $size }) => $size / 2}px;
-  align-items: center;
-  justify-content: center;
+  ${circle}
   background-color: ${({ theme, $ground }) =>
     theme.colors[$ground] ?? 'transparent'};
 `;

@@ -1,14 +1,11 @@
 import styled from 'styled-components/native';
 import { initialsOf } from '../../rules/names';
+import { circle } from '../Layout/circle';
 import { Text } from '../Texts/Text';
 import { Icon } from './Icon';
 
 const Circle = styled.View`
-  width: ${({ $size }) => $size}px;
-  height: ${({ $size }) => $size}px;
-  border-radius: ${({ $size }) => $size / 2}px;
-  align-items: center;
-  justify-content: center;
+  ${circle}
   background-color: ${({ theme }) => theme.colors.accent};
 `;
 

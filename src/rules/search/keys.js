@@ -1,7 +1,9 @@
 // A contact is searched through one string, its key. A word of the query becomes
 // needles, and matches when the key contains any of them.
+import { SHORTEST_FULL_NUMBER } from '../../config/limits';
 import {
   internationalDigits,
+  nationalDigits,
   nationalForm,
   parseInRegion,
   planOfInternational,
@@ -48,7 +50,6 @@ const internationalNeedles = (digits, region) => {
 };
 
 const LAST_DIGITS = 4;
-const SHORTEST_FULL_NUMBER = 7;
 
 // A short run such as 0015 is far likelier a number's end than +1 5.
 const meantAsInternational = (typed, digits) =>
@@ -68,7 +69,7 @@ const fullNumberNeedles = (typed, region) => {
   const parsed =
     typed.length >= SHORTEST_FULL_NUMBER && parseInRegion(typed, region);
   if (!parsed || !parsed.isValid()) return [];
-  const national = parsed.formatNational().replace(/\D/g, '');
+  const national = nationalDigits(parsed);
   const digits = parsed.number.slice(1);
   return [
     ...internationalNeedles(digits, region),

@@ -2,6 +2,7 @@ import styled from 'styled-components/native';
 import { Group } from '../../components/Layout/Group';
 import { Row } from '../../components/Layout/Row';
 import { Text } from '../../components/Texts/Text';
+import { expiryOf } from '../../rules/expiry';
 import { archiveTimeOf, isActive } from '../../rules/lists';
 import { formatMoment } from '../../rules/wording';
 
@@ -12,7 +13,7 @@ const Fact = styled(Row)`
 
 const factsOf = (contact, now) => {
   const expiry = formatMoment(contact.expiresAt, now);
-  const ranOut = archiveTimeOf(contact) >= Date.parse(contact.expiresAt);
+  const ranOut = archiveTimeOf(contact) >= expiryOf(contact);
   const pastTense = ranOut ? 'Expired' : 'Was to expire';
   return [
     [isActive(contact) ? 'Expires' : pastTense, expiry],

@@ -1,0 +1,2 @@
+/** Resolves once every promise that needs no timer has run. */
+export const settle = () => new Promise((resolve) => setImmediate(resolve));
