@@ -25,7 +25,7 @@ const upwardImports = LAYERS.slice(1).map((target, index) => ({
 const NOT_IN_HERMES = 'Hermes lacks this, though Node and Chromium have it.';
 
 export default [
-  { ignores: ['dist', 'out', 'android', 'ios', 'vendor'] },
+  { ignores: ['dist', 'out', 'coverage', 'android', 'ios', 'vendor'] },
   js.configs.recommended,
   react.configs.flat.recommended,
   react.configs.flat['jsx-runtime'],

@@ -12,6 +12,6 @@ module.exports = {
   testMatch: ['<rootDir>/{src,testing}/**/*.test.js'],
   testTimeout: 120_000,
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|nanoid|p-limit|yocto-queue)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|nanoid|any-ascii)/)',
   ],
 };

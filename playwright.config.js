@@ -1,7 +1,7 @@
 const { execSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
 
-const PORT = 4183;
+const PORT = Number(process.env.PORT ?? 4183);
 
 module.exports = defineConfig({
   outputDir: 'out/browser',

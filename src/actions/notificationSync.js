@@ -1,9 +1,9 @@
-import pLimit from 'p-limit';
+import { createTurns } from '../rules/createTurns';
 import { outdatedIds, planNotifications } from '../rules/notificationPlan';
 
 /** Makes the device's notifications match the data. It never rejects. */
 export const createNotificationSync = ({ scheduler, device, state }) => {
-  const inTurn = pLimit(1);
+  const inTurn = createTurns();
   // Empty at launch, so all are set again: a force-stop on Android clears the
   // alarms while the library still lists them.
   let setAs = new Map();

@@ -1,10 +1,10 @@
-import pLimit from 'p-limit';
+import { createTurns } from '../rules/createTurns';
 import { changeSettings } from '../rules/lifecycle';
 
 export const createPremiumActions = ({ change, state, billing }) => {
   // Leaving the store's sheet also counts as a foreground. In turn, a slow
   // status check cannot undo the purchase that overtook it.
-  const inTurn = pLimit(1);
+  const inTurn = createTurns();
 
   /** Resolves to { active, outcome } or { refused }. */
   const ask = (request) =>

@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid';
-import pLimit from 'p-limit';
+import { createTurns } from '../rules/createTurns';
 import { archiveDue } from '../rules/lifecycle';
 import { stampNotificationIds } from '../rules/notificationIds';
 import { Refusal } from '../rules/Refusal';
@@ -15,7 +15,7 @@ const orRefuse = (promise, reason) =>
  * Each call resolves to {} or { refused: reason }.
  */
 export const createWriteQueue = ({ store, now, publish }) => {
-  const inTurn = pLimit(1);
+  const inTurn = createTurns();
   let data;
 
   const catchUp = async (moment) => {

@@ -1,4 +1,4 @@
-import escapeHtml from 'escape-html';
+import { escape as escapeHtml } from 'es-toolkit/string/escape';
 import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
