@@ -21,6 +21,7 @@ const app = createApp({
   deviceContacts,
   dialer,
   device,
+  privacyUrl: publisher.privacyUrl,
 });
 
 const Root = () => <App app={app} />;

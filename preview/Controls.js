@@ -1,4 +1,4 @@
-import { useStore } from 'zustand';
+import { useStore as useSelected } from 'zustand';
 
 const HOUR = 3_600_000;
 const SKIPS = {
@@ -35,8 +35,8 @@ const Listing = ({ title, lines }) => (
 );
 
 export const Controls = ({ app, phone, world, onTap }) => {
-  const state = useStore(world);
-  const now = useStore(app.state, (appState) => appState.now);
+  const state = useSelected(world);
+  const now = useSelected(app.state, (appState) => appState.now);
   const tap = (id, action) => {
     phone.tap(id, action);
     onTap?.();

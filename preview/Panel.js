@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
+import { useStore as useSelected } from 'zustand';
 import { Controls } from './Controls';
 
 // Matches the media query in preview.css.
@@ -10,7 +10,7 @@ const GLYPHS = { phone: '\u{F0951}', close: '\u{F0156}' };
 /** Beside the app, or behind a button when the window is narrow. */
 export const Panel = (props) => {
   const [open, setOpen] = useState(false);
-  const due = useStore(props.world, ({ tray }) => tray.length);
+  const due = useSelected(props.world, ({ tray }) => tray.length);
   if (useWindowDimensions().width >= WIDE) return <Controls {...props} />;
   return (
     <>

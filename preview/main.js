@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
-import { createStore } from 'zustand';
+import { createStore as createState } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { App } from '../src/App';
 import { showToast } from '../src/components/Notices/Toast';
@@ -13,15 +13,19 @@ import { launchSimulatedPhone } from './simulatedPhone';
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 const region = new Intl.Locale(navigator.language).maximize().region;
-const world = createStore(persist(newWorld, { name: 'simulated-phone' }));
+const world = createState(persist(newWorld, { name: 'simulated-phone' }));
 
 const { app, phone, scheduler } = launchSimulatedPhone({
   world,
   storage: createAsyncStorage('temp-contacts'),
   device: {
     now: () => Date.now(),
-    region: () => region,
-    timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    locale() {
+      const { timeZone, hour12 } = new Intl.DateTimeFormat(undefined, {
+        hour: 'numeric',
+      }).resolvedOptions();
+      return { region, timeZone, uses24HourClock: !hour12 };
+    },
     openSettings: () => showToast('A phone opens its system settings here'),
     openLink: (url) => showToast(`A phone opens ${url} here`),
   },

@@ -3,7 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Toast } from './components/Notices/Toast';
 import { useClock } from './hooks/useClock';
-import { useStoreWarning } from './hooks/useStoreWarning';
+import { useBillingWarning } from './hooks/useBillingWarning';
 import { Navigator } from './navigation/Navigator';
 import { AppProvider, useAppState } from './providers/AppProvider';
 import { FilterProvider } from './providers/FilterProvider';
@@ -18,7 +18,7 @@ const Page = styled(GestureHandlerRootView)`
 
 const Content = () => {
   useClock();
-  useStoreWarning();
+  useBillingWarning();
   const opened = useAppState(({ data }) => data !== undefined);
   const openFailure = useAppState((state) => state.openFailure);
   if (opened) return <Navigator />;

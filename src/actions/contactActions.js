@@ -1,24 +1,38 @@
 import { nanoid } from 'nanoid';
 import * as lifecycle from '../rules/lifecycle';
+import { contactById } from '../rules/lists';
 import { readName } from '../rules/names';
 import { readPhone } from '../rules/numbers';
 import { Refusal } from '../rules/Refusal';
 
-const readEntry = (typed) => {
-  const { name } = readName(typed.name);
-  const { phone } = readPhone(typed.phone);
-  if (!name || !phone) throw new Refusal('invalid');
-  return { ...typed, name, phone };
+const valid = (value) => {
+  if (!value) throw new Refusal('invalid');
+  return value;
 };
 
-export const createContactActions = ({ change, notifications }) => {
-  const changeContact = async (contactId, rule) => ({
-    ...(await change(rule)),
-    contactId,
-  });
+const readEntry = (typed) => ({
+  ...typed,
+  ...('name' in typed && { name: valid(readName(typed.name).name) }),
+  ...('phone' in typed && { phone: valid(readPhone(typed.phone).phone) }),
+});
 
-  const activate = async (contactId, rule) => {
-    const result = await changeContact(contactId, rule);
+/** Each resolves to { refused }, or to the `contact` as it is and as it `was`. */
+export const createContactActions = ({ change, notifications }) => {
+  const changeContact = async (id, rule) => {
+    let outcome;
+    const result = await change((data, moment) => {
+      const next = rule(data, moment);
+      outcome = {
+        was: contactById(data.contacts, id),
+        contact: contactById(next.contacts, id),
+      };
+      return next;
+    });
+    return result.refused ? result : outcome;
+  };
+
+  const activate = async (id, rule) => {
+    const result = await changeContact(id, rule);
     if (!result.refused) notifications.askPermissionOnce();
     return result;
   };
@@ -31,9 +45,21 @@ export const createContactActions = ({ change, notifications }) => {
       );
     },
 
-    renewContact: (id, timer) =>
+    /** `edits`, such as a new name, go into the same write. */
+    renewContact: (id, timer, edits = {}) =>
+      activate(id, (data, moment) => {
+        const edited = lifecycle.editContact(
+          data,
+          moment,
+          id,
+          readEntry(edits),
+        );
+        return lifecycle.renewContact(edited, moment, id, timer);
+      }),
+
+    restoreAsBefore: (id) =>
       activate(id, (data, moment) =>
-        lifecycle.renewContact(data, moment, id, timer),
+        lifecycle.restoreAsBefore(data, moment, id),
       ),
 
     editContact: (id, typed) =>
@@ -42,8 +68,11 @@ export const createContactActions = ({ change, notifications }) => {
       ),
 
     archiveContact: (id) =>
-      change((data, moment) => lifecycle.archiveContact(data, moment, id)),
+      changeContact(id, (data, moment) =>
+        lifecycle.archiveContact(data, moment, id),
+      ),
 
-    deleteContact: (id) => change((data) => lifecycle.deleteContact(data, id)),
+    deleteContact: (id) =>
+      changeContact(id, (data) => lifecycle.deleteContact(data, id)),
   };
 };

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore as createState } from 'zustand/vanilla';
 import { createStore } from '../db/store';
 import { createWriteQueue } from '../db/writeQueue';
@@ -19,9 +20,10 @@ export const createApp = (services) => {
     data: undefined,
     openFailure: undefined,
     now: device.now(),
+    locale: device.locale(),
     notificationPermission: 'undetermined',
-    storeUnreachable: false,
-    tap: undefined,
+    billingUnreachable: false,
+    taps: [],
   }));
   const queue = createWriteQueue({
     store: createStore(storage),
@@ -68,10 +70,15 @@ export const createApp = (services) => {
   return {
     state,
     device,
+    privacyUrl: services.privacyUrl,
     findContact,
     sweep,
     /** For launch and each return to the foreground. */
-    wake: () => Promise.all([sweep(), premium.checkPremium()]),
+    wake() {
+      const locale = device.locale();
+      if (!isEqual(locale, state.getState().locale)) state.setState({ locale });
+      return Promise.all([sweep(), premium.checkPremium()]);
+    },
     ...createContactActions(parts),
     ...createPhoneActions(parts),
     ...createSettingsActions(parts),

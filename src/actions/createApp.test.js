@@ -15,9 +15,9 @@ const entry = (timer) => ({
 const withHost = async (timer, adapt) => {
   const testPhone = createTestPhone({ now: () => START });
   const run = testPhone.launch(adapt);
-  const { contactId } = await run.app.addContact(entry(timer));
+  const { contact } = await run.app.addContact(entry(timer));
   await run.app.sweep();
-  return { ...testPhone, ...run, contactId };
+  return { ...testPhone, ...run, contactId: contact.id };
 };
 
 test('the background task archives once, dated at the expiry', async () => {

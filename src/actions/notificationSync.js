@@ -29,7 +29,7 @@ export const createNotificationSync = ({ scheduler, device, state }) => {
     );
 
     // iOS triggers carry no time zone, and may be dropped without permission.
-    const conditions = `${device.timeZone()} ${notificationPermission}`;
+    const conditions = `${device.locale().timeZone} ${notificationPermission}`;
     const before = setAs;
     setAs = new Map();
     await Promise.allSettled(

@@ -19,21 +19,20 @@ export const createNotificationTaps = ({ change, state }) => {
   return {
     extendFromNotification,
 
-    /** Acts without any screen, then leaves `tap` in the state for them. */
+    /** Acts without any screen, then adds to `taps` in the state for them. */
     async openNotification({ id, action }) {
       if (action === 'extend' && extendedFrom.has(id)) return;
       const result = await (action === 'extend'
         ? extendFromNotification(id)
         : change((data) => data));
-      state.setState({
-        tap: { ...readNotificationId(id), id, action, result },
-      });
+      const tap = { ...readNotificationId(id), id, action, result };
+      state.setState(({ taps }) => ({ taps: [...taps, tap] }));
     },
 
-    takeTap() {
-      const { tap } = state.getState();
-      state.setState({ tap: undefined });
-      return tap;
+    takeTaps() {
+      const { taps } = state.getState();
+      if (taps.length > 0) state.setState({ taps: [] });
+      return taps;
     },
   };
 };

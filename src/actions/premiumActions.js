@@ -10,8 +10,8 @@ export const createPremiumActions = ({ change, state, billing }) => {
   const ask = (request) =>
     inTurn(async () => {
       const status = await request().catch(() => undefined);
-      state.setState({ storeUnreachable: !status });
-      if (!status) return { refused: 'store-unreachable' };
+      state.setState({ billingUnreachable: !status });
+      if (!status) return { refused: 'billing-unreachable' };
       const { active, checkedAt, outcome } = status;
       if (outcome === 'cancelled') return { active: false, outcome };
       const saved = await change((data) =>

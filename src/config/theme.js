@@ -1,4 +1,13 @@
-const shape = { radius: 10, touch: 44 };
+export const TEXT_SIZES = {
+  caption: 13,
+  small: 14,
+  body: 16,
+  large: 18,
+  title: 20,
+  header: 24,
+};
+
+const shape = { radius: 10, touch: 44, textSizes: TEXT_SIZES };
 
 export const lightTheme = {
   ...shape,

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useApp, useAppState } from '../providers/AppProvider';
+import { useAppState, useRegion } from '../providers/AppProvider';
 import { contactById, isActive } from '../rules/lists';
 import { readName } from '../rules/names';
 import { contactsWithNumber, suggestedPlusForm } from '../rules/numberForms';
@@ -7,7 +7,7 @@ import { readPhone } from '../rules/numbers';
 
 /** The state and checks of the form behind Quick add and Edit. */
 export const useContactForm = (contact, draft) => {
-  const region = useApp().device.region();
+  const region = useRegion();
   const currentContacts = useAppState(({ data }) => data.contacts);
   // As the form found them, so a contact just saved is not its own duplicate.
   const [known] = useState(currentContacts);

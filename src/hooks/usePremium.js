@@ -14,7 +14,7 @@ const report = ({ refused, active, outcome }) => {
 export const usePremium = () => {
   const app = useApp();
   const [busy, setBusy] = useState(false);
-  const [askStore] = useState(() =>
+  const [askBilling] = useState(() =>
     oneAtATime((request) => {
       setBusy(true);
       return request()
@@ -24,7 +24,7 @@ export const usePremium = () => {
   );
   return {
     busy,
-    buy: () => askStore(app.buyPremium),
-    restore: () => askStore(app.restorePremium),
+    buy: () => askBilling(app.buyPremium),
+    restore: () => askBilling(app.restorePremium),
   };
 };

@@ -14,9 +14,9 @@ export const useSheetSubmit = (sheet) => {
     () =>
       oneAtATime(async (action, successMessage) => {
         if (sheet.isClosing()) return;
-        const { refused, contactId } = await attempt(action, successMessage);
+        const { refused, contact } = await attempt(action, successMessage);
         if (refused) return;
-        filters.reveal(contactId);
+        filters.reveal(contact.id);
         sheet.close();
       }),
     [sheet, attempt, filters],

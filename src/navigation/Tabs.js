@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { Icon } from '../components/Icons/Icon';
+import { TEXT_SIZES } from '../config/theme';
 import { ListScreen } from '../screens/list/ListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
@@ -9,7 +10,7 @@ const Tab = createBottomTabNavigator();
 
 export const HEADER = {
   headerTitleAlign: 'left',
-  headerTitleStyle: { fontSize: 24, fontWeight: '700' },
+  headerTitleStyle: { fontSize: TEXT_SIZES.header, fontWeight: '700' },
   headerShadowVisible: false,
 };
 
@@ -41,7 +42,7 @@ export const Tabs = () => {
         ...HEADER,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, fontWeight: '500' },
+        tabBarLabelStyle: { fontSize: TEXT_SIZES.caption, fontWeight: '500' },
         tabBarItemStyle: { paddingTop: 3 },
         tabBarStyle: { height: 68 + bottom },
       }}

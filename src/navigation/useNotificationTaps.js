@@ -13,7 +13,7 @@ export const useNotificationTaps = (navigation, ready) => {
   const attempt = useAttempt();
   const filters = useFilters();
   const commands = useContactCommands(navigation);
-  const waiting = useAppState(({ tap }) => tap);
+  const waiting = useAppState(({ taps }) => taps);
 
   useEffect(() => {
     const show = async ({ id, kind, contactId, time, action, result }) => {
@@ -38,7 +38,6 @@ export const useNotificationTaps = (navigation, ready) => {
       filters.reveal(contactId);
     };
 
-    const tap = ready && waiting && app.takeTap();
-    if (tap) show(tap);
+    if (ready) app.takeTaps().forEach(show);
   }, [ready, waiting, app, attempt, commands, filters, navigation]);
 };

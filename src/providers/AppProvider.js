@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
+import { useStore as useSelected } from 'zustand';
 
 const AppContext = createContext();
 
@@ -7,4 +7,6 @@ export const AppProvider = AppContext.Provider;
 
 export const useApp = () => useContext(AppContext);
 
-export const useAppState = (select) => useStore(useApp().state, select);
+export const useAppState = (select) => useSelected(useApp().state, select);
+
+export const useRegion = () => useAppState(({ locale }) => locale.region);

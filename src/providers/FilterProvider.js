@@ -1,5 +1,5 @@
 import { createContext, useContext, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createStore as createState, useStore as useSelected } from 'zustand';
 import { isActive } from '../rules/lists';
 import { parseQuery } from '../rules/search/query';
 import { ALL_LABELS, createSearch, underChip } from '../rules/search/search';
@@ -9,22 +9,22 @@ export const NO_FILTER = { query: '', chip: ALL_LABELS };
 
 // Each tab's query and chip. They live in memory only.
 const createFilters = (app) => {
-  const store = createStore(() => ({ Active: NO_FILTER, Archive: NO_FILTER }));
+  const state = createState(() => ({ Active: NO_FILTER, Archive: NO_FILTER }));
   const set = (tab, fields) =>
-    store.setState((all) => ({ [tab]: { ...all[tab], ...fields } }));
+    state.setState((all) => ({ [tab]: { ...all[tab], ...fields } }));
 
   return {
-    store,
+    state,
     set,
-    clearAll: () => store.setState(store.getInitialState()),
+    clearAll: () => state.setState(state.getInitialState()),
 
     /** Lifts whichever of its tab's filters would hide the contact. */
     reveal(id) {
       const contact = app.findContact(id);
       if (!contact) return;
       const tab = isActive(contact) ? 'Active' : 'Archive';
-      const { query, chip } = store.getState()[tab];
-      const region = app.device.region();
+      const { query, chip } = state.getState()[tab];
+      const region = app.state.getState().locale.region;
       const found = createSearch([contact], region).find(
         parseQuery(query, region),
       );
@@ -39,7 +39,7 @@ const FilterContext = createContext();
 export const useFilters = () => useContext(FilterContext);
 
 export const useFilter = (tab) =>
-  useStore(useFilters().store, (all) => all[tab]);
+  useSelected(useFilters().state, (all) => all[tab]);
 
 export const FilterProvider = ({ children }) => {
   const app = useApp();

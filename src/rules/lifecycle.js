@@ -3,7 +3,7 @@
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { FREE_ACTIVE_CONTACTS } from '../config/limits';
 import { expiryFrom, expiryOf } from './expiry';
-import { activeContacts, contactById, isActive } from './lists';
+import { activeContacts, contactById, isActive, ranOut } from './lists';
 import { Refusal } from './Refusal';
 
 const iso = (time) => new Date(time).toISOString();
@@ -22,9 +22,12 @@ const requireContact = (data, id) => {
   return contact;
 };
 
-const requireRoom = ({ contacts, settings }) => {
-  const full = activeContacts(contacts).length >= FREE_ACTIVE_CONTACTS;
-  if (full && !settings.premiumActive) throw new Refusal('cap');
+export const isAtCap = ({ contacts, settings }) =>
+  !settings.premiumActive &&
+  activeContacts(contacts).length >= FREE_ACTIVE_CONTACTS;
+
+const requireRoom = (data) => {
+  if (isAtCap(data)) throw new Refusal('cap');
 };
 
 const amend = (data, moment, contact, fields, type, detail) => ({
@@ -110,12 +113,25 @@ export const renewContact = (data, moment, id, timer) => {
   return amend(data, moment, contact, fields, type, `${type} ${timer.id}`);
 };
 
+export const canRestoreAsBefore = (contact, now) =>
+  !isActive(contact) && !ranOut(contact) && expiryOf(contact) > now;
+
 export const renewWithoutShortening = (data, moment, id, timer) => {
   const contact = requireContact(data, id);
   if (isActive(contact) && expiryOf(contact) >= expiryFrom(moment.now, timer)) {
     throw new Refusal('already-longer');
   }
   return renewContact(data, moment, id, timer);
+};
+
+/** Undoes archiving by hand, while the old expiry lies ahead. */
+export const restoreAsBefore = (data, moment, id) => {
+  const contact = requireContact(data, id);
+  if (isActive(contact)) return data;
+  if (!canRestoreAsBefore(contact, moment.now)) throw new Refusal('too-late');
+  requireRoom(data);
+  const fields = { status: 'active', archivedAt: null };
+  return amend(data, moment, contact, fields, 'restored');
 };
 
 export const archiveContact = (data, moment, id) => {
@@ -128,8 +144,10 @@ export const archiveContact = (data, moment, id) => {
 
 const EDITABLE = { name: 'name', phone: 'number', labelId: 'label' };
 
-export const editContact = (data, moment, id, { name, phone, labelId }) => {
+/** A field that `edits` leaves out stays as it is. */
+export const editContact = (data, moment, id, edits) => {
   const contact = requireContact(data, id);
+  const { name, phone, labelId } = { ...contact, ...edits };
   const fields = { name, phone, labelId };
   const changed = Object.keys(EDITABLE)
     .filter((field) => fields[field] !== contact[field])

@@ -6,6 +6,9 @@ export const isActive = (contact) => contact.status === 'active';
 export const archiveTimeOf = (contact) =>
   Date.parse(contact.archivedAt ?? contact.expiresAt);
 
+/** Whether an archived contact's timer ended, as against archiving by hand. */
+export const ranOut = (contact) => archiveTimeOf(contact) >= expiryOf(contact);
+
 const sortedBy = (contacts, rank) =>
   contacts
     .map((contact) => ({ contact, rank: rank(contact) }))
@@ -31,3 +34,12 @@ export const contactById = (contacts, id) =>
 /** Newest first by the order of logging, which a clock change cannot upset. */
 export const timelineOf = (events, contactId) =>
   events.filter((event) => event.contactId === contactId).reverse();
+
+/** An entry in the address book has the old number once that is edited here. */
+export const isInAddressBook = (contact, events) =>
+  contact.savedToPhone &&
+  timelineOf(events, contact.id).find(
+    ({ type, detail }) =>
+      type === 'saved_to_phone' ||
+      (type === 'edited' && detail?.includes('number')),
+  )?.type !== 'edited';

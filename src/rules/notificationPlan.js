@@ -70,6 +70,6 @@ export const outdatedIds = ({ pending, displayed }, plan, data, now) => {
     readNotificationId(id).fireAt <= now && isStillTrue(id, data);
   return [
     ...pending.filter((id) => !isLate(id)),
-    ...displayed.filter((id) => !isStillTrue(id, data)),
+    ...displayed.map(({ id }) => id).filter((id) => !isStillTrue(id, data)),
   ].filter((id) => !planned.has(id));
 };

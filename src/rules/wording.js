@@ -3,27 +3,6 @@ import { timerById } from '../config/timers';
 import { countdown, expiresSoon } from './expiry';
 import { archiveTimeOf, isActive } from './lists';
 
-const DAY = { month: 'short', day: 'numeric' };
-
-const format = (time, now, options) => {
-  const date = new Date(time);
-  const thisYear = date.getFullYear() === new Date(now).getFullYear();
-  return date.toLocaleString(undefined, {
-    ...options,
-    ...(!thisYear && { year: 'numeric' }),
-  });
-};
-
-export const formatDay = (time, now) => format(time, now, DAY);
-
-export const formatMoment = (time, now) =>
-  format(time, now, {
-    ...DAY,
-    weekday: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-
 export const counted = (count, noun) =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -60,10 +39,10 @@ export const describePeriod = (period) => {
 };
 
 /** { status, soon }: a countdown or an archive date, and whether it is amber. */
-export const describeStatus = (contact, now) =>
+export const describeStatus = (contact, now, dates) =>
   isActive(contact)
     ? { status: countdown(contact, now), soon: expiresSoon(contact, now) }
     : {
-        status: `Archived ${formatDay(archiveTimeOf(contact), now)}`,
+        status: `Archived ${dates.day(archiveTimeOf(contact))}`,
         soon: false,
       };

@@ -75,7 +75,7 @@ test('only a lapse ends premium: not an outage, nor a cancelled restore', async 
   await app.checkPremium();
   const before = await settings();
   native.purchases.mockImplementationOnce(fail);
-  expect(await app.checkPremium()).toEqual({ refused: 'store-unreachable' });
+  expect(await app.checkPremium()).toEqual({ refused: 'billing-unreachable' });
   await app.restorePremium();
   expect(await settings()).toEqual(before);
   native.purchases.mockResolvedValue([]);

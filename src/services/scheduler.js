@@ -1,4 +1,5 @@
 import { escape as escapeHtml } from 'es-toolkit/string/escape';
+import { unescape as unescapeHtml } from 'es-toolkit/string/unescape';
 import { Platform } from 'react-native';
 import notifee, {
   AlarmType,
@@ -22,6 +23,8 @@ const opensApp = (id) => ({ id, launchActivity: 'default' });
 
 // Android reads a notification's title and body as HTML; iOS does not.
 const asText = (text) => (Platform.OS === 'android' ? escapeHtml(text) : text);
+const fromText = (text = '') =>
+  Platform.OS === 'android' ? unescapeHtml(text) : text;
 
 const prepare = async () => {
   await notifee.createChannel(CHANNEL);
@@ -120,7 +123,7 @@ export const createScheduler = () => {
     list: async () => ({
       pending: await notifee.getTriggerNotificationIds(),
       displayed: (await notifee.getDisplayedNotifications()).map(
-        ({ id }) => id,
+        ({ id, notification }) => ({ id, title: fromText(notification.title) }),
       ),
     }),
 

@@ -133,12 +133,12 @@ describe.each(['android', 'ios'])('on %s', (os) => {
     const { scheduler, native } = start(os, {
       getTriggerNotificationIds: async () => ['a'],
       getDisplayedNotifications: async () => [
-        { id: 'b', notification: { id: 'b' } },
+        { id: 'b', notification: { id: 'b', title: 'Ann' } },
       ],
     });
     expect(await scheduler.list()).toEqual({
       pending: ['a'],
-      displayed: ['b'],
+      displayed: [{ id: 'b', title: 'Ann' }],
     });
     await scheduler.cancel('b');
     const ALL_KINDS = 0;

@@ -32,10 +32,8 @@ const tap = ({ app, run, now, notification, contacts }, { action, twice }) => {
       await Promise.all(
         (twice ? [1, 2] : [1]).map(() => run.phone.tap(notification, action)),
       );
-      const taken = app.takeTap();
-      return (
-        action === 'extend' && taken !== undefined && !taken.result.refused
-      );
+      const taken = app.takeTaps();
+      return action === 'extend' && taken.some(({ result }) => !result.refused);
     },
     apply(model) {
       if (!contact || action !== 'extend') return model;

@@ -37,7 +37,12 @@ export const Button = ({
   return (
     <Surface $tone={tone} $filled={filled} $plain={plain} {...props}>
       {icon && <Icon name={icon} size={20} tone={ink} />}
-      <Label $size={plain ? 14 : 16} $bold $tone={ink} $center={!plain}>
+      <Label
+        $size={plain ? 'small' : 'body'}
+        $bold
+        $tone={ink}
+        $center={!plain}
+      >
         {label}
       </Label>
     </Surface>

@@ -34,11 +34,11 @@ export const Chip = ({ name, color, count, chosen, ...props }) => {
     >
       {color && !chosen && <Dot $color={color} />}
       {color && chosen && <Icon name="check-bold" size={12} tone={chosenInk} />}
-      <Text $size={15} $bold $tone={chosen ? chosenInk : 'text'}>
+      <Text $size="small" $bold $tone={chosen ? chosenInk : 'text'}>
         {name}
       </Text>
       {count !== undefined && (
-        <Text $size={14} $tone={chosen ? chosenInk : 'muted'}>
+        <Text $size="small" $tone={chosen ? chosenInk : 'muted'}>
           {count}
         </Text>
       )}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import styled from 'styled-components/native';
 import { labelById } from '../../config/labels';
-import { useApp } from '../../providers/AppProvider';
+import { useRegion } from '../../providers/AppProvider';
 import { formatPhone } from '../../rules/numbers';
 import { highlightName, highlightPhone } from '../../rules/search/highlight';
 import { Touchable } from '../Buttons/Touchable';
@@ -40,7 +40,7 @@ export const ContactCard = ({
   children,
   ...press
 }) => {
-  const { device } = useApp();
+  const region = useRegion();
   const shown = useMemo(() => formatPhone(phone), [phone]);
   const byNumber = words.some(({ isNumber }) => isNumber);
   const spoken = [name, shown, labelById(labelId)?.name, status];
@@ -56,9 +56,7 @@ export const ContactCard = ({
         </Text>
         <Text $tone="accent">
           {byNumber ? (
-            <Highlighted
-              runs={highlightPhone(shown, phone, words, device.region())}
-            />
+            <Highlighted runs={highlightPhone(shown, phone, words, region)} />
           ) : (
             shown
           )}

@@ -25,13 +25,13 @@ export const ContactStatus = ({ labelId, status, soon }) => {
   return (
     <Fitted $wrap $gap={6}>
       {label && (
-        <Tag $size={12} $bold $tone="onLabel" $color={label.color}>
+        <Tag $size="caption" $bold $tone="onLabel" $color={label.color}>
           {label.name}
         </Tag>
       )}
       <Fitted $gap={3}>
         {soon && <Icon name="clock-alert-outline" size={15} tone="warning" />}
-        <Status $size={13} $bold={soon} $tone={soon ? 'warning' : 'muted'}>
+        <Status $size="caption" $bold={soon} $tone={soon ? 'warning' : 'muted'}>
           {status}
         </Status>
       </Fitted>

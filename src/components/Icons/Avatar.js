@@ -4,17 +4,24 @@ import { circle } from '../Layout/circle';
 import { Text } from '../Texts/Text';
 import { Icon } from './Icon';
 
+const SMALL = 46;
+
 const Circle = styled.View`
   ${circle}
   background-color: ${({ theme }) => theme.colors.accent};
 `;
 
-export const Avatar = ({ name, size = 46 }) => {
+export const Avatar = ({ name, size = SMALL }) => {
   const initials = initialsOf(name);
   return (
     <Circle $size={size} aria-hidden>
       {initials ? (
-        <Text $size={size * 0.38} $bold $tone="page" allowFontScaling={false}>
+        <Text
+          $size={size > SMALL ? 'header' : 'large'}
+          $bold
+          $tone="page"
+          allowFontScaling={false}
+        >
           {initials}
         </Text>
       ) : (

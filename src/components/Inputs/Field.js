@@ -8,7 +8,7 @@ import { Text } from '../Texts/Text';
 
 /** An underlined input. In a sheet, pass the sheet's own `Input`. */
 export const Field = ({ label, error, Input = TextInput, ...props }) => {
-  const { colors, touch } = useTheme();
+  const { colors, touch, textSizes } = useTheme();
   useAnnouncement(error);
   return (
     <Column $gap={2}>
@@ -23,7 +23,7 @@ export const Field = ({ label, error, Input = TextInput, ...props }) => {
         style={{
           minHeight: touch,
           paddingHorizontal: 0,
-          fontSize: 18,
+          fontSize: textSizes.large,
           color: colors.text,
           borderBottomWidth: 1,
           borderBottomColor: error ? colors.danger : colors.outline,
@@ -32,7 +32,7 @@ export const Field = ({ label, error, Input = TextInput, ...props }) => {
       />
       {/* Always there, so an error does not move the controls under a thumb. */}
       <Column aria-live="polite">
-        <Text $size={13} $tone="danger">
+        <Text $size="caption" $tone="danger">
           {error || '\u00A0'}
         </Text>
       </Column>

@@ -16,7 +16,7 @@ const Input = styled.TextInput`
   min-height: 46px;
   padding: 0px 12px;
   border-radius: ${({ theme }) => theme.radius}px;
-  font-size: 17px;
+  font-size: ${({ theme }) => theme.textSizes.body}px;
   color: ${({ theme }) => theme.colors.text};
 `;
 

@@ -1,8 +1,8 @@
 import styled from 'styled-components/native';
 import { TIMERS } from '../../config/timers';
+import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
 import { expiryFrom, reminderTime } from '../../rules/expiry';
-import { formatDay, formatMoment } from '../../rules/wording';
 import { Touchable } from '../Buttons/Touchable';
 import { Column } from '../Layout/Column';
 import { Row } from '../Layout/Row';
@@ -24,10 +24,14 @@ const Segment = styled(Touchable)`
     $chosen ? theme.colors.accent : 'transparent'};
 `;
 
-const describeOutcome = ({ now, data, notificationPermission }, timer) => {
+const describeOutcome = (
+  { now, data, notificationPermission },
+  timer,
+  dates,
+) => {
   const expiry = expiryFrom(now, timer);
   const remindAt = reminderTime(expiry);
-  let reminder = `Reminder on ${formatDay(remindAt, now)}.`;
+  let reminder = `Reminder on ${dates.day(remindAt)}.`;
   if (remindAt <= now) reminder = 'No reminder.';
   else if (
     !data.settings.remindersEnabled ||
@@ -35,7 +39,16 @@ const describeOutcome = ({ now, data, notificationPermission }, timer) => {
   ) {
     reminder = 'No reminder: they are turned off.';
   }
-  return `Expires ${formatMoment(expiry, now)}. ${reminder}`;
+  return `Expires ${dates.moment(expiry)}. ${reminder}`;
+};
+
+const Outcome = ({ timer }) => {
+  const dates = useDates();
+  return (
+    <Text $size="caption" $tone="muted">
+      {useAppState((state) => describeOutcome(state, timer, dates))}
+    </Text>
+  );
 };
 
 export const TimerControl = ({ value, onChange }) => (
@@ -52,7 +65,7 @@ export const TimerControl = ({ value, onChange }) => (
           onPress={() => onChange(timer)}
         >
           <Text
-            $size={15}
+            $size="small"
             $bold
             $center
             $tone={timer === value ? 'page' : 'text'}
@@ -62,8 +75,6 @@ export const TimerControl = ({ value, onChange }) => (
         </Segment>
       ))}
     </Track>
-    <Text $size={13} $tone="muted">
-      {useAppState((state) => describeOutcome(state, value))}
-    </Text>
+    <Outcome timer={value} />
   </Column>
 );

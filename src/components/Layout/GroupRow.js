@@ -25,7 +25,7 @@ export const GroupRow = ({
       <Column $fill $gap={2}>
         <Text $tone={tone}>{title}</Text>
         {caption && (
-          <Text $size={14} $tone="muted">
+          <Text $size="small" $tone="muted">
             {caption}
           </Text>
         )}

@@ -42,7 +42,7 @@ export const Dialog = ({ title, onDismiss, children }) => {
         >
           <ScrollView keyboardShouldPersistTaps="handled">
             <Column $padding={20} $gap={14}>
-              <Text $size={20} $bold role="heading">
+              <Text $size="title" $bold role="heading">
                 {title}
               </Text>
               {children}

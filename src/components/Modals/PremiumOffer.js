@@ -55,7 +55,7 @@ export const PremiumOffer = () => {
       <Text $bold>
         {offer.title}: {offer.price} every {period}
       </Text>
-      <Text $size={13} $tone="muted">
+      <Text $size="caption" $tone="muted">
         Charged to your store account. It renews every {period} at this price
         until you cancel in the store’s subscription settings, at least 24 hours
         before the period ends.

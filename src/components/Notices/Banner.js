@@ -15,7 +15,7 @@ export const Banner = ({ icon, text, children, ...props }) => (
     <Row>
       <Icon name={icon} size={20} tone="warning" />
       <Column $fill aria-live="polite">
-        <Text $size={15} $bold $tone="warning">
+        <Text $size="small" $bold $tone="warning">
           {text}
         </Text>
       </Column>

@@ -13,7 +13,7 @@ const Centered = styled(Column)`
 export const EmptyState = ({ icon, title, hint, children }) => (
   <Centered $compact={!icon} $padding={icon ? 24 : 0} $gap={12}>
     {icon && <Icon name={icon} size={120} />}
-    <Text $size={20} $bold $center role="heading">
+    <Text $size="title" $bold $center role="heading">
       {title}
     </Text>
     {hint && (

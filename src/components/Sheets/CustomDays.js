@@ -53,7 +53,7 @@ export const CustomDays = ({ describe, onApply }) => {
         />
       </Row>
       {timer && (
-        <Text $size={14} $tone="muted">
+        <Text $size="small" $tone="muted">
           {describe(timer)}
         </Text>
       )}

@@ -41,7 +41,7 @@ export const NumberHints = ({
       {archivedTwin && (
         <Row>
           <Column $fill>
-            <Text $size={14} $tone="muted">
+            <Text $size="small" $tone="muted">
               This number is in the Archive as {archivedTwin.name}
             </Text>
           </Column>

@@ -95,7 +95,7 @@ export const Sheet = ({ control, title, action, onLeave, children }) => {
       >
         <View>
           <TitleRow $wrap $gap={4} $justify="flex-end">
-            <Title $size={20} $bold role="heading">
+            <Title $size="title" $bold role="heading">
               {title}
             </Title>
             <IconButton icon="close" label="Cancel" onPress={leave} />

@@ -1,10 +1,10 @@
 import { TIMERS } from '../../config/timers';
+import { useDates } from '../../hooks/useDates';
 import { useSheet } from '../../hooks/useSheet';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { useApp, useAppState } from '../../providers/AppProvider';
 import { expiryFrom, expiryOf } from '../../rules/expiry';
 import { isActive } from '../../rules/lists';
-import { formatMoment } from '../../rules/wording';
 import { Group } from '../Layout/Group';
 import { GroupRow } from '../Layout/GroupRow';
 import { Text } from '../Texts/Text';
@@ -17,6 +17,7 @@ export const TimerSheet = ({ contact, onDone }) => {
   const sheet = useSheet(onDone);
   const submit = useSheetSubmit(sheet);
   const now = useAppState((state) => state.now);
+  const dates = useDates();
   const extending = isActive(contact);
 
   const apply = (timer) =>
@@ -29,7 +30,7 @@ export const TimerSheet = ({ contact, onDone }) => {
     const expiry = expiryFrom(now, timer);
     const sooner = extending && expiry < expiryOf(contact);
     const warning = sooner ? ', sooner than its current expiry' : '';
-    return `Until ${formatMoment(expiry, now)}${warning}`;
+    return `Until ${dates.moment(expiry)}${warning}`;
   };
 
   return (

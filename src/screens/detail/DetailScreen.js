@@ -1,4 +1,3 @@
-import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,14 +35,12 @@ export const DetailScreen = ({ route, navigation }) => {
   }, [contact, navigation]);
   if (!contact) return null;
 
-  // Steadier than `now`, so a tick does not redraw the timeline.
-  const today = startOfDay(now).getTime();
   const reminded = isActive(contact) && remindedOf === expiryOf(contact);
   return (
     <FlatList
       testID="contact-detail"
       data={timeline}
-      renderItem={({ item }) => <TimelineEntry event={item} today={today} />}
+      renderItem={({ item }) => <TimelineEntry event={item} />}
       windowSize={7}
       contentContainerStyle={{ padding: 12, paddingBottom: bottom + 24 }}
       ListHeaderComponent={
@@ -57,7 +54,7 @@ export const DetailScreen = ({ route, navigation }) => {
           )}
           <Identity contact={contact} now={now} />
           <DetailActions contact={contact} commands={commands} />
-          <Facts contact={contact} now={now} />
+          <Facts contact={contact} />
           <Caption role="heading">Activity</Caption>
         </Column>
       }

@@ -2,36 +2,34 @@ import styled from 'styled-components/native';
 import { Group } from '../../components/Layout/Group';
 import { Row } from '../../components/Layout/Row';
 import { Text } from '../../components/Texts/Text';
-import { expiryOf } from '../../rules/expiry';
-import { archiveTimeOf, isActive } from '../../rules/lists';
-import { formatMoment } from '../../rules/wording';
+import { useDates } from '../../hooks/useDates';
+import { isActive, ranOut } from '../../rules/lists';
 
 const Fact = styled(Row)`
   padding: 12px 16px;
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
-const factsOf = (contact, now) => {
-  const expiry = formatMoment(contact.expiresAt, now);
-  const ranOut = archiveTimeOf(contact) >= expiryOf(contact);
-  const pastTense = ranOut ? 'Expired' : 'Was to expire';
+const factsOf = (contact, dates) => {
+  const expiry = dates.moment(contact.expiresAt);
+  const pastTense = ranOut(contact) ? 'Expired' : 'Was to expire';
   return [
     [isActive(contact) ? 'Expires' : pastTense, expiry],
-    ['Created', formatMoment(contact.createdAt, now)],
+    ['Created', dates.moment(contact.createdAt)],
     ['Calls', contact.callCount],
     ['Messages', contact.messageCount],
     ...(contact.savedToPhone ? [['Address book', 'Saved']] : []),
   ];
 };
 
-export const Facts = ({ contact, now }) => (
+export const Facts = ({ contact }) => (
   <Group>
-    {factsOf(contact, now).map(([name, value]) => (
+    {factsOf(contact, useDates()).map(([name, value]) => (
       <Fact key={name} testID="fact" accessible $wrap $justify="space-between">
-        <Text $size={15} $tone="muted">
+        <Text $size="small" $tone="muted">
           {name}
         </Text>
-        <Text $size={15}>{value}</Text>
+        <Text $size="small">{value}</Text>
       </Fact>
     ))}
   </Group>

@@ -3,6 +3,7 @@ import { ContactStatus } from '../../components/Cards/ContactStatus';
 import { Avatar } from '../../components/Icons/Avatar';
 import { Column } from '../../components/Layout/Column';
 import { Text } from '../../components/Texts/Text';
+import { useDates } from '../../hooks/useDates';
 import { formatPhone } from '../../rules/numbers';
 import { describeStatus } from '../../rules/wording';
 
@@ -17,15 +18,15 @@ const Line = styled(Text)`
 export const Identity = ({ contact, now }) => (
   <Centered $padding={4} $gap={6}>
     <Avatar name={contact.name} size={64} />
-    <Line $size={22} $bold $center role="heading">
+    <Line $size="title" $bold $center role="heading">
       {contact.name}
     </Line>
-    <Line $size={19} $tone="accent" $center selectable>
+    <Line $size="large" $tone="accent" $center selectable>
       {formatPhone(contact.phone)}
     </Line>
     <ContactStatus
       labelId={contact.labelId}
-      {...describeStatus(contact, now)}
+      {...describeStatus(contact, now, useDates())}
     />
   </Centered>
 );

@@ -4,7 +4,8 @@ import { Icon } from '../../components/Icons/Icon';
 import { Column } from '../../components/Layout/Column';
 import { Row } from '../../components/Layout/Row';
 import { Text } from '../../components/Texts/Text';
-import { describeEvent, formatMoment } from '../../rules/wording';
+import { useDates } from '../../hooks/useDates';
+import { describeEvent } from '../../rules/wording';
 
 const ICONS = {
   created: 'plus-circle-outline',
@@ -23,14 +24,15 @@ const Entry = styled(Row)`
   border-bottom-color: ${({ theme }) => theme.colors.line};
 `;
 
-export const TimelineEntry = memo(function TimelineEntry({ event, today }) {
+export const TimelineEntry = memo(function TimelineEntry({ event }) {
+  const dates = useDates();
   return (
     <Entry testID="timeline-entry" accessible $gap={14}>
       <Icon name={ICONS[event.type]} size={22} />
       <Column $fill $gap={1}>
-        <Text $size={15}>{describeEvent(event)}</Text>
-        <Text $size={13} $tone="muted">
-          {formatMoment(event.at, today)}
+        <Text $size="small">{describeEvent(event)}</Text>
+        <Text $size="caption" $tone="muted">
+          {dates.moment(event.at)}
         </Text>
       </Column>
     </Entry>

@@ -5,6 +5,7 @@ import { SearchBox } from '../../components/Inputs/SearchBox';
 import { Column } from '../../components/Layout/Column';
 import { EmptyState } from '../../components/Notices/EmptyState';
 import { useContactCommands } from '../../hooks/useContactCommands';
+import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
 import { NO_FILTER, useFilters } from '../../providers/FilterProvider';
 import { ALL_LABELS } from '../../rules/search/search';
@@ -26,6 +27,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const filters = useFilters();
   const search = useListSearch(tab);
   const now = useAppState((state) => state.now);
+  const dates = useDates();
   const { query, words } = search;
 
   const renderRow = (contact, testID) => (
@@ -34,7 +36,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
       contact={contact}
       words={words}
       commands={commands}
-      {...describeStatus(contact, now)}
+      {...describeStatus(contact, now, dates)}
     />
   );
 

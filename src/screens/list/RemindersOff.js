@@ -25,7 +25,7 @@ export const RemindersOff = () => {
       >
         <Icon name="bell-off-outline" size={20} tone="warning" />
         <Column $fill>
-          <Text $size={15} $bold $tone="warning">
+          <Text $size="small" $bold $tone="warning">
             Reminders off
           </Text>
         </Column>

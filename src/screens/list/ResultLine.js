@@ -30,7 +30,7 @@ export const ResultLine = ({ search, otherTab, onLiftChip, onOpenOther }) => {
       {/* Always there: a live region is heard only when its text changes. */}
       <Row role="status" aria-live="polite">
         {filtering && (
-          <Text $size={14} $tone="muted">
+          <Text $size="small" $tone="muted">
             {summary}
           </Text>
         )}

@@ -37,7 +37,7 @@ export const SwipeActions = ({ shown, onAction }) => (
         <Action key={name} $tone={tone} onPress={() => onAction(name)}>
           <Icon name={icon} tone="page" />
           <Text
-            $size={12}
+            $size="caption"
             $bold
             $center
             $tone="page"

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit/function/memoize';
 import { useMemo } from 'react';
-import { useApp, useAppState } from '../../providers/AppProvider';
+import { useAppState, useRegion } from '../../providers/AppProvider';
 import { useFilter } from '../../providers/FilterProvider';
 import { cachePerObject } from '../../rules/cachePerObject';
 import { parseQuery } from '../../rules/search/query';
@@ -16,7 +16,7 @@ const NOTHING = { counts: { [ALL_LABELS]: 0 } };
 
 /** What a tab shows for its query and chip, and what they leave out. */
 export const useListSearch = (tab) => {
-  const region = useApp().device.region();
+  const region = useRegion();
   const contacts = useAppState(({ data }) => data.contacts);
   const { query, chip } = useFilter(tab);
   const words = useMemo(() => parseQuery(query, region), [query, region]);

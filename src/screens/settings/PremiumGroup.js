@@ -7,12 +7,12 @@ import { useApp, useAppState } from '../../providers/AppProvider';
 import { useOverlay } from '../../providers/OverlayProvider';
 import { activeContacts } from '../../rules/lists';
 
-const describePlan = ({ data, storeUnreachable }) => {
+const describePlan = ({ data, billingUnreachable }) => {
   const count = activeContacts(data.contacts).length;
   const plan = data.settings.premiumActive
     ? 'Unlimited active contacts and custom extends.'
     : `${count} of ${FREE_ACTIVE_CONTACTS} active contacts.`;
-  return storeUnreachable
+  return billingUnreachable
     ? `${plan} This is the last known status: the store could not be reached.`
     : plan;
 };

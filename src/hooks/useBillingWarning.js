@@ -3,12 +3,12 @@ import { showRefusal } from '../components/Notices/Toast';
 import { useAppState } from '../providers/AppProvider';
 
 /** Tells a subscriber of a failed check. For others, offline is ordinary. */
-export const useStoreWarning = () => {
+export const useBillingWarning = () => {
   const unconfirmed = useAppState(
-    ({ storeUnreachable, data }) =>
-      storeUnreachable && data?.settings.premiumActive,
+    ({ billingUnreachable, data }) =>
+      billingUnreachable && data?.settings.premiumActive,
   );
   useEffect(() => {
-    if (unconfirmed) showRefusal('store-unreachable');
+    if (unconfirmed) showRefusal('billing-unreachable');
   }, [unconfirmed]);
 };
