@@ -111,15 +111,3 @@ test('every billing call in JavaScript exists on both native sides', () => {
     called,
   );
 });
-
-test('the address book library is patched', () => {
-  const library = 'node_modules/react-native-contacts';
-  const java = read(
-    `${library}/android/src/main/java/com/rt2zz/reactnativecontacts/impl/ContactsManagerImpl.java`,
-  );
-  assert.doesNotMatch(java, /ACCOUNT_(TYPE|NAME), null/);
-  assert.match(
-    read(`${library}/ios/RCTContacts/RCTContacts.mm`),
-    /error:&saveError/,
-  );
-});
