@@ -1,3 +1,4 @@
+// Relies on the patch to react-native-notify-kit; see docs/publishing.md.
 import { escape as escapeHtml } from 'es-toolkit/string/escape';
 import { unescape as unescapeHtml } from 'es-toolkit/string/unescape';
 import { Platform } from 'react-native';
@@ -36,39 +37,39 @@ const prepare = async () => {
   ]);
 };
 
-const toTap = ({ notification, pressAction }) => ({
-  id: notification.id,
-  action: REMINDER_ACTIONS.find(({ id }) => id === pressAction?.id)?.id,
-});
-
 const onTap = (handle) => {
-  // The tap that launches the app may come as an event and as the initial
-  // notification, in either order, and the latter may lack its action.
-  const seenAsEvent = new Set();
-  let launchTap;
+  // A tap takes its notification out of the tray, so the same press on the same
+  // copy is the same tap: it can come as an event and as the initial
+  // notification, in either order.
+  const seen = new Set();
+  const relay = async ({ notification: { id, data }, pressAction }) => {
+    const action = REMINDER_ACTIONS.find((each) => each.id === pressAction?.id);
+    const press = `${id} ${data?.setAt} ${action?.id}`;
+    if (seen.has(press)) return;
+    seen.add(press);
+    await handle({ id, action: action?.id });
+  };
+
+  // Android can lose the event during a slow start, so this is the second road.
+  // One with no `pressAction` comes from the activity's intent, which Android
+  // hands back at every launch from Recents.
+  const takeInitial = () =>
+    notifee.getInitialNotification().then(
+      (initial) => initial?.pressAction && relay(initial),
+      () => {},
+    );
 
   const onEvent = async ({ type, detail }) => {
     if (type !== EventType.PRESS && type !== EventType.ACTION_PRESS) return;
-    const tap = toTap(detail);
-    const repeat = tap.id === launchTap?.id && tap.action === launchTap.action;
-    seenAsEvent.add(tap.id);
-    launchTap = undefined;
-    if (!repeat) await handle(tap);
+    // The library holds every tap until it is taken, even across a reload.
+    await Promise.all([relay(detail), takeInitial()]);
   };
 
   // iOS sends taps on a closed app to the background handler, but only the
   // foreground one starts the relay.
   notifee.onBackgroundEvent(onEvent);
   notifee.onForegroundEvent(onEvent);
-  notifee.getInitialNotification().then(
-    (initial) => {
-      if (!initial || seenAsEvent.has(initial.notification.id)) return;
-      launchTap = toTap(initial);
-      handle(launchTap);
-    },
-    // The same tap still arrives as an event.
-    () => {},
-  );
+  takeInitial();
 };
 
 const permissionStatus = async () => {
@@ -97,6 +98,7 @@ export const createScheduler = () => {
           id,
           title: asText(title),
           body: asText(body),
+          data: { setAt: String(Date.now()) },
           android: {
             channelId: CHANNEL.id,
             smallIcon: 'ic_notification',
@@ -114,8 +116,9 @@ export const createScheduler = () => {
         {
           type: TriggerType.TIMESTAMP,
           timestamp: fireAt,
-          // Exact alarms need a permission meant for clocks and calendars.
-          alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+          // Exact up to Android 11. From 12 that needs a permission meant for
+          // clocks and calendars, and the library falls back to inexact.
+          alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
         },
       );
     },
