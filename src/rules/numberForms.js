@@ -6,7 +6,11 @@ import {
   Metadata,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
+import { SHORTEST_FULL_NUMBER } from '../config/limits';
 
+// Private in libphonenumber-js, so an upgrade may change them: `hasCallingCode`,
+// `callingCode`, `nationalPrefix`, and `selectNumberingPlan` given a calling
+// code. No public call reads a plan without a whole number. The tests call each.
 const describePlan = (regionOrCode) => {
   const metadata = new Metadata();
   metadata.selectNumberingPlan(regionOrCode);
@@ -36,13 +40,21 @@ const planOfLeadingDigits = memoize((digits) => {
 export const planOfInternational = (digits) =>
   planOfLeadingDigits(digits.slice(0, 3));
 
-/** The digits after +, 00 or the region's own dial-out prefix, if any. */
-export const internationalDigits = (phone, region) => {
-  if (phone[0] === '+') return phone.slice(1);
-  const dialOut = planOfRegion(region)?.dialOut.exec(phone);
-  if (dialOut) return phone.slice(dialOut[0].length);
-  return phone.startsWith('00') ? phone.slice(2) : undefined;
+/**
+ * The digits after +, the region's own dial-out prefix or 00. There can be two
+ * readings: in Australia 0014 dials out, and also starts 00 1 415.
+ */
+export const internationalReadings = (phone, region) => {
+  if (phone[0] === '+') return [phone.slice(1)];
+  const dialOut = planOfRegion(region)?.dialOut.exec(phone)?.[0];
+  const readings = dialOut ? [phone.slice(dialOut.length)] : [];
+  if (dialOut !== '00' && phone.startsWith('00')) readings.push(phone.slice(2));
+  return readings;
 };
+
+/** The likelier reading, if there is one. */
+export const internationalDigits = (phone, region) =>
+  internationalReadings(phone, region)[0];
 
 /** How the digits after a + are dialled inside their own country. */
 export const nationalForm = (digits) => {
@@ -67,31 +79,77 @@ export const suggestedPlusForm = (phone, region) => {
   return parsed?.isValid() ? parsed.number : undefined;
 };
 
+// Chat apps show a mobile digit that callers leave out, or the reverse: 1 in
+// Mexico, 9 in Argentina, and 9 after the area code in Brazil.
+const MOBILE_DIGIT =
+  /^(?:(\+52)1(?=\d{10}$)|(\+54)9(?=\d{10}$)|(\+55\d\d)9(?=[6-9]\d{7}$))/;
+
+const identityOf = (parsed) => parsed?.number.replace(MOBILE_DIGIT, '$1$2$3');
+
+const read = (phone, region) => {
+  const abroad = internationalReadings(phone, region).flatMap(
+    (digits) => parsePhoneNumberFromString(`+${digits}`) ?? [],
+  );
+  const here = abroad.length > 0 ? undefined : parseInRegion(phone, region);
+  const identities = (here ? [here] : abroad).map(identityOf);
+  return { phone, abroad, here, identities };
+};
+
+// A foreign number saved as its own country writes it. Looser spellings count
+// only when the digits make no number in the phone's region.
+const isNationalFormOf = ({ abroad }, { phone, here }) =>
+  phone[0] !== '+' &&
+  abroad.some(
+    (parsed) =>
+      phone === nationalDigits(parsed) ||
+      (!here?.isValid() &&
+        identityOf(parsed) ===
+          identityOf(
+            parsePhoneNumberFromString(phone, {
+              defaultCallingCode: parsed.countryCallingCode,
+            }),
+          )),
+  );
+
+const withoutPrefix = (phone) => phone.replace(/^[+0]+(?=\d)/, '');
+
 const SHARED_ENDING = 6;
 
-const formsOf = (phone, region) => {
-  const parsed = parseInRegion(phone, region);
-  const international = internationalDigits(phone, region) !== undefined;
-  return {
-    full: parsed?.number ?? phone,
-    // Lets a foreign number typed in its own national form meet its + form.
-    atHome: international && parsed ? nationalDigits(parsed) : undefined,
-    ending: (parsed?.nationalNumber ?? phone).slice(-SHARED_ENDING),
+/** The last digits, which every form of a number shares. */
+export const endingOf = (phone, region) => {
+  const digits = internationalDigits(phone, region);
+  const code = digits && planOfInternational(digits)?.code;
+  const national = (code && digits.slice(code.length)) || phone;
+  return withoutPrefix(national).slice(-SHARED_ENDING);
+};
+
+/** A test of whether another number is this one, in whichever form. */
+export const sameNumberAs = (phone, region) => {
+  const ending = endingOf(phone, region);
+  const readOnce = memoize((number) => read(number, region));
+  return (other) => {
+    if (other === phone) return true;
+    // Parsing is slow, so only numbers that end alike are parsed.
+    if (!other.endsWith(ending)) return false;
+    const [a, b] = [readOnce(phone), readOnce(other)];
+    return (
+      a.identities.some((identity) => b.identities.includes(identity)) ||
+      isNationalFormOf(a, b) ||
+      isNationalFormOf(b, a)
+    );
   };
+};
+
+/** One is the other but for a country or area code that it leaves out. */
+export const isProbablySameNumber = (...phones) => {
+  const [short, long] = phones
+    .map(withoutPrefix)
+    .sort((a, b) => a.length - b.length);
+  return short.length >= SHORTEST_FULL_NUMBER && long.endsWith(short);
 };
 
 /** The contacts that have this number, in whichever form. */
 export const contactsWithNumber = (contacts, phone, region) => {
-  const wanted = formsOf(phone, region);
-  return contacts.filter((contact) => {
-    if (contact.phone === phone) return true;
-    // Parsing is slow, so only numbers that end alike are parsed.
-    if (!contact.phone.endsWith(wanted.ending)) return false;
-    const known = formsOf(contact.phone, region);
-    return (
-      known.full === wanted.full ||
-      known.atHome === phone ||
-      wanted.atHome === contact.phone
-    );
-  });
+  const isSame = sameNumberAs(phone, region);
+  return contacts.filter((contact) => isSame(contact.phone));
 };
