@@ -1,42 +1,38 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
-import { createStore as createState } from 'zustand';
-import { persist } from 'zustand/middleware';
-import { App } from '../src/App';
-import { showToast } from '../src/components/Notices/Toast';
-import { newWorld } from '../src/services/standIns/world';
-import { Panel } from './Panel';
-import { launchSimulatedPhone } from './simulatedPhone';
+import { launchPreview } from './launchPreview';
 
-// The sheet's input calls this on blur; react-native-web has the older name.
-TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+const LOCK = 'temp-contacts';
 
-const region = new Intl.Locale(navigator.language).maximize().region;
-const world = createState(persist(newWorld, { name: 'simulated-phone' }));
+const Waiting = () => (
+  <div className="waiting" role="status">
+    <h1>Open in another tab</h1>
+    <p>
+      Temp Contacts works in one tab at a time. Close the other tab to go on
+      here.
+    </p>
+  </div>
+);
 
-const { app, phone, scheduler } = launchSimulatedPhone({
-  world,
-  storage: createAsyncStorage('temp-contacts'),
-  device: {
-    now: () => Date.now(),
-    locale() {
-      const { timeZone, hour12 } = new Intl.DateTimeFormat(undefined, {
-        hour: 'numeric',
-      }).resolvedOptions();
-      return { region, timeZone, uses24HourClock: !hour12 };
-    },
-    openSettings: () => showToast('A phone opens its system settings here'),
-    openLink: (url) => showToast(`A phone opens ${url} here`),
-  },
+const root = createRoot(document.getElementById('app'));
+
+// Each tab holds the data in memory, so two would overwrite each other's.
+const hasTurn = new Promise((resolve) => {
+  const keep = () => new Promise(() => resolve());
+  navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
+    if (lock) return keep();
+    root.render(<Waiting />);
+    return navigator.locks.request(LOCK, keep);
+  });
 });
-window.phone = phone;
+const launched = hasTurn.then(() => (window.phone = launchPreview(root)));
 
-// The system delivers on time, whether or not the clock is skipped.
-scheduler.deliverDue();
-setInterval(scheduler.deliverDue, 1000);
-
-createRoot(document.getElementById('app')).render(<App app={app} />);
-createRoot(document.getElementById('panel')).render(
-  <Panel app={app} phone={phone} world={world} />,
+// A script that is quicker than the launch waits for it.
+window.phone = new Proxy(
+  {},
+  {
+    get:
+      (_, call) =>
+      async (...args) =>
+        (await launched)[call](...args),
+  },
 );

@@ -44,6 +44,16 @@ body {
   outline: none;
 }
 
+.waiting {
+  margin: auto;
+  padding: 24px;
+  text-align: center;
+}
+
+.waiting h1 {
+  font-size: 20px;
+}
+
 .toggle {
   position: fixed;
   z-index: 1;
