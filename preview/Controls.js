@@ -14,6 +14,13 @@ const SWITCHES = {
   storeReachable: 'App store reachable',
   writes: 'Storage writes work',
   reads: 'Storage reads work',
+  payments: 'Payments go through',
+  writesAnswer: 'Storage writes answer',
+  readsAnswer: 'Storage reads answer',
+  schedulerAnswers: 'Notifications answer',
+  storeAnswers: 'App store answers',
+  addressBookAnswers: 'Address book answers',
+  dialerAnswers: 'Dialer answers',
 };
 
 const when = (time) =>

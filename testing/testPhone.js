@@ -1,5 +1,6 @@
 import { createStore as createState } from 'zustand/vanilla';
 import { launchSimulatedPhone } from '../preview/simulatedPhone';
+import { timerById } from '../src/config/timers';
 import { createMemoryStorage } from '../src/services/standIns/storage';
 import { newWorld } from '../src/services/standIns/world';
 
@@ -20,4 +21,22 @@ export const createTestPhone = ({ now = () => Date.now(), values } = {}) => {
     storage,
     launch: (adapt) => launchSimulatedPhone({ world, storage, device, adapt }),
   };
+};
+
+export const START = Date.UTC(2027, 0, 6);
+
+export const entry = (timer) => ({
+  name: 'Host',
+  phone: '5550100',
+  labelId: null,
+  timer: timerById(timer),
+});
+
+/** A launched app whose clock stands at START, with one contact. */
+export const withHost = async (timer, adapt) => {
+  const testPhone = createTestPhone({ now: () => START });
+  const run = testPhone.launch(adapt);
+  const { contact } = await run.app.addContact(entry(timer));
+  await run.app.sweep();
+  return { ...testPhone, ...run, contactId: contact.id };
 };

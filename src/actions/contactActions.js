@@ -18,7 +18,7 @@ const readEntry = (typed) => ({
 
 /** Each resolves to { refused }, or to the `contact` as it is and as it `was`. */
 export const createContactActions = ({ change, notifications }) => {
-  const changeContact = async (id, rule) => {
+  const changeContact = async (id, rule, failure) => {
     let outcome;
     const result = await change((data, moment) => {
       const next = rule(data, moment);
@@ -27,7 +27,7 @@ export const createContactActions = ({ change, notifications }) => {
         contact: contactById(next.contacts, id),
       };
       return next;
-    });
+    }, failure);
     return result.refused ? result : outcome;
   };
 
@@ -73,6 +73,10 @@ export const createContactActions = ({ change, notifications }) => {
       ),
 
     deleteContact: (id) =>
-      changeContact(id, (data) => lifecycle.deleteContact(data, id)),
+      changeContact(
+        id,
+        (data) => lifecycle.deleteContact(data, id),
+        'undeleted',
+      ),
   };
 };

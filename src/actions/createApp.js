@@ -3,6 +3,7 @@ import { createStore as createState } from 'zustand/vanilla';
 import { createStore } from '../db/store';
 import { createWriteQueue } from '../db/writeQueue';
 import { contactById } from '../rules/lists';
+import { withDeadlines } from '../services/deadlines';
 import { createContactActions } from './contactActions';
 import { createNotificationSync } from './notificationSync';
 import { createNotificationTaps } from './notificationTaps';
@@ -14,7 +15,8 @@ import { createSettingsActions } from './settingsActions';
  * The whole app but its screens: `state`, and everything that the owner and the
  * clock can do. An action resolves to an object, with `refused` if it failed.
  */
-export const createApp = (services) => {
+export const createApp = (givenServices) => {
+  const services = withDeadlines(givenServices);
   const { storage, scheduler, billing, device } = services;
   const state = createState(() => ({
     data: undefined,
@@ -22,11 +24,13 @@ export const createApp = (services) => {
     now: device.now(),
     locale: device.locale(),
     notificationPermission: 'undetermined',
+    schedulerSilent: false,
     billingUnreachable: false,
+    purchaseUnrecorded: false,
     taps: [],
   }));
   const queue = createWriteQueue({
-    store: createStore(storage),
+    store: createStore(storage, () => sweep()),
     now: device.now,
     publish: state.setState,
   });
@@ -39,7 +43,7 @@ export const createApp = (services) => {
     latestSync = notifications.sync();
     return result;
   };
-  const change = (rule) => thenSync(queue.change(rule));
+  const change = (rule, failure) => thenSync(queue.change(rule, failure));
   const clear = () => thenSync(queue.clear());
 
   const findContact = (id) =>

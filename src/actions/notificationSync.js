@@ -1,3 +1,4 @@
+import { createOverdueList } from '../rules/createOverdueList';
 import { createTurns } from '../rules/createTurns';
 import { outdatedIds, planNotifications } from '../rules/notificationPlan';
 
@@ -7,55 +8,77 @@ export const createNotificationSync = ({ scheduler, device, state }) => {
   // Empty at launch, so all are set again: a force-stop on Android clears the
   // alarms while the library still lists them.
   let setAs = new Map();
+  const overdue = createOverdueList(() => sync());
+  let wentUnanswered;
+  let waitingPass;
 
-  const readPermission = async () => {
-    const notificationPermission = await scheduler.permissionStatus();
-    state.setState({ notificationPermission });
-  };
+  // A Scheduler failure must not cost a contact; the next pass repairs it.
+  const quietly = (call, ...idsItSets) =>
+    call.catch((error) => {
+      if (overdue.note(error, idsItSets)) wentUnanswered = true;
+    });
 
-  const pass = async () => {
-    await Promise.allSettled([readPermission()]);
-    const onDevice = await scheduler.list();
+  const matchPlan = async () => {
+    const [permission, onDevice] = await Promise.all([
+      quietly(scheduler.permissionStatus()),
+      quietly(scheduler.list()),
+    ]);
+    if (permission) state.setState({ notificationPermission: permission });
     const { data, notificationPermission } = state.getState();
     // Data that could not be read says nothing about what should be pending.
-    if (!data) return;
+    if (!onDevice || !data) return;
     const now = device.now();
     const plan = planNotifications(data, now);
 
-    await Promise.allSettled(
-      outdatedIds(onDevice, plan, data, now).map(async (id) =>
-        scheduler.cancel(id),
-      ),
-    );
+    const outdated = outdatedIds(onDevice, plan, data, now);
+    await Promise.all(outdated.map((id) => quietly(scheduler.cancel(id))));
 
-    // iOS triggers carry no time zone, and may be dropped without permission.
+    // The system may drop a trigger without permission, or move it with the zone.
     const conditions = `${device.locale().timeZone} ${notificationPermission}`;
     const before = setAs;
+    overdue.takeTargets().forEach((id) => before.delete(id));
     setAs = new Map();
-    await Promise.allSettled(
-      plan.map(async ({ id, fireAt, title, body, actions }) => {
-        const version = `${conditions} ${title}`;
-        if (before.get(id) !== version || !onDevice.pending.includes(id)) {
-          await scheduler.schedule(id, fireAt, { title, body }, actions);
-        }
-        setAs.set(id, version);
-      }),
-    );
+    const set = async ({ id, fireAt, title, body, actions }) => {
+      const version = `${conditions} ${title}`;
+      const isPending = onDevice.pending.includes(id) && !outdated.includes(id);
+      if (before.get(id) !== version || !isPending) {
+        await scheduler.schedule(id, fireAt, { title, body }, actions);
+      }
+      setAs.set(id, version);
+    };
+    await Promise.all(plan.map((notice) => quietly(set(notice), notice.id)));
   };
 
-  // A Scheduler failure must not cost a contact; the next pass repairs it.
-  const quietly = (task) => inTurn(task).catch(() => {});
+  const isAnswered = async () => {
+    wentUnanswered = false;
+    await matchPlan();
+    return !wentUnanswered;
+  };
+
+  // One lost call is no news for the owner, if a second try gets through.
+  const pass = async () => {
+    const answered = (await isAnswered()) || (await isAnswered());
+    state.setState({ schedulerSilent: !answered });
+  };
+
+  // A pass that has yet to start serves all who ask, so none pile up.
+  const sync = () =>
+    (waitingPass ??= inTurn(() => {
+      waitingPass = undefined;
+      return pass();
+    }));
 
   return {
-    sync: () => quietly(pass),
+    sync,
 
-    cancelAll: () => quietly(() => scheduler.cancelAll()),
+    // Out of turn, so that it waits for no pass that hangs.
+    cancelAll: () => quietly(scheduler.cancelAll()).then(sync),
 
     async askPermissionOnce() {
       if (state.getState().notificationPermission !== 'undetermined') return;
-      // Outside the queue: the system's dialog may stay open for long.
-      await scheduler.requestPermission().catch(() => {});
-      await quietly(pass);
+      // Out of turn: the system's dialog may stay open for long.
+      await quietly(scheduler.requestPermission());
+      await sync();
     },
   };
 };

@@ -1,6 +1,9 @@
 // What a contact does with the rest of the phone: dialer and address book.
+import { LOG_PATIENCE_MS } from '../config/deadlines';
 import { labelById } from '../config/labels';
 import { logOutreach, markSavedToPhone } from '../rules/lifecycle';
+import { Overdue } from '../rules/Overdue';
+import { endsWithin } from '../services/deadlines';
 
 export const createPhoneActions = ({
   change,
@@ -8,8 +11,8 @@ export const createPhoneActions = ({
   dialer,
   deviceContacts,
 }) => {
-  // Entries made in the address book whose record here failed to save. A retry
-  // records the entry instead of making a twin.
+  // Entries made in the address book but not recorded here, because it answered
+  // late or the write failed. A retry records the entry instead of a twin.
   const unrecorded = new Map();
 
   const withContact = (action) => async (id) => {
@@ -19,31 +22,38 @@ export const createPhoneActions = ({
 
   const reach = (eventType, open) =>
     withContact(async ({ id, phone }) => {
-      if (!(await dialer.canCall())) return { refused: 'cannot-call' };
-      const logged = await change((data, moment) =>
-        logOutreach(data, moment, id, eventType),
-      );
-      // The call matters more than its log entry, so it goes ahead regardless.
-      return open(phone).then(
-        () => logged,
-        () => ({ refused: 'dialer-failed' }),
-      );
+      let logged;
+      try {
+        if (!(await dialer.canCall())) return { refused: 'cannot-call' };
+        logged = change((data, moment) =>
+          logOutreach(data, moment, id, eventType),
+        );
+        // The call matters more than its log entry, so it goes ahead regardless.
+        await endsWithin(logged, LOG_PATIENCE_MS);
+        await open(phone);
+      } catch {
+        return { refused: 'dialer-failed' };
+      }
+      return logged;
     });
 
   const saveToPhone = async ({ id, name, phone, labelId }) => {
     const label = labelById(labelId)?.name;
     const note = `From Temp Contacts${label ? `, label: ${label}` : ''}`;
     const entryKey = `${id} ${phone} ${name}`;
+    const remember = (created) => unrecorded.set(entryKey, created);
     try {
       if (!(await deviceContacts.requestPermission())) {
         return { refused: 'contacts-denied' };
       }
       if (!unrecorded.has(entryKey)) {
-        const created = await deviceContacts.create({ name, phone, note });
-        unrecorded.set(entryKey, created);
+        remember(await deviceContacts.create({ name, phone, note }));
       }
-    } catch {
-      return { refused: 'address-book-failed' };
+    } catch (error) {
+      if (!(error instanceof Overdue))
+        return { refused: 'address-book-failed' };
+      error.answer.then(remember, () => {});
+      return { refused: 'address-book-silent' };
     }
     const { refused } = await change((data, moment) =>
       markSavedToPhone(data, moment, id, unrecorded.get(entryKey)),

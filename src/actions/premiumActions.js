@@ -1,33 +1,70 @@
-import { createTurns } from '../rules/createTurns';
 import { changeSettings } from '../rules/lifecycle';
+import { Overdue } from '../rules/Overdue';
+import { Refusal } from '../rules/Refusal';
 
+const UNRECORDED = { refused: 'purchase-unrecorded' };
+
+/** A check, a purchase and a restore resolve to { active, outcome } or { refused }. */
 export const createPremiumActions = ({ change, state, billing }) => {
-  // Leaving the store's sheet also counts as a foreground. In turn, a slow
-  // status check cannot undo the purchase that overtook it.
-  const inTurn = createTurns();
+  // Requests overlap, since leaving the store's sheet also counts as a
+  // foreground. Each has a number, so that an old answer cannot undo a newer.
+  let asked = 0;
+  let newest = 0;
+  const nextNumber = () => (asked += 1);
 
-  /** Resolves to { active, outcome } or { refused }. */
-  const ask = (request) =>
-    inTurn(async () => {
-      const status = await request().catch(() => undefined);
-      state.setState({ billingUnreachable: !status });
-      if (!status) return { refused: 'billing-unreachable' };
-      const { active, checkedAt, outcome } = status;
-      if (outcome === 'cancelled') return { active: false, outcome };
-      const saved = await change((data) =>
-        changeSettings(data, {
-          premiumActive: active,
-          premiumCheckedAt: checkedAt,
-        }),
-      );
-      return { ...saved, active, outcome };
-    });
+  const record = async ({ active, checkedAt, outcome }, number) => {
+    state.setState({ billingUnreachable: false });
+    if (number < newest) return { active, outcome };
+    newest = number;
+    const saved = await change((data) =>
+      changeSettings(data, {
+        premiumActive: active,
+        premiumCheckedAt: checkedAt,
+      }),
+    );
+    if (!active) return { ...saved, active, outcome };
+    const purchaseUnrecorded = !state.getState().data?.settings.premiumActive;
+    state.setState({ purchaseUnrecorded });
+    return purchaseUnrecorded ? UNRECORDED : { active, outcome };
+  };
+
+  const ask = (request, onAnswer) => {
+    const number = nextNumber();
+    return request.then(
+      (status) => onAnswer(status, number),
+      (error) => {
+        if (error instanceof Refusal) return { refused: error.reason };
+        if (error instanceof Overdue) {
+          error.answer.then(
+            (status) => record(status, number),
+            () => {},
+          );
+        }
+        if (number > newest) state.setState({ billingUnreachable: true });
+        return { refused: 'billing-unreachable' };
+      },
+    );
+  };
+
+  const checkPremium = () => ask(billing.getStatus(), record);
+
+  const afterDialog = (status, number) => {
+    const { active, outcome } = status;
+    if (outcome === 'cancelled') return { active, outcome };
+    // A payment is newer than any check made while the dialog was open.
+    if (active) return record(status, nextNumber());
+    const purchaseUnrecorded = outcome === 'unconfirmed';
+    state.setState({ purchaseUnrecorded });
+    if (!purchaseUnrecorded) return record(status, number);
+    checkPremium();
+    return UNRECORDED;
+  };
 
   return {
     premiumOnSale: billing.onSale,
-    premiumOffer: () => inTurn(() => billing.getOffer()),
-    checkPremium: () => ask(() => billing.getStatus()),
-    buyPremium: () => ask(() => billing.purchase()),
-    restorePremium: () => ask(() => billing.restore()),
+    premiumOffer: () => billing.getOffer(),
+    checkPremium,
+    buyPremium: () => ask(billing.purchase(), afterDialog),
+    restorePremium: () => ask(billing.restore(), afterDialog),
   };
 };

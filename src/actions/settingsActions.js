@@ -1,11 +1,6 @@
 import { changeSettings } from '../rules/lifecycle';
 
-export const createSettingsActions = ({
-  change,
-  clear,
-  state,
-  notifications,
-}) => ({
+export const createSettingsActions = ({ change, clear, notifications }) => ({
   setRemindersEnabled: (remindersEnabled) =>
     change((data) => changeSettings(data, { remindersEnabled })),
 
@@ -16,17 +11,9 @@ export const createSettingsActions = ({
     }),
 
   async deleteAllData() {
-    const before = state.getState().data?.settings;
     const result = await clear();
-    if (result.refused) return result;
-    notifications.cancelAll();
-    // A paid subscription is not the owner's data, and must work offline too.
-    if (before?.premiumActive) {
-      const { premiumActive, premiumCheckedAt } = before;
-      await change((data) =>
-        changeSettings(data, { premiumActive, premiumCheckedAt }),
-      );
-    }
+    // A sync cancels only what the Scheduler lists, and listing can fail.
+    if (!result.refused) notifications.cancelAll();
     return result;
   },
 });

@@ -1,9 +1,13 @@
 // Turns stored text into data, saving every record that can be saved.
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { pick } from 'es-toolkit/object/pick';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { Refusal } from '../rules/Refusal';
 import {
+  BLANK,
   emptyData,
   FORMAT_VERSION,
+  isPartKey,
   LIST_KEYS,
   partKey,
   SHAPES,
@@ -38,104 +42,108 @@ const mend = (record, shape) => {
 const hasWrongValue = (record, shape) =>
   shape.some(([field, holds]) => field in record && !holds(record[field]));
 
+/** The contacts in a side key's text that were mended, and so stayed in use. */
+export const mendedContactsIn = (text) =>
+  [parse(text)]
+    .flat()
+    .filter(
+      (record) =>
+        mend(record, SHAPES.contacts) && hasWrongValue(record, SHAPES.contacts),
+    );
+
+/** The result has `text` only if that needs no rewrite. */
 const decodeRecords = (key, text, list, shape, damage) => {
   if (!Array.isArray(list)) {
     damage.push({ key, text });
-    return { records: [], intact: false };
+    return { records: [] };
   }
   if (list.every((record) => fits(record, shape))) {
-    return { records: list, intact: true };
+    return { records: list, text };
   }
   const mended = list.map((record) => mend(record, shape));
   const bad = list.filter(
     (record, index) => !mended[index] || hasWrongValue(record, shape),
   );
   if (bad.length > 0) damage.push({ key, text: JSON.stringify(bad) });
-  return { records: mended.filter(Boolean), intact: false };
+  return { records: mended.filter(Boolean) };
 };
 
 const storedPartKeys = (key, values) =>
   Object.keys(values)
-    .filter((each) => each.startsWith(`${key}.`) && values[each] !== '[]')
+    .filter(
+      (each) =>
+        isPartKey(each) && each.startsWith(key) && values[each] !== BLANK,
+    )
     .map((each) => Number(each.slice(key.length + 1)))
     .sort((a, b) => a - b)
     .map((index) => partKey(key, index));
 
+/** What `encode` would return, with no `texts` if they need a rewrite. */
 const decodeList = (key, values, damage) => {
   const text = values[key];
-  const value = parse(text);
-  if (Array.isArray(value)) {
-    return decodeRecords(key, text, value, SHAPES[key], damage);
+  const head = parse(text);
+  // Parts are found by their keys, so nothing in the list's key can cost them.
+  const keys = storedPartKeys(key, values);
+  if (keys.length === 0 && Array.isArray(head)) {
+    const whole = decodeRecords(key, text, head, SHAPES[key], damage);
+    return { value: whole.records, texts: whole.text && { [key]: text } };
   }
 
-  // Parts are found by their keys, so a broken count does not cost them.
-  const keys = storedPartKeys(key, values);
   const complete =
-    keys.length === value?.parts &&
+    keys.length === head?.parts &&
     keys.at(-1) === partKey(key, keys.length - 1);
   if (!complete && (text !== undefined || keys.length > 0)) {
     damage.push({ key, text: text ?? '' });
   }
-  const parts = keys.map((each) => ({
-    ...decodeRecords(
-      each,
-      values[each],
-      parse(values[each]),
-      SHAPES[key],
-      damage,
-    ),
-    length: values[each].length,
-  }));
-  return {
-    records: [].concat(...parts.map(({ records }) => records)),
-    intact: complete && parts.every(({ intact }) => intact),
-    parts,
-  };
+  const parts = keys.map((each) =>
+    decodeRecords(each, values[each], parse(values[each]), SHAPES[key], damage),
+  );
+  const value = [].concat(...parts.map(({ records }) => records));
+  if (complete && parts.every((part) => part.text)) {
+    return { value, texts: pick(values, [key, ...keys]), parts };
+  }
+  if (!Array.isArray(head)) return { value };
+  const beside = head.map((record) => mend(record, SHAPES[key]));
+  return { value: unionBy(beside.filter(Boolean), value, ({ id }) => id) };
 };
 
 const decodeSettings = (text, damage) => {
   const value = parse(text);
   if (!isPlainObject(value)) {
     if (text !== undefined) damage.push({ key: 'settings', text });
-    return { settings: emptyData().settings, intact: false };
+    return emptyData().settings;
   }
   const { formatVersion, ...stored } = value;
   if (formatVersion > FORMAT_VERSION) throw new Refusal('newer-format');
   if (hasWrongValue(stored, SHAPES.settings)) {
     damage.push({ key: 'settings', text });
   }
-  return {
-    settings: mend(stored, SHAPES.settings),
-    intact: formatVersion === FORMAT_VERSION && fits(stored, SHAPES.settings),
-  };
+  return mend(stored, SHAPES.settings);
 };
 
 /**
- * Returns the data, the `damage` to keep under side keys, and `onDisk`: for
- * each key that needs no rewrite, the value and parts that storage holds.
+ * Returns the data, the `damage` to keep under side keys, and each list that is
+ * intact as it is `encoded`, which spares a launch from encoding it again.
  */
 export const decode = (values) => {
   const damage = [];
   const data = emptyData();
-  const onDisk = {};
+  const encoded = {};
 
-  const { settings, intact } = decodeSettings(values.settings, damage);
-  if (intact) onDisk.settings = { value: settings };
+  const settings = decodeSettings(values.settings, damage);
 
   for (const key of LIST_KEYS) {
     const list = decodeList(key, values, damage);
-    data[key] = list.records;
-    if (list.intact) onDisk[key] = { value: list.records, parts: list.parts };
+    data[key] = list.value;
+    if (list.texts) encoded[key] = list;
   }
 
   // Labels are fixed, so whatever else is found there is simply reseeded.
-  if (values.labels === JSON.stringify(data.labels)) {
-    onDisk.labels = { value: data.labels };
-  } else if (values.labels !== undefined && !parse(values.labels)) {
+  if (values.labels !== undefined && !parse(values.labels)) {
     damage.push({ key: 'labels', text: values.labels });
   }
 
   data.settings =
     damage.length > 0 ? { ...settings, unseenDamage: true } : settings;
-  return { data, damage, onDisk };
+  return { data, damage, encoded };
 };

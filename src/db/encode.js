@@ -18,35 +18,38 @@ const byteLength = (text) => {
   return text.length - wide.length + new TextEncoder().encode(wide).length;
 };
 
-const encodeList = (key, list, partsOnDisk = []) => {
-  const entries = {};
+const encodeList = (key, list, earlierParts = []) => {
   const parts = chunk(list, RECORDS_PER_PART).map((records, index) => {
-    const stored = partsOnDisk[index];
-    if (stored && sameRecords(stored.records, records)) return stored;
-    const text = JSON.stringify(records);
-    entries[partKey(key, index)] = text;
-    return { records, length: text.length };
+    const earlier = earlierParts[index];
+    return earlier && sameRecords(earlier.records, records)
+      ? earlier
+      : { records, text: JSON.stringify(records) };
   });
 
   // A character is at least a byte, so a long list needs no byte count.
-  if (sumBy(parts, ({ length }) => length - 1) < MAX_VALUE_BYTES) {
-    const texts = parts.map(
-      ({ records }, index) =>
-        entries[partKey(key, index)] ?? JSON.stringify(records),
-    );
-    const whole = `[${texts.map((text) => text.slice(1, -1)).join(',')}]`;
+  if (sumBy(parts, ({ text }) => text.length - 1) < MAX_VALUE_BYTES) {
+    const whole = `[${parts.map(({ text }) => text.slice(1, -1)).join(',')}]`;
     if (byteLength(whole) <= MAX_VALUE_BYTES) {
-      return { entries: { [key]: whole } };
+      return { texts: { [key]: whole }, parts };
     }
   }
-  entries[key] = JSON.stringify({ parts: parts.length });
-  return { entries, parts };
+  const texts = Object.fromEntries([
+    [key, JSON.stringify({ parts: parts.length })],
+    ...parts.map(({ text }, index) => [partKey(key, index), text]),
+  ]);
+  return { texts, parts };
 };
 
-/** The entries to write. A part that storage already holds is left out. */
-export const encode = (key, value, partsOnDisk) => {
-  if (LIST_KEYS.includes(key)) return encodeList(key, value, partsOnDisk);
+/**
+ * Returns { value, texts, parts }. Whatever is the same as in the `earlier`
+ * result is taken from there.
+ */
+export const encode = (key, value, earlier) => {
+  if (earlier?.value === value) return earlier;
+  if (LIST_KEYS.includes(key)) {
+    return { value, ...encodeList(key, value, earlier?.parts) };
+  }
   const stored =
     key === 'settings' ? { ...value, formatVersion: FORMAT_VERSION } : value;
-  return { entries: { [key]: JSON.stringify(stored) } };
+  return { value, texts: { [key]: JSON.stringify(stored) } };
 };

@@ -1,5 +1,6 @@
 // The stored format: its keys, its version and the shape of each record.
 // docs/storage.md explains it; samples/ holds what each release wrote.
+import { EVENT_TYPES } from '../config/events';
 import { LABELS, labelById } from '../config/labels';
 import { timerById } from '../config/timers';
 
@@ -19,17 +20,20 @@ export const isPartKey = (key) => /^(?:contacts|events)\.\d+$/.test(key);
 /** Where text that could not be understood is kept. */
 export const sideKey = (key, uniqueId) => `damaged.${key}.${uniqueId}`;
 
-const EVENT_TYPES = new Set([
-  'created',
-  'called',
-  'messaged',
-  'extended',
-  'edited',
-  'archived',
-  'restored',
-  'saved_to_phone',
-]);
+/** What a key holds from the write that gives it up until it is removed. */
+export const BLANK = '[]';
 
+/** The keys are doubled under these while a write is overdue; see disk.js. */
+export const copyKey = (generation, key) => `copy.${generation}.${key}`;
+
+/** A plain key is of generation 0. */
+export const readCopyKey = (stored) => {
+  const [, generation = 0, key = stored] =
+    /^copy\.(\d+)\.(.+)/.exec(stored) ?? [];
+  return { generation: Number(generation), key };
+};
+
+const eventTypes = new Set(Object.keys(EVENT_TYPES));
 const text = (value) => typeof value === 'string' && value !== '';
 const time = (value) => text(value) && Date.parse(value) >= 0;
 const flag = (value) => typeof value === 'boolean';
@@ -58,7 +62,7 @@ export const SHAPES = {
   events: [
     ['id', text],
     ['contactId', text],
-    ['type', (value) => EVENT_TYPES.has(value)],
+    ['type', (value) => eventTypes.has(value)],
     ['at', time],
     ['detail', orNull(text), null],
   ],

@@ -1,78 +1,64 @@
-import { pickBy } from 'es-toolkit/object/pickBy';
+import { omitBy } from 'es-toolkit/object/omitBy';
 import { nanoid } from 'nanoid';
 import { decode } from './decode';
+import { createDisk } from './disk';
 import { encode } from './encode';
-import { emptyData, isPartKey, KEYS, partKey, sideKey } from './format';
+import { isPartKey, KEYS, sideKey } from './format';
+import { withoutDeleted, withoutOrphans } from './setAside';
 
 /**
  * The Store, over a named AsyncStorage database, whose `setMany` is atomic.
- * Calls must not overlap, and `save` must follow a `load` that succeeded.
+ * Calls must not overlap, and the first must be a `load` that succeeds. After
+ * `onLateAnswer`, a `save` puts right what an overdue write has changed.
  */
-export const createStore = (storage) => {
-  let onDisk = {};
-  let partKeysOnDisk = new Set();
-  let sideEntries = {};
+export const createStore = (storage, onLateAnswer) => {
+  const disk = createDisk(storage, onLateAnswer);
+  let encoded;
+  // As of the last load, or the last write that succeeded.
+  let contacts;
+  let setAside;
 
   const load = async () => {
-    const partKeys = (await storage.getAllKeys()).filter(isPartKey);
-    const values = await storage.getMany([...KEYS, ...partKeys]);
-    const decoded = decode(pickBy(values, (text) => text !== null));
-    onDisk = decoded.onDisk;
-    partKeysOnDisk = new Set(partKeys);
-    // These go into the same write that replaces the damaged text.
-    sideEntries = Object.fromEntries(
-      decoded.damage.map(({ key, text }) => [sideKey(key, nanoid()), text]),
+    const values = await disk.read();
+    const decoded = decode(values);
+    encoded = decoded.encoded;
+    contacts = decoded.data.contacts;
+    setAside = withoutOrphans(
+      omitBy(values, (_, key) => KEYS.includes(key) || isPartKey(key)),
+      contacts,
     );
+    // These go into the same write that replaces the damaged text.
+    for (const { key, text } of decoded.damage) {
+      setAside[sideKey(key, nanoid())] = text;
+    }
     return decoded.data;
   };
 
-  const sparePartKeys = (next) => {
-    const used = Object.entries(next).flatMap(([key, { parts = [] }]) =>
-      parts.map((_, index) => partKey(key, index)),
-    );
-    return [...partKeysOnDisk].filter((key) => !used.includes(key));
-  };
-
-  /** Writes, at once, the keys whose value is not the one last stored. */
-  const save = async (data) => {
-    const changed = KEYS.filter((key) => data[key] !== onDisk[key]?.value);
-    if (changed.length === 0) return;
-
-    const next = { ...onDisk };
-    const entries = { ...sideEntries };
-    for (const key of changed) {
-      const encoded = encode(key, data[key], onDisk[key]?.parts);
-      Object.assign(entries, encoded.entries);
-      next[key] = { value: data[key], parts: encoded.parts };
-      // Unknown until the write reports success.
-      delete onDisk[key];
+  const write = async (data, sideTexts) => {
+    const texts = { ...sideTexts };
+    for (const key of KEYS) {
+      encoded[key] = encode(key, data[key], encoded[key]);
+      Object.assign(texts, encoded[key].texts);
     }
-    // Emptied inside the atomic write, so no deleted record can come back.
-    const spare = sparePartKeys(next);
-    for (const key of spare) entries[key] = '[]';
-    for (const key of Object.keys(entries).filter(isPartKey)) {
-      partKeysOnDisk.add(key);
-    }
-
-    await storage.setMany(entries);
-    onDisk = next;
-    sideEntries = {};
-    if (spare.length === 0) return;
-    await storage.removeMany(spare).then(
-      () => spare.forEach((key) => partKeysOnDisk.delete(key)),
-      // The change is stored; the next save removes the empty keys.
-      () => {},
-    );
+    await disk.write(texts);
+    contacts = data.contacts;
+    setAside = sideTexts;
   };
 
-  /** Removes every key, side keys too, and returns the data of a new install. */
-  const clear = async () => {
-    onDisk = {};
-    await storage.clear();
-    partKeysOnDisk = new Set();
-    sideEntries = {};
-    return emptyData();
-  };
+  return {
+    load,
 
-  return { load, save, clear };
+    save: (data) =>
+      write(data, withoutDeleted(setAside, contacts, data.contacts)),
+
+    /**
+     * Replaces everything with the `empty` data in one write, side keys too.
+     * Then it removes the keys, but for settings that hold a subscription.
+     */
+    async clear(empty) {
+      await write(empty, {});
+      const kept = empty.settings.premiumActive && 'settings';
+      await disk.remove(KEYS.filter((key) => key !== kept));
+    },
+  };
 };

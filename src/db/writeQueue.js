@@ -1,13 +1,16 @@
 import { nanoid } from 'nanoid';
 import { createTurns } from '../rules/createTurns';
-import { archiveDue } from '../rules/lifecycle';
+import { archiveDue, changeSettings } from '../rules/lifecycle';
 import { stampNotificationIds } from '../rules/notificationIds';
+import { Overdue } from '../rules/Overdue';
 import { Refusal } from '../rules/Refusal';
+import { emptyData } from './format';
 
-const orRefuse = (promise, reason) =>
-  promise.catch((error) => {
-    throw error instanceof Refusal ? error : new Refusal(reason);
-  });
+// A paid subscription is not the owner's data, and must work offline too.
+const afterDeleteAll = ({ settings: { premiumActive, premiumCheckedAt } }) =>
+  premiumActive
+    ? changeSettings(emptyData(), { premiumActive, premiumCheckedAt })
+    : emptyData();
 
 /**
  * The one road to the Store. Changes run one at a time, and `publish` sees a
@@ -21,8 +24,10 @@ export const createWriteQueue = ({ store, now, publish }) => {
   const catchUp = async (moment) => {
     const firstRead = !data;
     try {
-      data ??= await orRefuse(store.load(), 'unreadable');
-    } catch (refusal) {
+      data ??= await store.load();
+    } catch (error) {
+      const refusal =
+        error instanceof Refusal ? error : new Refusal('unreadable');
       publish({ openFailure: refusal.reason });
       throw refusal;
     }
@@ -46,24 +51,30 @@ export const createWriteQueue = ({ store, now, publish }) => {
       }
     });
 
-  const write = async (next) => {
-    await orRefuse(store.save(next), 'unwritable');
-    data = next;
+  const write = async (next, call, failure) => {
+    try {
+      await call(next);
+      data = next;
+    } catch (error) {
+      // It may have landed all the same, so the old data is written back.
+      if (next !== data) change((same) => same);
+      throw new Refusal(error instanceof Overdue ? 'storage-silent' : failure);
+    }
   };
 
-  return {
-    change: (rule) =>
-      run((moment) => {
-        const next = rule(data, moment);
-        // Catching up has just stamped data that the rule left alone.
-        return write(
-          next === data ? data : stampNotificationIds(next, moment.now),
-        );
-      }),
+  /** `failure` is the reason to give if the write fails. */
+  const change = (rule, failure = 'unwritable') =>
+    run((moment) => {
+      const next = rule(data, moment);
+      // Catching up has just stamped data that the rule left alone.
+      const stamped =
+        next === data ? data : stampNotificationIds(next, moment.now);
+      return write(stamped, store.save, failure);
+    });
 
+  return {
+    change,
     clear: () =>
-      run(async () => {
-        data = await orRefuse(store.clear(), 'unwritable');
-      }),
+      run(() => write(afterDeleteAll(data), store.clear, 'undeleted')),
   };
 };

@@ -8,6 +8,19 @@ export const expiryOf = (contact) => Date.parse(contact.expiresAt);
 
 export const reminderTime = (expiry) => expiry - REMINDER_LEAD_MS;
 
+/**
+ * The reminder of that expiry: its time `at`, and whether it is still `coming`
+ * or already `due`. It is neither while reminders are off.
+ */
+export const reminderFor = (expiry, { remindersEnabled }, now) => {
+  const at = reminderTime(expiry);
+  return {
+    at,
+    coming: remindersEnabled && at > now,
+    due: remindersEnabled && at <= now,
+  };
+};
+
 export const expiresSoon = (contact, now) =>
   reminderTime(expiryOf(contact)) < now;
 

@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { EXPIRY_CASES } from '../../testing/cases/expiry';
 import { contactRecord, DAY, HOUR, MINUTE } from '../../testing/records';
 import { timerById } from '../config/timers';
-import { countdown, expiresSoon, expiryFrom, readCustomTimer } from './expiry';
+import {
+  countdown,
+  expiresSoon,
+  expiryFrom,
+  readCustomTimer,
+  reminderFor,
+} from './expiry';
 
 const now = Date.UTC(2027, 0, 6);
 const withLeft = (left) => contactRecord('Kit', { now, left });
@@ -50,3 +56,23 @@ test('amber starts under three days', () => {
   expect(expiresSoon(withLeft(3 * DAY), now)).toBe(false);
   expect(expiresSoon(withLeft(3 * DAY - 1), now)).toBe(true);
 });
+
+test.each([
+  [true, 1, { coming: true, due: false }],
+  [true, 0, { coming: false, due: true }],
+  [false, 1, { coming: false, due: false }],
+  [false, 0, { coming: false, due: false }],
+])('with reminders %s, one %i ms ahead is %j', (remindersEnabled, ahead, is) =>
+  expect(reminderFor(now + 3 * DAY + ahead, { remindersEnabled }, now)).toEqual(
+    {
+      ...is,
+      at: now + ahead,
+    },
+  ),
+);
+
+test.each([1, 365])('%i days are a custom timer', (days) =>
+  expect(readCustomTimer(`${days}`)).toEqual({
+    timer: { id: `${days}d`, add: { days }, custom: true },
+  }),
+);

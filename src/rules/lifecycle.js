@@ -173,10 +173,10 @@ export const markSavedToPhone = (data, moment, id, deviceContactId) => {
 };
 
 export const deleteContact = (data, id) => {
-  const contact = requireContact(data, id);
+  requireContact(data, id);
   return {
     ...data,
-    contacts: data.contacts.filter((each) => each !== contact),
+    contacts: data.contacts.filter((contact) => contact.id !== id),
     events: data.events.filter((event) => event.contactId !== id),
   };
 };

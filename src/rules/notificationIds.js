@@ -1,8 +1,8 @@
 // An id names its kind, the expiry it speaks of, and its contact. So the id
 // alone tells whether a notification on the device is still true.
 import { cachePerObject } from './cachePerObject';
-import { expiryOf, reminderTime } from './expiry';
-import { archiveTimeOf, contactById, isActive } from './lists';
+import { expiryOf, reminderFor, reminderTime } from './expiry';
+import { isActive } from './lists';
 
 export const notificationId = (kind, time, contactId = '') =>
   `${kind}.${time}.${contactId}`;
@@ -14,19 +14,10 @@ export const readNotificationId = (id) => {
   return { kind, contactId, time, fireAt };
 };
 
-export const isStillTrue = (id, { contacts, settings }) => {
-  const { kind, contactId, time } = readNotificationId(id);
-  const contact = contactById(contacts, contactId);
-  if (!contact || expiryOf(contact) !== time) return false;
-  return kind === 'reminder'
-    ? isActive(contact) && settings.remindersEnabled
-    : isActive(contact) || archiveTimeOf(contact) === time;
-};
-
 const idsOf = cachePerObject((contact) => {
   const expiry = expiryOf(contact);
   return {
-    remindAt: reminderTime(expiry),
+    time: expiry,
     reminder: notificationId('reminder', expiry, contact.id),
     expiry: notificationId('expiry', expiry, contact.id),
   };
@@ -37,7 +28,7 @@ export const stampNotificationIds = (data, now) => {
   let changed = false;
   const contacts = data.contacts.map((contact) => {
     const ids = isActive(contact) ? idsOf(contact) : undefined;
-    const reminds = data.settings.remindersEnabled && ids?.remindAt > now;
+    const reminds = ids && reminderFor(ids.time, data.settings, now).coming;
     const reminderNotificationId = reminds ? ids.reminder : null;
     const expiryNotificationId = ids?.expiry ?? null;
     if (

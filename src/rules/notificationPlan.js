@@ -1,18 +1,14 @@
 import { MAX_PENDING_NOTIFICATIONS as LIMIT } from '../config/limits';
-import { expiryOf, reminderTime } from './expiry';
-import { activeContacts } from './lists';
-import {
-  isStillTrue,
-  notificationId,
-  readNotificationId,
-} from './notificationIds';
+import { expiryOf, reminderFor, reminderTime } from './expiry';
+import { activeContacts, contactById, isActive, ranOut } from './lists';
+import { notificationId, readNotificationId } from './notificationIds';
 
 export const REMINDER_ACTIONS = [
   { id: 'extend', title: 'Extend 1 week' },
   { id: 'save', title: 'Save to phone' },
 ];
 
-const reminderFor = (contact) => ({
+const reminderNoticeFor = (contact) => ({
   id: notificationId('reminder', expiryOf(contact), contact.id),
   fireAt: reminderTime(expiryOf(contact)),
   title: `${contact.name} expires in 3 days`,
@@ -37,20 +33,18 @@ const refillAt = (fireAt) => ({
 });
 
 // The contacts are in order of expiry, so what is still to come is a tail.
-const soonest = (contacts, timeOf, now) => {
-  const first = contacts.findIndex((contact) => timeOf(contact) > now);
+const soonest = (contacts, isToCome) => {
+  const first = contacts.findIndex((contact) => isToCome(expiryOf(contact)));
   return first < 0 ? [] : contacts.slice(first, first + LIMIT + 1);
 };
 
 /** What should be pending on the device, soonest first. */
 export const planNotifications = ({ contacts, settings }, now) => {
   const active = activeContacts(contacts);
-  const reminded = settings.remindersEnabled
-    ? soonest(active, (contact) => reminderTime(expiryOf(contact)), now)
-    : [];
+  const reminds = (expiry) => reminderFor(expiry, settings, now).coming;
   const all = [
-    ...reminded.map(reminderFor),
-    ...soonest(active, expiryOf, now).map(expiryNoticeFor),
+    ...soonest(active, reminds).map(reminderNoticeFor),
+    ...soonest(active, (expiry) => expiry > now).map(expiryNoticeFor),
   ].sort((a, b) => a.fireAt - b.fireAt);
   if (all.length <= LIMIT) return all;
 
@@ -60,16 +54,31 @@ export const planNotifications = ({ contacts, settings }, now) => {
   return [...kept, refillAt(fireAt)];
 };
 
+/** The notice with that id as it reads today, if it would be true now. */
+const trueNotice = (id, { contacts, settings }, now) => {
+  const { kind, contactId, time } = readNotificationId(id);
+  const contact = contactById(contacts, contactId);
+  if (!contact || expiryOf(contact) !== time) return undefined;
+  if (kind === 'reminder') {
+    const { due } = reminderFor(time, settings, now);
+    return isActive(contact) && due ? reminderNoticeFor(contact) : undefined;
+  }
+  const expired = isActive(contact) ? time <= now : ranOut(contact);
+  return expired ? expiryNoticeFor(contact) : undefined;
+};
+
 /**
  * The ids on the device that have to go. Android delivers late, so one that is
- * due and still true stays pending.
+ * due and true stays pending. One from the tray may also be in the plan, if the
+ * clock went back.
  */
 export const outdatedIds = ({ pending, displayed }, plan, data, now) => {
   const planned = new Set(plan.map(({ id }) => id));
-  const isLate = (id) =>
-    readNotificationId(id).fireAt <= now && isStillTrue(id, data);
+  const isLate = (id) => trueNotice(id, data, now)?.fireAt <= now;
   return [
-    ...pending.filter((id) => !isLate(id)),
-    ...displayed.map(({ id }) => id).filter((id) => !isStillTrue(id, data)),
-  ].filter((id) => !planned.has(id));
+    ...pending.filter((id) => !planned.has(id) && !isLate(id)),
+    ...displayed
+      .filter(({ id, title }) => trueNotice(id, data, now)?.title !== title)
+      .map(({ id }) => id),
+  ];
 };

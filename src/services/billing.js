@@ -1,7 +1,8 @@
 // The decisions about a subscription. The native module in billing/ only relays
-// what StoreKit and Google Play say. Every call rejects if the store cannot be
-// reached.
+// what StoreKit and Google Play say. A call rejects if the store cannot be
+// reached, and with a Refusal if the store refuses a purchase.
 import { NativeEventEmitter } from 'react-native';
+import { Refusal } from '../rules/Refusal';
 
 const statusOf = (active, outcome) => ({
   active,
@@ -23,8 +24,8 @@ export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
     const purchases = await native.purchases(productId);
     const paid = purchases.filter(({ state }) => state === 'purchased');
     // Play refunds what is not acknowledged within three days. If this fails,
-    // the next check tries again.
-    await Promise.allSettled(
+    // the next check tries again, so the status does not wait for it.
+    Promise.allSettled(
       paid
         .filter(({ acknowledged }) => !acknowledged)
         .map(({ token }) => native.acknowledge(token)),
@@ -43,17 +44,27 @@ export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
       privacyUrl,
     }),
 
+    // These two wait for the owner, and have no deadline. Through `this`, the
+    // check that follows has the one that createApp gives to getStatus.
     async purchase() {
-      const answer = await native.purchase(productId);
+      const answer = await native.purchase(productId).catch((error) => {
+        throw error.code === 'unreachable'
+          ? error
+          : new Refusal('purchase-refused');
+      });
       if (answer === 'cancelled') return statusOf(false, 'cancelled');
-      const status = await getStatus();
-      return answer === 'pending' ? { ...status, outcome: 'pending' } : status;
+      const status = await this.getStatus().catch(() => statusOf(false));
+      if (answer === 'pending') return { ...status, outcome: 'pending' };
+      return status.active || status.outcome
+        ? status
+        : statusOf(false, 'unconfirmed');
     },
 
-    restore: async () =>
-      (await native.sync()) === 'cancelled'
+    async restore() {
+      return (await native.sync()) === 'cancelled'
         ? statusOf(false, 'cancelled')
-        : getStatus(),
+        : this.getStatus();
+    },
 
     onChange(listener) {
       new NativeEventEmitter(native).addListener('purchasesChanged', listener);

@@ -20,8 +20,7 @@ export const summarize = ({ contacts, events }) => {
   );
 };
 
-export const checkTimelines = ({ contacts, events, settings }) => {
-  assert.equal(settings.unseenDamage, undefined, 'the app wrote a bad record');
+export const checkTimelines = ({ contacts, events }) => {
   assert.equal(
     new Set(events.map(({ id }) => id)).size,
     events.length,
@@ -97,5 +96,31 @@ export const checkPending = ({ contacts, settings }, pending, now) => {
       expiry,
       'a late one is no longer true',
     );
+  }
+};
+
+export const checkTray = ({ contacts, settings }, tray, now) => {
+  for (const { id, title, fireAt } of tray) {
+    const contact = contacts.find((each) => id.endsWith(`.${each.id}`));
+    assert.ok(contact, 'the tray names a deleted contact');
+    const { name, status, expiresAt, archivedAt } = contact;
+    const isReminder = id.startsWith('reminder');
+    assert.equal(
+      title,
+      `${name} ${isReminder ? 'expires in 3 days' : 'has expired'}`,
+      'the tray has an old name',
+    );
+    const isTrue = isReminder
+      ? status === 'active' && settings.remindersEnabled && fireAt <= now
+      : archivedAt === expiresAt;
+    assert.ok(isTrue, 'the tray is untrue');
+  }
+};
+
+export const checkGone = (values, mayBeStored) => {
+  for (const text of values.values()) {
+    for (const [, phone] of text.matchAll(/"phone":"(\d+)"/g)) {
+      assert.ok(mayBeStored(phone), 'a deleted contact lingers in storage');
+    }
   }
 };

@@ -3,139 +3,102 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { TIMERS } from '../../src/config/timers';
-import { settle } from '../settle';
-import { checkPending, checkTimelines, summarize } from './invariants';
+import { holdTimers, settle } from '../settle';
+import { createGame } from './game';
+import { HARMS } from './harms';
+import {
+  checkGone,
+  checkPending,
+  checkTimelines,
+  checkTray,
+  summarize,
+} from './invariants';
 import { OWNER_STEPS } from './ownerSteps';
 import { scenario, STEPS_PER_RUN } from './steps';
-import { createUnreliablePhone } from './unreliablePhone';
+import { WORLD_STEPS } from './worldSteps';
 
-// Ten days before the clocks change in New York.
-const START = Date.UTC(2027, 2, 4, 7, 30);
 const activeIds = ({ contacts }) =>
   contacts.filter(({ status }) => status === 'active').map(({ id }) => id);
 
-const play = async ({ guests, steps }, seen) => {
-  setTimeZone('UTC');
-  let serial = 0;
-  const { world, launch } = createUnreliablePhone(() => START + serial);
-  const now = () => START + serial + world.getState().clockOffset;
-  const everScheduled = new Set();
-  let run = launch();
-  let model = {};
-  let stored = await run.phone.stored();
-
-  const restart = () => {
-    run.dieAfter(0);
-    run = launch();
-    return run.app.wake();
-  };
-
-  const prepare = (step) => {
-    const contacts = (run.app.state.getState().data ?? stored).contacts;
-    const contact = contacts[step.pick % contacts.length];
-    const notification = [...everScheduled][step.pick % everScheduled.size];
-    const target = step.type === 'tap' ? notification : contact;
-    if ('pick' in step && !target)
-      return { act: async () => false, apply: (same) => same };
-    const scene = {
-      app: run.app,
-      run,
-      now: now(),
-      serial,
-      contacts,
-      contact,
-      notification,
-    };
-    return OWNER_STEPS[step.type](scene, step);
-  };
-
-  const own = async (step) => {
-    const { act, apply } = prepare(step);
-    const done = await act();
-    if (done) model = apply(model);
-    seen.add(`${step.type} ${done ? 'done' : 'refused'}`);
-  };
-
-  const WORLD_STEPS = {
-    race: ({ inner, backgroundFirst }) => {
-      const both = [() => own(inner), run.scheduler.runBackgroundTask];
-      return Promise.all(
-        (backgroundFirst ? both.reverse() : both).map((start) => start()),
-      );
-    },
-    async crash({ inner, after }) {
-      const { act, apply } = prepare(inner);
-      run.dieAfter(after);
-      const done = await Promise.race([act(), settle()]);
-      // Cut off before it answered, the change is there whole or not at all.
-      const landed =
-        done ?? summarize(await run.phone.stored()) !== JSON.stringify(model);
-      if (landed) model = apply(model);
-      if (done === undefined)
-        seen.add(landed ? 'crash after write' : 'crash before write');
-      await restart();
-    },
-    jump({ ms, deliver, wake }) {
-      world.setState(({ clockOffset }) => ({ clockOffset: clockOffset + ms }));
-      if (deliver) run.scheduler.deliverDue();
-      return wake && run.app.wake();
-    },
-    flip: ({ name, on }) => world.setState({ [name]: on }),
-    restart,
-    zone({ zone }) {
-      setTimeZone(zone);
-      world.setState({ timeZone: zone });
-      return run.app.wake();
-    },
-    premium: ({ paid }) =>
-      paid
-        ? run.app.buyPremium()
-        : (world.setState({ subscribed: false }), run.app.wake()),
-  };
-
-  await WORLD_STEPS.premium({ paid: guests > 25 });
-  for (; serial < guests; serial += 1)
-    await own({ type: 'add', timer: TIMERS[2 + (serial % 2)] });
-  await settle();
-  stored = await run.phone.stored();
-
-  for (const step of steps) {
-    serial += 1;
-    const before = stored;
-    await (WORLD_STEPS[step.type] ?? own)(step);
-    await settle();
-
-    const { data, now: sweptAt } = run.app.state.getState();
-    stored = await run.phone.stored();
-    for (const copy of data ? [stored, data] : [stored]) {
-      assert.equal(
-        summarize(copy),
-        JSON.stringify(model),
-        'differs from what was confirmed',
-      );
-      checkTimelines(copy);
-    }
-
-    const wasActive = new Set(activeIds(before));
-    const active = activeIds(stored);
-    if (
-      !before.settings.premiumActive &&
-      active.some((id) => !wasActive.has(id))
-    ) {
-      assert.ok(active.length <= 25, 'a free add or restore passed the cap');
-      if (active.length === 25) seen.add('cap reached');
-    }
-
-    const pending = run.phone.pending();
-    const passRan = data && sweptAt === now();
-    if (passRan && world.getState().scheduler)
-      checkPending(data, pending, now());
-    for (const { id, kind } of pending) {
-      everScheduled.add(id);
-      seen.add(kind);
-    }
+const checkData = (game) => {
+  const { stored, model, writes } = game;
+  const { data } = game.run.app.state.getState();
+  if (writes.acknowledged) game.unsure = [];
+  game.modelOf(stored);
+  if (data) {
+    assert.equal(
+      summarize(data),
+      JSON.stringify(model),
+      'memory differs from what was confirmed',
+    );
+  }
+  for (const copy of data ? [stored, data] : [stored]) {
+    const { unseenDamage, premiumActive } = copy.settings;
+    assert.ok(game.damaged || !unseenDamage, 'the app wrote a bad record');
+    assert.ok(!game.paid || premiumActive, 'a purchase is lost');
+    checkTimelines(copy);
+  }
+  if (writes.tidy) {
+    checkGone(
+      game.storage.values,
+      (phone) => phone in model || game.setAside.has(phone),
+    );
   }
 };
+
+const checkCap = ({ stored, seen }, before) => {
+  const wasActive = new Set(activeIds(before));
+  const active = activeIds(stored);
+  if (before.settings.premiumActive) return;
+  if (active.every((id) => wasActive.has(id))) return;
+  assert.ok(active.length <= 25, 'a free add or restore passed the cap');
+  if (active.length === 25) seen.add('cap reached');
+};
+
+const checkNotifications = (game, mustMatch) => {
+  const { data, now: sweptAt, schedulerSilent } = game.run.app.state.getState();
+  const { scheduler: works, tray } = game.world.getState();
+  const pending = game.run.phone.pending();
+  const now = game.now();
+  // Each step takes a millisecond, and a jump at least a minute.
+  const passRan = Math.abs(now - sweptAt) <= (mustMatch ? STEPS_PER_RUN : 0);
+  if (data && passRan && works && !schedulerSilent) {
+    checkPending(data, pending, now);
+    checkTray(data, tray, now);
+  }
+  for (const { id, kind } of pending) {
+    game.everScheduled.add(id);
+    game.seen.add(kind);
+  }
+};
+
+const play = async ({ guests, steps }, seen) => {
+  setTimeZone('UTC');
+  jest.clearAllTimers();
+  const game = createGame(seen);
+  await WORLD_STEPS.premium(game, { paid: guests > 25 });
+  for (; game.serial < guests; game.serial += 1) {
+    await game.own({ type: 'add', timer: TIMERS[2 + (game.serial % 2)] });
+  }
+  await settle();
+  game.stored = await game.run.phone.stored();
+
+  for (const step of steps) {
+    game.serial += 1;
+    // Until a write is acknowledged, storage may not be what the app went by.
+    const before = game.writes.acknowledged && game.stored;
+    const mustMatch = await (step.type in WORLD_STEPS
+      ? WORLD_STEPS[step.type](game, step)
+      : game.own(step));
+    await settle();
+    game.stored = await game.run.phone.stored();
+    checkData(game);
+    if (before) checkCap(game, before);
+    checkNotifications(game, mustMatch);
+  }
+};
+
+holdTimers();
 
 test('nothing confirmed is lost, and notifications match the plan', async () => {
   const seen = new Set();
@@ -147,16 +110,23 @@ test('nothing confirmed is lost, and notifications match the plan', async () => 
     },
   );
   // The run means something only if it reached the hard places.
-  expect([...seen]).toEqual(
-    expect.arrayContaining([
-      ...Object.keys(OWNER_STEPS).flatMap((type) => [
-        `${type} done`,
-        `${type} refused`,
-      ]),
-      'crash before write',
-      'crash after write',
-      'cap reached',
-      'refill',
+  const wanted = [
+    ...Object.keys(OWNER_STEPS).flatMap((type) => [
+      `${type} done`,
+      `${type} refused`,
     ]),
-  );
+    ...Object.keys(HARMS),
+    'crash before write',
+    'crash after write',
+    'read hung',
+    'scheduler silent',
+    'late storage, then answer',
+    'late storage, then silence',
+    'late storage, then crash',
+    'late scheduler, then answer',
+    'late billing, then answer',
+    'cap reached',
+    'refill',
+  ];
+  expect(wanted.filter((place) => !seen.has(place))).toEqual([]);
 }, 7_200_000);

@@ -81,6 +81,20 @@ export const OWNER_STEPS = {
           }
         : model,
   }),
+  undo: ({ app, contacts, contact: any, now }) => {
+    const contact =
+      contacts.find(({ archivedAt, expiresAt }) => archivedAt < expiresAt) ??
+      any;
+    return {
+      act: () => confirmed(app.restoreAsBefore(contact.id)),
+      apply: (model) => {
+        const { byHand, expiry } = model[contact.phone];
+        return byHand && expiry > now
+          ? amended(model, contact, 'renewed', { byHand: false })
+          : model;
+      },
+    };
+  },
   remove: ({ app, contact }) => ({
     act: () => confirmed(app.deleteContact(contact.id)),
     apply: ({ [contact.phone]: removed, ...rest }) => rest,

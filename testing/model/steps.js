@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { TIMERS } from '../../src/config/timers';
 import { DAY, HOUR, MINUTE } from '../records';
+import { HARMS } from './harms';
 
 const often = (weight, arbitrary) => ({ weight, arbitrary });
 const step = (type, fields) =>
@@ -28,11 +29,31 @@ const ownerStep = fc.oneof(
       twice: fc.boolean(),
     }),
   ),
-  ...['edit', 'archive', 'remove', 'call', 'message', 'saveToPhone'].map(
-    (type) => step(type, { pick }),
-  ),
+  ...[
+    'edit',
+    'archive',
+    'undo',
+    'remove',
+    'call',
+    'message',
+    'saveToPhone',
+  ].map((type) => step(type, { pick })),
   step('reminders', { on: mostly }),
 );
+
+const deleteAll = step('deleteAll', {
+  really: fc.constantFrom(true, false, false),
+});
+
+const hang = (services, inner, most) =>
+  step('hang', {
+    service: fc.constantFrom(...services),
+    inner,
+    after: fc.constantFrom(0, 0, 0, ...most),
+    count: fc.constantFrom(1, 1, 2, 99),
+    // Either the call is held, or it takes effect and its answer is held.
+    landsFirst: fc.boolean(),
+  });
 
 const anyStep = fc.oneof(
   often(30, ownerStep),
@@ -81,7 +102,29 @@ const anyStep = fc.oneof(
     }),
   ),
   often(2, step('premium', { paid: fc.boolean() })),
-  step('deleteAll', { really: fc.constantFrom(true, false, false) }),
+  deleteAll,
+  often(
+    10,
+    hang(
+      ['storage', 'storage', 'scheduler', 'scheduler', 'deviceContacts'],
+      fc.oneof(often(15, ownerStep), deleteAll),
+      [1, 2, 2, 3, 4],
+    ),
+  ),
+  often(3, hang(['storage', 'scheduler', 'billing'], step('restart'), [1, 2])),
+  often(2, hang(['billing'], step('wake'), [])),
+  // A held call goes through, whatever has happened since.
+  often(
+    9,
+    step('land', {
+      pick,
+      next: fc.constantFrom('answer', 'answer', 'answer', 'silence', 'crash'),
+    }),
+  ),
+  often(
+    2,
+    step('corrupt', { pick, harm: fc.constantFrom(...Object.keys(HARMS)) }),
+  ),
 );
 
 export const STEPS_PER_RUN = 50;

@@ -1,46 +1,75 @@
-import { mapValues } from 'es-toolkit';
+import { aroundTimedCalls } from '../../src/services/deadlines';
 import { createTestPhone } from '../testPhone';
 
-const SCHEDULER_CALLS = [
-  'schedule',
-  'cancel',
-  'cancelAll',
-  'list',
-  'permissionStatus',
-  'requestPermission',
-];
+const never = () => new Promise(() => {});
 
-/** A test phone whose Scheduler can fail, and whose app can die in mid-call. */
+/**
+ * A test phone whose Scheduler can fail, whose calls can hang and land late,
+ * and whose app can die in mid-call.
+ */
 export const createUnreliablePhone = (now) => {
-  const testPhone = createTestPhone({ now });
-  testPhone.world.setState({ scheduler: true });
+  const { world, storage, launch } = createTestPhone({ now });
+  world.setState({ scheduler: true });
+  // `acknowledged`: the app has heard that its last write worked. `tidy`: and
+  // no overdue write has landed since.
+  const writes = { acknowledged: true, tidy: true };
 
-  const launch = () => {
+  const launchUnreliably = () => {
     let life = Infinity;
-    const orDie = () => ((life -= 1) < 0 ? new Promise(() => {}) : undefined);
-    const mortal =
-      (call) =>
-      async (...args) => {
-        await orDie();
-        const reply = await call(...args);
-        await orDie();
-        return reply;
-      };
-    const failing =
-      (call) =>
-      (...args) => {
-        if (!testPhone.world.getState().scheduler)
+    let hang;
+    const held = [];
+
+    const orDie = () => ((life -= 1) < 0 ? never() : undefined);
+
+    const hangsNow = (service) =>
+      hang?.service === service &&
+      (hang.after -= 1) < 0 &&
+      (hang.count -= 1) >= 0;
+
+    const hold = (service, call) => {
+      const early = hang.landsFirst && call();
+      Promise.allSettled([early]);
+      return new Promise((resolve) => {
+        held.push({
+          service,
+          land(answers) {
+            if (service === 'storage') writes.tidy = false;
+            const answer = early || call();
+            Promise.allSettled([answer]);
+            if (answers) resolve(answer);
+          },
+        });
+      });
+    };
+
+    const unreliably = async (call, service, name) => {
+      const make = async () => {
+        if (service === 'scheduler' && !world.getState().scheduler) {
           throw new Error('Scheduler failed');
-        return call(...args);
+        }
+        return call();
       };
-    const run = testPhone.launch(({ storage, scheduler }) => ({
-      storage: mapValues(storage, mortal),
-      scheduler: mapValues(scheduler, (call, name) =>
-        SCHEDULER_CALLS.includes(name) ? mortal(failing(call)) : call,
-      ),
-    }));
-    return { ...run, dieAfter: (calls) => (life = calls) };
+      const noteWrite = (done) =>
+        name === 'setMany' &&
+        Object.assign(writes, { acknowledged: done, tidy: done });
+      await orDie();
+      noteWrite(false);
+      if (hangsNow(service)) return hold(service, make);
+      const reply = await make();
+      await orDie();
+      noteWrite(true);
+      return reply;
+    };
+
+    const run = launch((services) => aroundTimedCalls(services, unreliably));
+    return {
+      ...run,
+      held,
+      dieAfter: (calls) => (life = calls),
+      /** Once `after` calls to `service` have passed, `count` are `held`. */
+      hang: (plan) => (hang = { ...plan }),
+    };
   };
 
-  return { world: testPhone.world, launch };
+  return { world, storage, writes, launch: launchUnreliably };
 };

@@ -1,0 +1,88 @@
+import { contactRecord } from '../../testing/records';
+import { createTestPhone } from '../../testing/testPhone';
+
+const ann = contactRecord('Ann "A"', { id: 'V7Ahq', phone: '+12025550143' });
+const bob = contactRecord('Bob', { id: 'ZYCkD' });
+const wrong = (contact) => ({ ...contact, callCount: -1 });
+const json = (...records) => JSON.stringify(records);
+
+const open = async (values) => {
+  const { launch, storage } = createTestPhone({ values });
+  const run = launch();
+  await run.app.sweep();
+  const sideTexts = () =>
+    [...storage.values]
+      .filter(([key]) => key.startsWith('damaged.'))
+      .map(([, text]) => text);
+  const allText = () => [...storage.values.values()].join();
+  return { ...run, storage, sideTexts, allText };
+};
+
+test('Delete reaches the copy of a mended record, even after an edit', async () => {
+  const { app, sideTexts, allText } = await open({
+    contacts: json(wrong(ann), wrong(bob)),
+  });
+  await app.editContact(ann.id, { name: 'Kit', phone: '911' });
+  expect(sideTexts()).toEqual([json(wrong(ann), wrong(bob))]);
+  await app.deleteContact(ann.id);
+  expect(allText()).not.toMatch(/Ann|Kit|5550143/);
+  expect(sideTexts()).toEqual([json(wrong(bob))]);
+  await app.deleteContact(bob.id);
+  expect(sideTexts()).toEqual([]);
+});
+
+test.each([
+  ['the copy of a mended record', json(wrong(ann))],
+  ['a record cut short', json(ann).slice(0, 25)],
+  ['her name on another record', json({ id: 'old', name: ann.name })],
+  ['her number in national form', 'not JSON 2025550143'],
+])('Delete reaches %s from an earlier launch', async (_, text) => {
+  const { app, sideTexts } = await open({
+    contacts: json(ann),
+    'damaged.contacts.1': text,
+    'damaged.events.2': '',
+  });
+  expect(sideTexts()).toEqual([text, '']);
+  await app.deleteContact(ann.id);
+  expect(sideTexts()).toEqual(['']);
+});
+
+test('the others in a text that does not parse stay, launch after launch', async () => {
+  const first = await open({
+    contacts: json(ann),
+    'damaged.contacts.1': json(ann, bob).replace('"active"', '#'),
+  });
+  await first.app.deleteContact(ann.id);
+  const second = await open(Object.fromEntries(first.storage.values));
+  expect(second.sideTexts()).toEqual([json(bob)]);
+});
+
+test('the copy of a contact that an earlier version deleted goes at launch', async () => {
+  const unusable = { id: 'lost', name: 'Cy', callCount: -1 };
+  const { sideTexts } = await open({
+    contacts: json(bob),
+    'damaged.contacts.1': json(wrong(ann), unusable, wrong(bob)),
+  });
+  expect(sideTexts()).toEqual([json(unusable, wrong(bob))]);
+});
+
+test.each(['deleteContact', 'deleteAllData'])(
+  'a failed %s keeps the side keys',
+  async (action) => {
+    const { app, phone, sideTexts } = await open({
+      contacts: json(wrong(ann)),
+    });
+    phone.set({ writes: false });
+    await app[action](ann.id);
+    phone.set({ writes: true });
+    await app.sweep();
+    expect(sideTexts()).toEqual([json(wrong(ann))]);
+  },
+);
+
+test('no side key comes back after Delete all', async () => {
+  const { app, sideTexts } = await open({ contacts: 'broken' });
+  await app.deleteAllData();
+  await app.sweep();
+  expect(sideTexts()).toEqual([]);
+});
