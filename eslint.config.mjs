@@ -6,19 +6,25 @@ import globals from 'globals';
 
 // From the top down: a layer imports only itself and the layers below it.
 const LAYERS = [
-  ['App.js'],
-  ['navigation'],
-  ['screens'],
-  ['components', 'hooks', 'providers'],
-  ['actions'],
-  ['db', 'services'],
-  ['rules'],
-  ['config'],
-].map((names) => names.map((name) => `./src/${name}`));
+  'App.js',
+  'navigation',
+  'screens',
+  'commands',
+  'sheets',
+  'components',
+  'hooks',
+  'providers',
+  'actions',
+  'db',
+  'services',
+  'rules',
+  'config',
+].map((name) => `./src/${name}`);
+const INTERFACE = LAYERS.slice(0, LAYERS.indexOf('./src/actions'));
 
 const upwardImports = LAYERS.slice(1).map((target, index) => ({
   target,
-  from: LAYERS.slice(0, index + 1).flat(),
+  from: LAYERS.slice(0, index + 1),
   message: 'Imports point down the layers; see docs/architecture.md.',
 }));
 
@@ -58,7 +64,7 @@ export default [
             ...upwardImports,
             { target: './src', from: ['./preview', './testing', './e2e'] },
             {
-              target: LAYERS.slice(0, 4).flat(),
+              target: INTERFACE,
               from: ['./src/db', './src/services'],
               message: 'The interface goes through actions.',
             },
@@ -86,6 +92,26 @@ export default [
           { object: 'Intl', property: 'PluralRules' },
           { object: 'Intl', property: 'Segmenter' },
         ].map((banned) => ({ ...banned, message: NOT_IN_HERMES })),
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/components/Buttons/Touchable.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: [
+            'Button',
+            'Pressable',
+            'TouchableHighlight',
+            'TouchableOpacity',
+            'TouchableWithoutFeedback',
+          ],
+          message: 'Use Touchable, which guards against double taps.',
+        },
       ],
     },
   },

@@ -1,6 +1,9 @@
 const { execSync } = require('node:child_process');
 const { defineConfig } = require('@playwright/test');
 
+// The tests work out dates in the same zone as the page.
+process.env.TZ = 'UTC';
+
 const PORT = Number(process.env.PORT ?? 4183);
 
 module.exports = defineConfig({

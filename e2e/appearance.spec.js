@@ -96,6 +96,11 @@ const tour = async (user, people, look) => {
   await user.tap('detail-extend');
   await look('extend');
   await user.press('Cancel');
+  await user.press('Archive now');
+  await look('undo');
+  await user.tap('detail-restore');
+  await look('restore');
+  await user.tap('timer-as-before');
   await user.phone.tap(
     (await user.phone.pending()).find(({ kind }) => kind === 'reminder').id,
   );

@@ -1,6 +1,7 @@
 // Drives the preview in Chromium. testing/jestUser.js is its twin.
 import { test as base, expect } from '@playwright/test';
 import { withShortcuts } from '../testing/journeys/shortcuts';
+import { createFinger } from './finger';
 
 const PHONE_CALLS = [
   'skip',
@@ -18,12 +19,15 @@ export const createBrowserUser = (page) => {
   const reachable = (locator) =>
     locator.and(page.locator(':not([aria-hidden="true"] *):visible'));
   const byId = (id) => reachable(page.getByTestId(id));
+  const button = (name) =>
+    page.getByRole('button', { name, exact: true }).first();
   const opened = () =>
     page.getByTestId('tab-active').or(page.getByText('Try again')).waitFor();
 
   return withShortcuts({
     page,
     byId,
+    button,
     opened,
     expect,
     phone: Object.fromEntries(
@@ -38,9 +42,13 @@ export const createBrowserUser = (page) => {
     ),
     until: (check) => expect(check).toPass({ timeout: 8000, intervals: [50] }),
     tap: (id) => byId(id).click(),
-    doubleTap: (id) => byId(id).dblclick(),
-    press: (name) =>
-      page.getByRole('button', { name, exact: true }).first().click(),
+    doubleTap: (id) => byId(id).dblclick({ delay: 40 }),
+    press: (name) => button(name).click(),
+    tapOutside: () =>
+      page
+        .getByTestId('backdrop')
+        .last()
+        .click({ position: { x: 200, y: 8 } }),
     type: (id, text) => byId(id).fill(text),
     submit: (id) => byId(id).press('Enter'),
     back: () => page.getByLabel(/back$/i).click(),
@@ -59,6 +67,7 @@ export const createBrowserUser = (page) => {
 
 /** Every test also fails on a page error, or a request beyond the preview. */
 export const test = base.extend({
+  finger: async ({ page }, provide) => provide(await createFinger(page)),
   user: async ({ page, baseURL }, provide) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));

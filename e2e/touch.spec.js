@@ -23,22 +23,17 @@ test('a contact takes three taps: add, next, save', async ({ user, page }) => {
 
 test('a tap outside the sheet asks before dropping typed text', async ({
   user,
-  page,
 }) => {
-  const tapOutside = async () => {
-    await user.byId('name-input').hover();
-    await page.mouse.click(100, 100);
-  };
   await user.tap('add-contact');
-  await tapOutside();
-  await user.seeRows();
+  await user.seeNo('No temporary contacts yet');
+  await user.tapOutside();
   await user.see('No temporary contacts yet');
 
   await user.fillIn('Plumber', '555');
-  await tapOutside();
+  await user.tapOutside();
   await user.press('Keep editing');
   user.expect(await user.value('name-input')).toBe('Plumber');
-  await tapOutside();
+  await user.tapOutside();
   await user.press('Discard');
   await user.see('No temporary contacts yet');
 });
@@ -50,6 +45,8 @@ test('a swipe offers actions and does not open the contact', async ({
   await user.startWith({ contacts: [contactRecord('Host')] });
   const swipe = async () => {
     await user.seeNo('Archive now');
+    await user.byId('contact-row').hover();
+    await page.waitForTimeout(500);
     const { y } = await user.byId('contact-row').boundingBox();
     await page.mouse.move(300, y + 30);
     await page.mouse.down();
@@ -59,7 +56,6 @@ test('a swipe offers actions and does not open the contact', async ({
   await swipe();
   await user.press('Message');
   await swipe();
-  await page.screenshot({ path: 'out/screens/swipe.png' });
   await user.press('Archive now');
   await user.see('No temporary contacts yet');
   user

@@ -4,7 +4,7 @@ import { TextInput } from 'react-native';
 import { createStore as createState } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { App } from '../src/App';
-import { showToast } from '../src/components/Notices/Toast';
+import { showToast } from '../src/providers/toasts';
 import { newWorld } from '../src/services/standIns/world';
 import { Panel } from './Panel';
 import { launchSimulatedPhone } from './simulatedPhone';

@@ -1,13 +1,18 @@
+import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { Recoverable } from './components/Notices/Recoverable';
 import { Toast } from './components/Notices/Toast';
 import { useClock } from './hooks/useClock';
 import { useBillingWarning } from './hooks/useBillingWarning';
 import { Navigator } from './navigation/Navigator';
+import { BOTTOM_CONTROLS } from './navigation/Tabs';
 import { AppProvider, useAppState } from './providers/AppProvider';
+import { DraftProvider } from './providers/DraftProvider';
 import { FilterProvider } from './providers/FilterProvider';
 import { OverlayProvider } from './providers/OverlayProvider';
+import { TapGuardProvider } from './providers/TapGuardProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
 import { UnopenedScreen } from './screens/unopened/UnopenedScreen';
 
@@ -16,13 +21,35 @@ const Page = styled(GestureHandlerRootView)`
   background-color: ${({ theme }) => theme.colors.page};
 `;
 
-const Content = () => {
+const Content = ({ onScreen }) => {
   useClock();
   useBillingWarning();
   const opened = useAppState(({ data }) => data !== undefined);
   const openFailure = useAppState((state) => state.openFailure);
-  if (opened) return <Navigator />;
+  if (opened) return <Navigator onScreen={onScreen} />;
   return openFailure ? <UnopenedScreen reason={openFailure} /> : null;
+};
+
+const Screens = () => {
+  const [screen, setScreen] = useState();
+  // Made once, so that moving the toast draws no screen again.
+  const [content] = useState(
+    <Recoverable>
+      <FilterProvider>
+        <DraftProvider>
+          <OverlayProvider>
+            <Content onScreen={setScreen} />
+          </OverlayProvider>
+        </DraftProvider>
+      </FilterProvider>
+    </Recoverable>,
+  );
+  return (
+    <>
+      {content}
+      <Toast clearOf={BOTTOM_CONTROLS[screen] ?? {}} />
+    </>
+  );
 };
 
 /** `app` is from createApp. */
@@ -31,12 +58,9 @@ export const App = ({ app }) => (
     <ThemeProvider>
       <Page>
         <SafeAreaProvider>
-          <FilterProvider>
-            <OverlayProvider>
-              <Content />
-            </OverlayProvider>
-          </FilterProvider>
-          <Toast />
+          <TapGuardProvider>
+            <Screens />
+          </TapGuardProvider>
         </SafeAreaProvider>
       </Page>
     </ThemeProvider>

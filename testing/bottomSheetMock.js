@@ -3,11 +3,13 @@
 import { useImperativeHandle } from 'react';
 import { ScrollView, TextInput } from 'react-native';
 
-export default function BottomSheet({ ref, onClose, children }) {
-  useImperativeHandle(ref, () => ({ forceClose: onClose }));
+export default function BottomSheet({ ref, onChange, onClose, children }) {
+  useImperativeHandle(ref, () => ({
+    forceClose: onClose,
+    snapToIndex: onChange,
+  }));
   return children;
 }
 
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
-export const BottomSheetBackdrop = () => null;

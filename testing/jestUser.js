@@ -52,13 +52,22 @@ export const launchJestUser = async (adapt) => {
     async doubleTap(id) {
       const element = await byId(id);
       await act(async () => {
-        fireEvent.press(element);
-        fireEvent.press(element);
+        for (const timestamp of [0, 150]) {
+          const touch = { nativeEvent: { pageX: 9, pageY: 9, timestamp } };
+          fireEvent.press(element, touch);
+        }
       });
     },
     press: (name) =>
       fire(
         screen.findAllByRole('button', { name }).then(([first]) => first),
+        'press',
+      ),
+    tapOutside: () =>
+      fire(
+        screen
+          .getAllByTestId('backdrop', { includeHiddenElements: true })
+          .at(-1),
         'press',
       ),
     type: (id, text) => fire(byId(id), 'changeText', text),

@@ -27,6 +27,10 @@ export const lightTheme = {
     highlight: '#FFDF7E',
     onHighlight: '#1C1C1C',
     onLabel: '#FFFFFF',
+    toast: '#2F364A',
+    failureToast: '#B3261E',
+    onToast: '#FFFFFF',
+    toastAction: '#C5D3EC',
   },
 };
 
@@ -48,5 +52,9 @@ export const darkTheme = {
     highlight: '#FFDF7E',
     onHighlight: '#1C1C1C',
     onLabel: '#FFFFFF',
+    toast: '#33363C',
+    failureToast: '#7A1D17',
+    onToast: '#F9FAFB',
+    toastAction: '#C5D3EC',
   },
 };

@@ -18,6 +18,9 @@ test.each([lightTheme, darkTheme])(
           ]),
       ),
       ...LABELS.map(({ color }) => [colors.onLabel, color]),
+      [colors.onToast, colors.toast],
+      [colors.onToast, colors.failureToast],
+      [colors.toastAction, colors.toast],
       [colors.onHighlight, colors.highlight],
     ];
     expect(pairs.filter((pair) => contrast(...pair) < 4.5)).toEqual([]);

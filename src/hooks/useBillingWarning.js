@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { showRefusal } from '../components/Notices/Toast';
 import { useAppState } from '../providers/AppProvider';
+import { showRefusal } from '../providers/toasts';
 
 /** Tells a subscriber of a failed check. For others, offline is ordinary. */
 export const useBillingWarning = () => {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useApp } from '../providers/AppProvider';
+import { tellingErrors } from '../providers/toasts';
 import { expiryOf } from '../rules/expiry';
 import { activeContacts } from '../rules/lists';
 
@@ -16,18 +17,20 @@ export const useClock = () => {
   const app = useApp();
 
   useEffect(() => {
-    app.wake();
+    const wake = tellingErrors(app.wake);
+    wake();
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') app.wake();
+      if (status === 'active') wake();
     });
     return () => subscription.remove();
   }, [app]);
 
   useEffect(() => {
+    const sweep = tellingErrors(app.sweep);
     let timer;
     const restart = (state) => {
       clearTimeout(timer);
-      if (state.data) timer = setTimeout(app.sweep, untilNextTick(state));
+      if (state.data) timer = setTimeout(sweep, untilNextTick(state));
     };
     restart(app.state.getState());
     const unsubscribe = app.state.subscribe(restart);

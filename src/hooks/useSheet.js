@@ -1,29 +1,22 @@
-import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { useOwnOverlay } from '../providers/OverlayProvider';
+import { useBusy } from './useBusy';
 
-// The sheet reports no close if its slide is cut short, and would then cover
-// the app for good.
-const CLOSE_DEADLINE_MS = 400;
-
-/** `close(answer)` slides a Sheet away, then hands the answer to `onDone`. */
-export const useSheet = (onDone) => {
-  const ref = useRef();
-  const outcome = useRef();
-  const [control] = useState(() => {
-    const onClosed = () => onDone(outcome.current?.answer);
-    const close = (answer) => {
-      outcome.current ??= { answer };
-      Keyboard.dismiss();
-      ref.current?.forceClose();
-      setTimeout(onClosed, CLOSE_DEADLINE_MS);
-    };
-    return {
-      ref,
-      close,
-      cancel: () => close(),
-      isClosing: () => outcome.current !== undefined,
-      onClosed,
-    };
-  });
-  return control;
+/**
+ * For a sheet that acts. `submit(task)` runs one task at a time, and closes the
+ * sheet if it resolves to true. While `changed`, no notification closes it.
+ */
+export const useSheet = (changed) => {
+  const { close, hold, leaving } = useOwnOverlay();
+  const [busy, run] = useBusy();
+  useLayoutEffect(() => hold(changed), [hold, changed]);
+  return {
+    busy,
+    close,
+    submit: (task) =>
+      leaving ||
+      run(async () => {
+        if (await task()) close();
+      }),
+  };
 };

@@ -6,9 +6,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
+import { useNotificationTaps } from '../commands/useNotificationTaps';
 import { DetailScreen } from '../screens/detail/DetailScreen';
-import { HEADER, Tabs } from './Tabs';
-import { useNotificationTaps } from './useNotificationTaps';
+import { HEADER, screenLayout, Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
@@ -25,19 +25,25 @@ const toNavigationTheme = ({ dark, colors }) => ({
   },
 });
 
-export const Navigator = () => {
+/** `onScreen` is told the name of each screen that comes to the front. */
+export const Navigator = ({ onScreen }) => {
   const theme = useTheme();
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
   useNotificationTaps(navigation, ready);
+  const reportScreen = () => onScreen(navigation.getCurrentRoute().name);
 
   return (
     <NavigationContainer
       ref={navigation}
       theme={useMemo(() => toNavigationTheme(theme), [theme])}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        reportScreen();
+      }}
+      onStateChange={reportScreen}
     >
-      <Stack.Navigator screenOptions={HEADER}>
+      <Stack.Navigator screenOptions={HEADER} screenLayout={screenLayout}>
         <Stack.Screen
           name="Tabs"
           component={Tabs}

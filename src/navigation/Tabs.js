@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { Touchable } from '../components/Buttons/Touchable';
 import { Icon } from '../components/Icons/Icon';
+import { Recoverable } from '../components/Notices/Recoverable';
 import { TEXT_SIZES } from '../config/theme';
+import { ADD_BUTTON_REACH } from '../screens/list/AddButton';
 import { ListScreen } from '../screens/list/ListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
@@ -12,6 +15,29 @@ export const HEADER = {
   headerTitleAlign: 'left',
   headerTitleStyle: { fontSize: TEXT_SIZES.header, fontWeight: '700' },
   headerShadowVisible: false,
+};
+
+/** A screen that fails leaves Back and the tabs working. */
+export const screenLayout = ({ route, children }) => (
+  <Recoverable resetKeys={[route.params]}>{children}</Recoverable>
+);
+
+// The library's own button would act on the second half of a double tap.
+const renderTabButton = ({
+  href,
+  android_ripple,
+  hoverEffect,
+  pressOpacity,
+  ...props
+}) => <Touchable toggles {...props} />;
+
+const TAB_BAR_HEIGHT = 68;
+
+/** The fixed controls at the bottom of each screen, which no toast covers. */
+export const BOTTOM_CONTROLS = {
+  Active: { bottom: TAB_BAR_HEIGHT, right: ADD_BUTTON_REACH },
+  Archive: { bottom: TAB_BAR_HEIGHT },
+  Settings: { bottom: TAB_BAR_HEIGHT },
 };
 
 const SCREENS = [
@@ -38,13 +64,15 @@ export const Tabs = () => {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
       screenOptions={{
         ...HEADER,
+        tabBarButton: renderTabButton,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: TEXT_SIZES.caption, fontWeight: '500' },
         tabBarItemStyle: { paddingTop: 3 },
-        tabBarStyle: { height: 68 + bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
     >
       {SCREENS.map((screen) => (

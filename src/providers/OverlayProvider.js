@@ -1,55 +1,77 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore as useSelected } from 'zustand';
+import { createOverlays, openOverlays } from './overlays';
+import { showRefusal } from './toasts';
 
-const OverlayContext = createContext();
+const OverlaysContext = createContext();
+const OwnContext = createContext();
 
 /**
  * `open(Component, props)` shows a sheet or dialog above everything else. It
- * resolves with what the component passes to its `onDone`.
+ * resolves with what that passes to `close`, or undefined if it was cancelled.
  */
-export const useOverlay = () => useContext(OverlayContext);
+export const useOverlays = () => useContext(OverlaysContext);
+
+/** Inside a sheet or dialog: its { close, hold, leaving, onTop }. */
+export const useOwnOverlay = () => useContext(OwnContext);
 
 // What is covered is out of reach for screen readers and keyboards too. A
 // collapsable view would re-parent its native children each time that changes.
-const Layer = ({ covered, children }) => (
+const Layer = ({ covered, leaving, children }) => (
   <View
     collapsable={false}
-    style={StyleSheet.absoluteFill}
-    aria-hidden={covered}
+    style={styles.layer}
+    aria-hidden={covered || leaving}
     inert={covered}
   >
     {children}
   </View>
 );
 
-let lastKey = 0;
+const Overlay = ({ Component, props, ...own }) => (
+  <Layer covered={!own.onTop && !own.leaving} leaving={own.leaving}>
+    <OwnContext.Provider value={own}>
+      <ErrorBoundary
+        fallback={null}
+        onError={() => {
+          showRefusal('unexpected');
+          own.close();
+        }}
+      >
+        <Component {...props} />
+      </ErrorBoundary>
+    </OwnContext.Provider>
+  </Layer>
+);
 
 export const OverlayProvider = ({ children }) => {
-  const [overlays, setOverlays] = useState([]);
+  const [overlays] = useState(createOverlays);
+  const state = useSelected(overlays.state);
+  const top = openOverlays(state).at(-1);
 
-  const open = useCallback(
-    (Component, props) =>
-      new Promise((resolve) => {
-        Keyboard.dismiss();
-        const key = (lastKey += 1);
-        const onDone = (answer) => {
-          setOverlays((all) => all.filter((each) => each.key !== key));
-          resolve(answer);
-        };
-        const element = <Component {...props} onDone={onDone} />;
-        setOverlays((all) => [...all, { key, element }]);
+  // Before the next render, in which a new form may take the focus.
+  useEffect(
+    () =>
+      overlays.state.subscribe((now, before) => {
+        if (openOverlays(now).length !== openOverlays(before).length) {
+          Keyboard.dismiss();
+        }
       }),
-    [],
+    [overlays],
   );
 
   return (
-    <OverlayContext.Provider value={open}>
-      <Layer covered={overlays.length > 0}>{children}</Layer>
-      {overlays.map(({ key, element }, index) => (
-        <Layer key={key} covered={index < overlays.length - 1}>
-          {element}
-        </Layer>
+    <OverlaysContext.Provider value={overlays}>
+      <Layer covered={top !== undefined}>{children}</Layer>
+      {state.stack.map(({ key, ...overlay }) => (
+        <Overlay key={key} {...overlay} onTop={key === top?.key} />
       ))}
-    </OverlayContext.Provider>
+    </OverlaysContext.Provider>
   );
 };
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

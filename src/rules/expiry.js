@@ -29,7 +29,14 @@ export const readCustomTimer = (typed) => {
   const text = cleanTyped(typed);
   const days = /^\d+$/.test(text) ? Number(text) : 0;
   return days >= 1 && days <= CUSTOM_MAX_DAYS
-    ? { timer: { id: `${days}d`, add: { days }, custom: true } }
+    ? {
+        timer: {
+          id: `${days}d`,
+          name: days === 1 ? '1 day' : `${days} days`,
+          add: { days },
+          custom: true,
+        },
+      }
     : { error: `Enter a whole number of days, 1 to ${CUSTOM_MAX_DAYS}` };
 };
 

@@ -146,7 +146,7 @@ export const acceptance = {
     await user.tap('save-contact');
     await user.see(/\$0\.00 every month/);
     await user.tap('buy-premium');
-    await user.see('Contact saved');
+    await user.see('Plumber saved for 1 hour');
     await user.see('Plumber');
     user.expect((await user.phone.stored()).contacts).toHaveLength(26);
   },

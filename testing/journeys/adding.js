@@ -7,7 +7,7 @@ export const adding = {
     await user.see(/No reminder\.$/);
     await user.tap('timer-1w');
     await user.see(/Reminder on /);
-    await user.submit('phone-input');
+    await user.tap('save-contact');
     await user.seeRows('Mira');
     await user.restart();
     await user.tap('add-contact');

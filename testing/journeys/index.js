@@ -2,6 +2,7 @@
 import { acceptance } from './acceptance';
 import { adding } from './adding';
 import { managing } from './managing';
+import { mistakes } from './mistakes';
 import { reminders } from './reminders';
 import { searching } from './searching';
 
@@ -10,6 +11,7 @@ export const JOURNEYS = Object.entries({
   adding,
   reminders,
   managing,
+  mistakes,
   searching,
 }).flatMap(([group, journeys]) =>
   Object.entries(journeys).map(([name, run]) => [`${group}: ${name}`, run]),

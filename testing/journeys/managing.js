@@ -67,7 +67,7 @@ export const managing = {
     user.expect(await user.phone.addressBook()).toHaveLength(0);
     await user.tap('detail-save-to-phone');
     await user.press('Save again');
-    await user.see('Added to your address book');
+    await user.see('Host saved to your phone');
   },
 
   async 'a restore past the cap finishes after the purchase'(user) {

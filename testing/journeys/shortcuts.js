@@ -63,8 +63,8 @@ export const withShortcuts = (user) => {
       return phone.pending();
     },
 
-    /** Allows for the real time that a journey takes, and a daylight change. */
+    /** Allows for the real time that a journey takes. */
     expectAbout: (isoTime, time) =>
-      expect(Math.abs(Date.parse(isoTime) - time)).toBeLessThan(62 * MINUTE),
+      expect(Math.abs(Date.parse(isoTime) - time)).toBeLessThan(2 * MINUTE),
   };
 };

@@ -26,6 +26,7 @@ export const Chip = ({ name, color, count, chosen, ...props }) => {
   return (
     <Pill
       role="checkbox"
+      toggles
       aria-checked={chosen}
       aria-label={count === undefined ? name : `${name}, ${count}`}
       $chosen={chosen}

@@ -1,15 +1,21 @@
 import { TextInput } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { FIELD_CAPACITY } from '../../config/limits';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column } from '../Layout/Column';
+import { LiveRegion } from '../Notices/LiveRegion';
 import { Caption } from '../Texts/Caption';
 import { Text } from '../Texts/Text';
 
 /** An underlined input. In a sheet, pass the sheet's own `Input`. */
-export const Field = ({ label, error, Input = TextInput, ...props }) => {
+export const Field = ({
+  label,
+  error,
+  hint,
+  hintTone = 'muted',
+  Input = TextInput,
+  ...props
+}) => {
   const { colors, touch, textSizes } = useTheme();
-  useAnnouncement(error);
   return (
     <Column $gap={2}>
       <Caption>{label}</Caption>
@@ -31,11 +37,11 @@ export const Field = ({ label, error, Input = TextInput, ...props }) => {
         {...props}
       />
       {/* Always there, so an error does not move the controls under a thumb. */}
-      <Column aria-live="polite">
-        <Text $size="caption" $tone="danger">
-          {error || '\u00A0'}
+      <LiveRegion text={error || hint}>
+        <Text $size="caption" $tone={error ? 'danger' : hintTone}>
+          {error || hint || '\u00A0'}
         </Text>
-      </Column>
+      </LiveRegion>
     </Column>
   );
 };

@@ -8,7 +8,7 @@ import { Row } from './Row';
 const Surface = styled(Row)`
   min-height: 60px;
   padding: 10px 16px;
-  background-color: ${({ theme }) => theme.colors.card};
+  background-color: ${({ theme, $warns }) => ($warns ? theme.colors.warningCard : theme.colors.card)};
 `;
 
 export const GroupRow = ({
@@ -19,13 +19,14 @@ export const GroupRow = ({
   children,
   ...press
 }) => {
+  const warns = tone === 'warning';
   const row = (
-    <Surface $gap={14}>
+    <Surface $gap={14} $warns={warns}>
       {icon && <Icon name={icon} tone={tone} />}
       <Column $fill $gap={2}>
         <Text $tone={tone}>{title}</Text>
         {caption && (
-          <Text $size="small" $tone="muted">
+          <Text $size="small" $tone={warns ? tone : 'muted'}>
             {caption}
           </Text>
         )}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useOwnOverlay } from '../../providers/OverlayProvider';
 import { Button } from '../Buttons/Button';
 import { Field } from '../Inputs/Field';
 import { Row } from '../Layout/Row';
@@ -13,12 +14,11 @@ export const ConfirmModal = ({
   cancelLabel = 'Cancel',
   destructive,
   wordToType,
-  onDone,
 }) => {
   const [typed, setTyped] = useState('');
-  const cancel = () => onDone(false);
+  const { close } = useOwnOverlay();
   return (
-    <Dialog title={title} onDismiss={cancel}>
+    <Dialog title={title}>
       <Text>{message}</Text>
       {wordToType && (
         <Field
@@ -31,7 +31,11 @@ export const ConfirmModal = ({
         />
       )}
       <Row $wrap $justify="flex-end">
-        <Button label={cancelLabel} kind="outlined" onPress={cancel} />
+        <Button
+          label={cancelLabel}
+          kind="outlined"
+          onPress={() => close(false)}
+        />
         <Button
           testID="confirm"
           label={confirmLabel}
@@ -39,7 +43,7 @@ export const ConfirmModal = ({
           disabled={
             Boolean(wordToType) && typed.trim().toUpperCase() !== wordToType
           }
-          onPress={() => onDone(true)}
+          onPress={() => close(true)}
         />
       </Row>
     </Dialog>

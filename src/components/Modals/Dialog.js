@@ -2,8 +2,10 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useOwnOverlay } from '../../providers/OverlayProvider';
 import { Column } from '../Layout/Column';
-import { Text } from '../Texts/Text';
+import { ModalFrame } from './ModalFrame';
+import { ModalTitle } from './ModalTitle';
 
 const Panel = styled.View`
   flex-shrink: 1;
@@ -15,46 +17,38 @@ const Panel = styled.View`
     theme.dark ? theme.colors.card : theme.colors.page};
 `;
 
-export const Dialog = ({ title, onDismiss, children }) => {
+/** Answers false when the owner leaves it. */
+export const Dialog = ({ title, children }) => {
   const { top, bottom } = useSafeAreaInsets();
+  const { close, leaving } = useOwnOverlay();
+  if (leaving) return null;
   return (
-    // Drawn in the app's own window, so that toasts show above it.
-    <Modal
-      isVisible
-      coverScreen={false}
-      animationIn="fadeIn"
-      animationInTiming={150}
-      backdropOpacity={0.6}
-      onBackdropPress={onDismiss}
-      onBackButtonPress={onDismiss}
-      style={[styles.modal, { paddingTop: top, paddingBottom: bottom }]}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={styles.centered}
+    <ModalFrame onLeave={() => close(false)}>
+      {/* Drawn in the app's own window, so that toasts show above it. */}
+      <Modal
+        isVisible
+        coverScreen={false}
+        hasBackdrop={false}
+        animationIn="fadeIn"
+        animationInTiming={150}
+        style={[styles.modal, { paddingTop: top, paddingBottom: bottom }]}
       >
-        <Panel
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onDismiss}
-        >
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <Column $padding={20} $gap={14}>
-              <Text $size="title" $bold role="heading">
-                {title}
-              </Text>
-              {children}
-            </Column>
-          </ScrollView>
-        </Panel>
-      </KeyboardAvoidingView>
-    </Modal>
+        <KeyboardAvoidingView behavior="padding" style={styles.centered}>
+          <Panel role="dialog" aria-modal aria-label={title}>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Column $padding={20} $gap={14}>
+                <ModalTitle>{title}</ModalTitle>
+                {children}
+              </Column>
+            </ScrollView>
+          </Panel>
+        </KeyboardAvoidingView>
+      </Modal>
+    </ModalFrame>
   );
 };
 
 const styles = StyleSheet.create({
   modal: { margin: 16 },
-  centered: { flex: 1, justifyContent: 'center' },
+  centered: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
 });

@@ -14,7 +14,7 @@ export const Banner = ({ icon, text, children, ...props }) => (
   <Surface $padding={12} $gap={10} {...props}>
     <Row>
       <Icon name={icon} size={20} tone="warning" />
-      <Column $fill aria-live="polite">
+      <Column $fill>
         <Text $size="small" $bold $tone="warning">
           {text}
         </Text>

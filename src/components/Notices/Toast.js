@@ -1,53 +1,43 @@
-import FlashMessage, { showMessage } from 'react-native-flash-message';
+import { useCallback, useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
-import { REFUSAL_MESSAGES } from '../../config/messages';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Icon } from '../Icons/Icon';
-import { Column } from '../Layout/Column';
-import { Row } from '../Layout/Row';
-import { Text } from '../Texts/Text';
+import { hideToast, useToast } from '../../providers/toasts';
+import { LiveRegion } from './LiveRegion';
+import { ToastCard } from './ToastCard';
 
-export const showToast = (message) => showMessage({ message, duration: 2000 });
+// One for each toast: a shared one that is sliding away takes the next with it.
+const Flash = ({ toast }) => (
+  <FlashMessage
+    ref={useCallback((flash) => flash?.showMessage(toast), [toast])}
+    canRegisterAsDefault={false}
+    position="bottom"
+    MessageComponent={ToastCard}
+    onHide={() => hideToast(toast.key)}
+  />
+);
 
-export const showRefusal = (reason) =>
-  showMessage({
-    message: REFUSAL_MESSAGES[reason],
-    type: 'danger',
-    duration: 5000,
-  });
-
-const Surface = styled(Row)`
-  margin: ${({ $top }) => $top + 6}px 10px 0px;
-  padding: 13px 14px;
-  border-radius: ${({ theme }) => theme.radius}px;
-  background-color: ${({ theme, $failed }) =>
-    $failed ? theme.colors.danger : theme.colors.text};
-`;
-
-const Message = ({ message: { message, type } }) => {
-  const failed = type === 'danger';
-  useAnnouncement(message);
+/** At the bottom, above the keyboard and clear of `{ bottom, right }`. */
+export const Toast = ({ clearOf: { bottom = 0, right = 0 } }) => {
+  const toast = useToast();
+  const insets = useSafeAreaInsets();
+  useEffect(() => () => hideToast(), []);
   return (
-    <Surface $top={useSafeAreaInsets().top} $failed={failed} role="alert">
-      <Icon name={failed ? 'alert-circle' : 'check-circle'} tone="page" />
-      <Column $fill aria-live="polite">
-        <Text $bold $tone="page">
-          {message}
-        </Text>
-      </Column>
-    </Surface>
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+      <LiveRegion
+        text={toast && [toast.about, toast.message].filter(Boolean).join(': ')}
+        style={[
+          styles.room,
+          { marginBottom: insets.bottom + bottom, marginRight: right },
+        ]}
+      >
+        {toast && <Flash key={toast.key} toast={toast} />}
+      </LiveRegion>
+    </KeyboardAvoidingView>
   );
 };
 
-// At the top, where no keyboard hides it. Taps pass through to the header.
-const Host = styled.View`
-  position: absolute;
-  inset: 0px;
-`;
-
-export const Toast = () => (
-  <Host pointerEvents="none">
-    <FlashMessage position="top" MessageComponent={Message} />
-  </Host>
-);
+const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  room: { flex: 1, pointerEvents: 'box-none' },
+});

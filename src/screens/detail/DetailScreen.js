@@ -1,11 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContactCommands } from '../../commands/useContactCommands';
 import { Column } from '../../components/Layout/Column';
 import { Caption } from '../../components/Texts/Caption';
-import { useContactCommands } from '../../hooks/useContactCommands';
+import { useContact } from '../../hooks/useContact';
 import { useAppState } from '../../providers/AppProvider';
-import { contactById, isActive, timelineOf } from '../../rules/lists';
+import { isActive, isInAddressBook, timelineOf } from '../../rules/lists';
 import { expiryOf } from '../../rules/expiry';
 import { DetailActions } from './DetailActions';
 import { Facts } from './Facts';
@@ -15,16 +16,12 @@ import { TimelineEntry } from './TimelineEntry';
 
 export const DetailScreen = ({ route, navigation }) => {
   // `remindedOf` is the expiry that a tapped reminder spoke of.
-  const { contactId, remindedOf } = route.params;
+  const { contactId, remindedOf, visit } = route.params;
   const commands = useContactCommands(navigation);
-  const contacts = useAppState(({ data }) => data.contacts);
   const events = useAppState(({ data }) => data.events);
   const now = useAppState((state) => state.now);
   const { bottom } = useSafeAreaInsets();
-  const contact = useMemo(
-    () => contactById(contacts, contactId),
-    [contacts, contactId],
-  );
+  const contact = useContact(contactId);
   const timeline = useMemo(
     () => timelineOf(events, contactId),
     [events, contactId],
@@ -38,6 +35,8 @@ export const DetailScreen = ({ route, navigation }) => {
   const reminded = isActive(contact) && remindedOf === expiryOf(contact);
   return (
     <FlatList
+      // Another contact or notification starts at the top, with new buttons.
+      key={`${contactId} ${visit}`}
       testID="contact-detail"
       data={timeline}
       renderItem={({ item }) => <TimelineEntry event={item} />}
@@ -54,7 +53,10 @@ export const DetailScreen = ({ route, navigation }) => {
           )}
           <Identity contact={contact} now={now} />
           <DetailActions contact={contact} commands={commands} />
-          <Facts contact={contact} />
+          <Facts
+            contact={contact}
+            inAddressBook={isInAddressBook(contact, events)}
+          />
           <Caption role="heading">Activity</Caption>
         </Column>
       }

@@ -10,7 +10,7 @@ const Fact = styled(Row)`
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
-const factsOf = (contact, dates) => {
+const factsOf = (contact, inAddressBook, dates) => {
   const expiry = dates.moment(contact.expiresAt);
   const pastTense = ranOut(contact) ? 'Expired' : 'Was to expire';
   return [
@@ -18,13 +18,13 @@ const factsOf = (contact, dates) => {
     ['Created', dates.moment(contact.createdAt)],
     ['Calls', contact.callCount],
     ['Messages', contact.messageCount],
-    ...(contact.savedToPhone ? [['Address book', 'Saved']] : []),
+    ...(inAddressBook ? [['Address book', 'Saved']] : []),
   ];
 };
 
-export const Facts = ({ contact }) => (
+export const Facts = ({ contact, inAddressBook }) => (
   <Group>
-    {factsOf(contact, useDates()).map(([name, value]) => (
+    {factsOf(contact, inAddressBook, useDates()).map(([name, value]) => (
       <Fact key={name} testID="fact" accessible $wrap $justify="space-between">
         <Text $size="small" $tone="muted">
           {name}

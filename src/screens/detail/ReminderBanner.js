@@ -5,7 +5,7 @@ export const ReminderBanner = ({ contact, commands, onDismiss }) => (
   <Banner
     testID="reminder-banner"
     icon="bell-ring-outline"
-    text="This contact expires soon. Keep it?"
+    text={`${contact.name} expires soon. Keep this contact?`}
   >
     <Button
       label="Extend"

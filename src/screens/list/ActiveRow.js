@@ -1,6 +1,7 @@
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { IconButton } from '../../components/Buttons/IconButton';
 import { ContactCard } from '../../components/Cards/ContactCard';
+import { closeOpenRow, noteRowClosed, noteRowOpening } from './openRow';
 import { ROW_ACTIONS, SwipeActions } from './SwipeActions';
 import { SwipeFrame } from './SwipeFrame';
 
@@ -13,15 +14,24 @@ export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
   const { contact } = card;
   const swipeable = useRef();
   const [swiped, setSwiped] = useState(false);
-  const onOpening = useCallback(() => setSwiped(true), []);
-  const onClosed = useCallback(() => setSwiped(false), []);
+  const onOpening = useCallback(() => {
+    setSwiped(true);
+    noteRowOpening(swipeable);
+  }, []);
+  const onClosed = useCallback(() => {
+    setSwiped(false);
+    noteRowClosed(swipeable);
+  }, []);
 
-  // During a search a row is reused for whoever takes its place.
-  const shownId = useRef(contact.id);
-  useEffect(() => {
-    if (swiped && shownId.current !== contact.id) swipeable.current.close();
-    shownId.current = contact.id;
-  }, [swiped, contact.id]);
+  // A row that goes, or is reused for another contact, is no longer open.
+  useLayoutEffect(() => {
+    if (!swiped) return undefined;
+    const frame = swipeable.current;
+    return () => {
+      frame.reset();
+      onClosed();
+    };
+  }, [swiped, contact.id, onClosed]);
 
   const runAction = (name) => {
     swipeable.current.close();
@@ -29,17 +39,24 @@ export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
   };
 
   // Letting go of a swipe also presses whatever is under the finger.
-  const press = (command) => () => swiped || command(contact);
+  const press = (command) => () => {
+    if (swiped) return;
+    closeOpenRow();
+    command(contact);
+  };
 
   return (
     <SwipeFrame
       ref={swipeable}
       onOpening={onOpening}
       onClosed={onClosed}
-      actions={<SwipeActions shown={swiped} onAction={runAction} />}
+      actions={
+        <SwipeActions contact={swiped && contact} onAction={runAction} />
+      }
     >
       <ContactCard
         {...card}
+        subject={contact.id}
         onPress={press(commands.show)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -51,6 +68,7 @@ export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
           label={`Call ${contact.name}`}
           tone="success"
           ground="page"
+          subject={contact.id}
           onPress={press(commands.call)}
         />
       </ContactCard>

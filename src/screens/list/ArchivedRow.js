@@ -5,11 +5,16 @@ import { ContactCard } from '../../components/Cards/ContactCard';
 export const ArchivedRow = memo(function ArchivedRow({ commands, ...card }) {
   const { contact } = card;
   return (
-    <ContactCard {...card} onPress={() => commands.show(contact)}>
+    <ContactCard
+      {...card}
+      subject={contact.id}
+      onPress={() => commands.show(contact)}
+    >
       <IconButton
         icon="restore"
         label={`Restore ${contact.name}`}
         ground="page"
+        subject={contact.id}
         onPress={() => commands.renew(contact)}
       />
     </ContactCard>

@@ -1,5 +1,6 @@
 import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { closeOpenRow } from './openRow';
 
 const SCREENFUL = 7;
 
@@ -34,7 +35,10 @@ export const ContactList = ({ search, renderRow, header, whenEmpty }) => {
       maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
+      onScrollBeginDrag={() => {
+        Keyboard.dismiss();
+        closeOpenRow();
+      }}
       contentContainerStyle={styles.rows}
     />
   );

@@ -1,11 +1,10 @@
+import { useSettingsCommands } from '../../commands/useSettingsCommands';
 import { Button } from '../../components/Buttons/Button';
 import { Banner } from '../../components/Notices/Banner';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useApp, useAppState } from '../../providers/AppProvider';
+import { useAppState } from '../../providers/AppProvider';
 
 export const DamageNotice = () => {
-  const app = useApp();
-  const attempt = useAttempt();
+  const { acknowledgeDamage } = useSettingsCommands();
   const unseen = useAppState(({ data }) => data.settings.unseenDamage);
   return (
     unseen && (
@@ -17,7 +16,7 @@ export const DamageNotice = () => {
           label="Got it"
           kind="outlined"
           tone="warning"
-          onPress={() => attempt(app.acknowledgeDamage)}
+          onPress={acknowledgeDamage}
         />
       </Banner>
     )

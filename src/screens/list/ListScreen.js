@@ -1,15 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { useContactCommands } from '../../commands/useContactCommands';
 import { Button } from '../../components/Buttons/Button';
-import { IconButton } from '../../components/Buttons/IconButton';
 import { SearchBox } from '../../components/Inputs/SearchBox';
 import { Column } from '../../components/Layout/Column';
 import { EmptyState } from '../../components/Notices/EmptyState';
-import { useContactCommands } from '../../hooks/useContactCommands';
 import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
 import { NO_FILTER, useFilters } from '../../providers/FilterProvider';
 import { ALL_LABELS } from '../../rules/search/search';
 import { describeStatus } from '../../rules/wording';
+import { AddButton } from './AddButton';
 import { ContactList } from './ContactList';
 import { FilterChips } from './FilterChips';
 import { DamageNotice } from './DamageNotice';
@@ -82,27 +81,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
         header={isHome ? DamageNotice : null}
         whenEmpty={whenEmpty}
       />
-      {isHome && (
-        <IconButton
-          testID="add-contact"
-          icon="plus"
-          label="Add contact"
-          size={60}
-          tone="page"
-          ground="accent"
-          style={styles.add}
-          onPress={() => commands.add()}
-        />
-      )}
+      {isHome && <AddButton onPress={commands.add} />}
     </Column>
   );
 };
-
-const styles = StyleSheet.create({
-  add: {
-    position: 'absolute',
-    right: 16,
-    bottom: 16,
-    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',
-  },
-});

@@ -1,8 +1,8 @@
 import styled from 'styled-components/native';
 import { Button } from '../../components/Buttons/Button';
 import { Row } from '../../components/Layout/Row';
+import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ALL_LABELS } from '../../rules/search/search';
 import { counted } from '../../rules/wording';
 
@@ -17,7 +17,6 @@ const Line = styled(Row)`
 export const ResultLine = ({ search, otherTab, onLiftChip, onOpenOther }) => {
   const { filtering, shown, chip, words, counts, otherTabCounts } = search;
   const summary = filtering ? counted(shown.length, 'result') : '';
-  useAnnouncement(summary);
 
   const underOtherChips = counts[ALL_LABELS] - shown.length;
   // If the chip hides all that the query finds over there, go without it.
@@ -27,14 +26,13 @@ export const ResultLine = ({ search, otherTab, onLiftChip, onOpenOther }) => {
 
   return (
     <Line $wrap $justify="space-between" $open={filtering}>
-      {/* Always there: a live region is heard only when its text changes. */}
-      <Row role="status" aria-live="polite">
+      <LiveRegion role="status" text={summary}>
         {filtering && (
           <Text $size="small" $tone="muted">
             {summary}
           </Text>
         )}
-      </Row>
+      </LiveRegion>
       {underOtherChips > 0 && (
         <Button
           kind="plain"

@@ -10,42 +10,56 @@ export const ROW_ACTIONS = [
   { name: 'archive', label: 'Archive now', icon: 'archive', tone: 'warning' },
 ];
 
-const ACTION_WIDTH = 78;
+const ACTION_WIDTH = 82;
 const GAP = 4;
 
 // Has its full width while empty, because the swipe measures it as it starts.
 const Tray = styled.View`
-  flex-direction: row;
-  justify-content: flex-end;
-  gap: ${GAP}px;
+  gap: 2px;
+  padding-left: ${GAP}px;
   width: ${ROW_ACTIONS.length * (ACTION_WIDTH + GAP)}px;
 `;
 
+const Actions = styled.View`
+  flex: 1;
+  flex-direction: row;
+  gap: ${GAP}px;
+`;
+
 const Action = styled(Touchable)`
-  width: ${ACTION_WIDTH}px;
+  flex: 1;
   align-items: center;
   justify-content: center;
-  gap: 4px;
+  gap: 2px;
   border-radius: ${({ theme }) => theme.radius}px;
   background-color: ${({ theme, $tone }) => theme.colors[$tone]};
 `;
 
-export const SwipeActions = ({ shown, onAction }) => (
+/** Empty without a `contact`. It repeats the name, which the swipe hides. */
+export const SwipeActions = ({ contact, onAction }) => (
   <Tray>
-    {shown &&
-      ROW_ACTIONS.map(({ name, label, icon, tone }) => (
-        <Action key={name} $tone={tone} onPress={() => onAction(name)}>
-          <Icon name={icon} tone="page" />
-          <Text
-            $size="caption"
-            $bold
-            $center
-            $tone="page"
-            maxFontSizeMultiplier={1.4}
-          >
-            {label}
-          </Text>
-        </Action>
-      ))}
+    {contact && (
+      <>
+        <Text testID="swiped-name" $bold $center numberOfLines={1}>
+          {contact.name}
+        </Text>
+        <Actions>
+          {ROW_ACTIONS.map(({ name, label, icon, tone }) => (
+            <Action key={name} $tone={tone} onPress={() => onAction(name)}>
+              <Icon name={icon} tone="page" />
+              <Text
+                $size="caption"
+                $bold
+                $center
+                $tone="page"
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </Text>
+            </Action>
+          ))}
+        </Actions>
+      </>
+    )}
   </Tray>
 );

@@ -1,11 +1,10 @@
+import { useSettingsCommands } from '../../commands/useSettingsCommands';
 import { Group } from '../../components/Layout/Group';
 import { GroupRow } from '../../components/Layout/GroupRow';
-import { PremiumModal } from '../../components/Modals/PremiumModal';
 import { FREE_ACTIVE_CONTACTS } from '../../config/limits';
-import { usePremium } from '../../hooks/usePremium';
 import { useApp, useAppState } from '../../providers/AppProvider';
-import { useOverlay } from '../../providers/OverlayProvider';
 import { activeContacts } from '../../rules/lists';
+import { usePremium } from '../../sheets/premium/usePremium';
 
 const describePlan = ({ data, billingUnreachable }) => {
   const count = activeContacts(data.contacts).length;
@@ -19,7 +18,7 @@ const describePlan = ({ data, billingUnreachable }) => {
 
 export const PremiumGroup = () => {
   const { premiumOnSale } = useApp();
-  const open = useOverlay();
+  const { upgrade } = useSettingsCommands();
   const { restore, busy } = usePremium();
   const active = useAppState(({ data }) => data.settings.premiumActive);
   return (
@@ -30,11 +29,7 @@ export const PremiumGroup = () => {
         caption={useAppState(describePlan)}
       />
       {!active && (
-        <GroupRow
-          icon="cart-outline"
-          title="Buy Premium"
-          onPress={() => open(PremiumModal)}
-        />
+        <GroupRow icon="cart-outline" title="Buy Premium" onPress={upgrade} />
       )}
       {premiumOnSale && (
         <GroupRow

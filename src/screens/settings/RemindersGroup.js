@@ -1,7 +1,7 @@
+import { useSettingsCommands } from '../../commands/useSettingsCommands';
 import { Icon } from '../../components/Icons/Icon';
 import { Group } from '../../components/Layout/Group';
 import { GroupRow } from '../../components/Layout/GroupRow';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useApp, useAppState } from '../../providers/AppProvider';
 
 const PERMISSION = {
@@ -12,7 +12,7 @@ const PERMISSION = {
 
 export const RemindersGroup = () => {
   const app = useApp();
-  const attempt = useAttempt();
+  const { setReminders } = useSettingsCommands();
   const enabled = useAppState(({ data }) => data.settings.remindersEnabled);
   const permission = useAppState((state) => state.notificationPermission);
   return (
@@ -25,7 +25,7 @@ export const RemindersGroup = () => {
         icon="bell-outline"
         title="Reminders"
         caption="3 days before a contact expires. Expiry notices stay on either way."
-        onPress={() => attempt(() => app.setRemindersEnabled(!enabled))}
+        onPress={() => setReminders(!enabled)}
       >
         <Icon
           name={enabled ? 'toggle-switch' : 'toggle-switch-off-outline'}

@@ -1,9 +1,10 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useState } from 'react';
-import { useAppState, useRegion } from '../providers/AppProvider';
-import { contactById, isActive } from '../rules/lists';
-import { readName } from '../rules/names';
-import { contactsWithNumber, suggestedPlusForm } from '../rules/numberForms';
-import { readPhone } from '../rules/numbers';
+import { useAppState, useRegion } from '../../providers/AppProvider';
+import { contactById, isActive } from '../../rules/lists';
+import { readName } from '../../rules/names';
+import { contactsWithNumber, suggestedPlusForm } from '../../rules/numberForms';
+import { readPhone } from '../../rules/numbers';
 
 /** The state and checks of the form behind Quick add and Edit. */
 export const useContactForm = (contact, draft) => {
@@ -49,7 +50,7 @@ export const useContactForm = (contact, draft) => {
       phone: touched.phone && phoneError,
     },
     valid: !nameError && !phoneError,
-    dirty: values.name !== initial.name || values.phone !== initial.phone,
+    dirty: !isEqual(values, initial),
     plusForm: newPhone && suggestedPlusForm(newPhone, region),
     activeTwin: twins.find(isActive),
     archivedTwin: contact ? undefined : twins.findLast((t) => !isActive(t)),

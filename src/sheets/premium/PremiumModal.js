@@ -1,22 +1,23 @@
 import { useEffect } from 'react';
 import { CUSTOM_MAX_DAYS, FREE_ACTIVE_CONTACTS } from '../../config/limits';
 import { useApp, useAppState } from '../../providers/AppProvider';
-import { Button } from '../Buttons/Button';
-import { Text } from '../Texts/Text';
-import { Dialog } from './Dialog';
+import { Button } from '../../components/Buttons/Button';
+import { Text } from '../../components/Texts/Text';
+import { Dialog } from '../../components/Modals/Dialog';
+import { useOwnOverlay } from '../../providers/OverlayProvider';
 import { PremiumOffer } from './PremiumOffer';
 
 /** Answers true once premium is active, false if the owner leaves. */
-export const PremiumModal = ({ atCap, onDone }) => {
+export const PremiumModal = ({ atCap }) => {
   const { premiumOnSale } = useApp();
+  const { close } = useOwnOverlay();
   const active = useAppState(({ data }) => data.settings.premiumActive);
   useEffect(() => {
-    if (active) onDone(true);
-  }, [active, onDone]);
+    if (active) close(true);
+  }, [active, close]);
 
-  const leave = () => onDone(false);
   return (
-    <Dialog title="Upgrade to Premium" onDismiss={leave}>
+    <Dialog title="Upgrade to Premium">
       {atCap && (
         <Text $bold>
           Free use allows {FREE_ACTIVE_CONTACTS} active contacts. Archive one to
@@ -32,7 +33,7 @@ export const PremiumModal = ({ atCap, onDone }) => {
       ) : (
         <Text $tone="muted">Premium is not on sale in this build.</Text>
       )}
-      <Button label="Not now" kind="outlined" onPress={leave} />
+      <Button label="Not now" kind="outlined" onPress={() => close(false)} />
     </Dialog>
   );
 };

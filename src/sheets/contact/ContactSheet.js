@@ -1,50 +1,33 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { timerById } from '../../config/timers';
-import { useContactForm } from '../../hooks/useContactForm';
 import { useSheet } from '../../hooks/useSheet';
-import { useSheetSubmit } from '../../hooks/useSheetSubmit';
-import { useApp, useAppState } from '../../providers/AppProvider';
-import { useOverlay } from '../../providers/OverlayProvider';
-import { Button } from '../Buttons/Button';
-import { Field } from '../Inputs/Field';
-import { LabelPicker } from '../Inputs/LabelPicker';
-import { TimerControl } from '../Inputs/TimerControl';
-import { Column } from '../Layout/Column';
-import { ConfirmModal } from '../Modals/ConfirmModal';
+import { useAppState } from '../../providers/AppProvider';
+import { Button } from '../../components/Buttons/Button';
+import { Field } from '../../components/Inputs/Field';
+import { Column } from '../../components/Layout/Column';
+import { Sheet } from '../../components/Modals/Sheet';
+import { useDiscard } from '../../components/Modals/useDiscard';
+import { LabelPicker } from './LabelPicker';
 import { NumberHints } from './NumberHints';
-import { Sheet } from './Sheet';
-
-const DISCARD = {
-  title: 'Discard what you typed?',
-  message: 'It has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  destructive: true,
-};
+import { TimerControl } from './TimerControl';
+import { useContactForm } from './useContactForm';
 
 /**
  * Quick add, or Edit when given a `contact`. Answers { existingId } if the owner
  * chose to open an existing contact instead.
  */
-export const ContactSheet = ({ contact, draft, onDone }) => {
-  const app = useApp();
-  const open = useOverlay();
-  const sheet = useSheet(onDone);
-  const submit = useSheetSubmit(sheet);
+export const ContactSheet = ({ contact, draft, onSave, onRestore }) => {
   const form = useContactForm(contact, draft);
+  const { submit, close } = useSheet(form.dirty);
+  const discard = useDiscard(contact?.name);
   const lastTimer = useAppState(({ data }) => data.settings.lastTimerChoice);
   const [timer, setTimer] = useState(timerById(lastTimer));
   const [askedTwin, setAskedTwin] = useState();
   const phoneInput = useRef();
 
-  const saveAnyway = () =>
-    contact
-      ? submit(() => app.editContact(contact.id, form.values), 'Changes saved')
-      : submit(
-          () => app.addContact({ ...form.values, timer }),
-          'Contact saved',
-        );
+  const saveAnyway = () => submit(() => onSave({ ...form.values, timer }));
 
   const save = () => {
     form.touch('name');
@@ -53,15 +36,10 @@ export const ContactSheet = ({ contact, draft, onDone }) => {
     else if (form.valid) saveAnyway();
   };
 
-  const askToDiscard = useCallback(async () => {
-    if (await open(ConfirmModal, DISCARD)) sheet.cancel();
-  }, [open, sheet]);
-
   return (
     <Sheet
-      control={sheet}
-      title={contact ? 'Edit contact' : 'New contact'}
-      onLeave={form.dirty ? askToDiscard : undefined}
+      title={contact ? `Edit ${contact.name}` : 'New contact'}
+      onLeave={form.dirty ? discard : undefined}
       // In the title row, where no keyboard can cover it.
       action={
         <Button
@@ -100,16 +78,15 @@ export const ContactSheet = ({ contact, draft, onDone }) => {
           onChangeText={(text) => form.set('phone', text)}
           inputMode="tel"
           enterKeyHint="done"
-          onSubmitEditing={save}
+          // On iOS this is the bar above the pad, which only puts the pad away.
+          onSubmitEditing={Platform.OS === 'ios' ? undefined : save}
         />
         <NumberHints
           form={form}
           insist={askedTwin === form.activeTwin}
-          onOpen={(existingId) => sheet.close({ existingId })}
+          onOpen={(existingId) => (contact ? discard : close)({ existingId })}
           onSaveAnyway={saveAnyway}
-          onRestore={(id) =>
-            submit(() => app.renewContact(id, timer), 'Contact restored')
-          }
+          onRestore={() => submit(() => onRestore(form.archivedTwin, timer))}
         />
       </Column>
       {!contact && <TimerControl value={timer} onChange={setTimer} />}

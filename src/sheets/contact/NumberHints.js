@@ -1,9 +1,9 @@
 import { formatPhone } from '../../rules/numbers';
-import { Button } from '../Buttons/Button';
-import { Column } from '../Layout/Column';
-import { Row } from '../Layout/Row';
-import { Banner } from '../Notices/Banner';
-import { Text } from '../Texts/Text';
+import { Button } from '../../components/Buttons/Button';
+import { Column } from '../../components/Layout/Column';
+import { Row } from '../../components/Layout/Row';
+import { Banner } from '../../components/Notices/Banner';
+import { Text } from '../../components/Texts/Text';
 
 /** Under the number: the duplicate warning, or the quiet offers. */
 export const NumberHints = ({

@@ -1,10 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
-import { usePremium } from '../../hooks/usePremium';
+import { usePremium } from './usePremium';
 import { useApp } from '../../providers/AppProvider';
 import { describePeriod } from '../../rules/wording';
-import { Button } from '../Buttons/Button';
-import { Row } from '../Layout/Row';
-import { Text } from '../Texts/Text';
+import { Button } from '../../components/Buttons/Button';
+import { Row } from '../../components/Layout/Row';
+import { Text } from '../../components/Texts/Text';
 
 const useOffer = () => {
   const app = useApp();

@@ -1,7 +1,6 @@
-import { useState } from 'react';
-import { showRefusal, showToast } from '../components/Notices/Toast';
-import { useApp } from '../providers/AppProvider';
-import { oneAtATime } from './oneAtATime';
+import { useBusy } from '../../hooks/useBusy';
+import { useApp } from '../../providers/AppProvider';
+import { showRefusal, showToast } from '../../providers/toasts';
 
 const report = ({ refused, active, outcome }) => {
   if (refused) showRefusal(refused);
@@ -13,15 +12,8 @@ const report = ({ refused, active, outcome }) => {
 
 export const usePremium = () => {
   const app = useApp();
-  const [busy, setBusy] = useState(false);
-  const [askBilling] = useState(() =>
-    oneAtATime((request) => {
-      setBusy(true);
-      return request()
-        .then(report)
-        .finally(() => setBusy(false));
-    }),
-  );
+  const [busy, run] = useBusy();
+  const askBilling = (request) => run(() => request().then(report));
   return {
     busy,
     buy: () => askBilling(app.buyPremium),

@@ -1,8 +1,8 @@
 import { LABELS } from '../../config/labels';
-import { Chip } from '../Buttons/Chip';
-import { Column } from '../Layout/Column';
-import { Row } from '../Layout/Row';
-import { Caption } from '../Texts/Caption';
+import { Chip } from '../../components/Buttons/Chip';
+import { Column } from '../../components/Layout/Column';
+import { Row } from '../../components/Layout/Row';
+import { Caption } from '../../components/Texts/Caption';
 
 export const LabelPicker = ({ value, onChange }) => (
   <Column $gap={6}>

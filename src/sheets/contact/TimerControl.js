@@ -3,11 +3,11 @@ import { TIMERS } from '../../config/timers';
 import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
 import { expiryFrom, reminderTime } from '../../rules/expiry';
-import { Touchable } from '../Buttons/Touchable';
-import { Column } from '../Layout/Column';
-import { Row } from '../Layout/Row';
-import { Caption } from '../Texts/Caption';
-import { Text } from '../Texts/Text';
+import { Touchable } from '../../components/Buttons/Touchable';
+import { Column } from '../../components/Layout/Column';
+import { Row } from '../../components/Layout/Row';
+import { Caption } from '../../components/Texts/Caption';
+import { Text } from '../../components/Texts/Text';
 
 const Track = styled(Row)`
   border-radius: ${({ theme }) => theme.radius}px;
@@ -60,6 +60,7 @@ export const TimerControl = ({ value, onChange }) => (
           key={timer.id}
           testID={`timer-${timer.id}`}
           role="radio"
+          toggles
           aria-checked={timer === value}
           $chosen={timer === value}
           onPress={() => onChange(timer)}

@@ -1,0 +1,69 @@
+// Real touches. Unlike a locator's click, they wait for nothing, and land on
+// whatever is there.
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const PRESS_MS = 30;
+const SWIPE_STEPS = 8;
+
+export const createFinger = async (page) => {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, point, time = Date.now()) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: point ? [point] : [],
+      timestamp: time / 1000,
+    });
+
+  /** Each is stamped with its time, as on a phone, however busy the page is. */
+  const tapAt = async (point, time = Date.now()) => {
+    await sleep(time - Date.now());
+    await Promise.all([
+      send('touchStart', point, time),
+      sleep(PRESS_MS).then(() => send('touchEnd', undefined, time + PRESS_MS)),
+    ]);
+  };
+
+  const doubleTapAt = async ({ x, y }, gap = 200) => {
+    const start = Date.now();
+    await tapAt({ x, y }, start);
+    await tapAt({ x: x + 3, y: y - 2 }, start + gap);
+  };
+
+  const swipeAt = async (from, { dx = 0, dy = 0 }) => {
+    await send('touchStart', from);
+    for (let step = 1; step <= SWIPE_STEPS; step += 1) {
+      const share = step / SWIPE_STEPS;
+      await send('touchMove', {
+        x: from.x + dx * share,
+        y: from.y + dy * share,
+      });
+    }
+    await send('touchEnd');
+  };
+
+  /** The middle of a control, once it is still and can be touched. */
+  const aim = async (locator) => {
+    await locator.click({ trial: true });
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+
+  return {
+    aim,
+    tapAt,
+    doubleTapAt,
+    swipeAt,
+    down: (point) => send('touchStart', point),
+    up: () => send('touchEnd'),
+    tap: async (locator) => tapAt(await aim(locator)),
+    /** Also waits for whatever the second tap might have set off. */
+    async doubleTap(locator, gap) {
+      await doubleTapAt(await aim(locator), gap);
+      await sleep(700);
+    },
+    async swipeLeft(locator) {
+      const { x, y } = await aim(locator);
+      await swipeAt({ x: x + 90, y }, { dx: -220 });
+    },
+  };
+};

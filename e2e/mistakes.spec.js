@@ -1,0 +1,128 @@
+// What keeps a mistake cheap, where only a browser can show it.
+import {
+  contactRecord,
+  contactRecords,
+  DAY,
+  eventRecords,
+} from '../testing/records';
+import { test } from './browserUser';
+
+test.use({ hasTouch: true, viewport: { width: 375, height: 667 } });
+
+const apart = (a, b) =>
+  a.x >= b.x + b.width ||
+  b.x >= a.x + a.width ||
+  a.y >= b.y + b.height ||
+  b.y >= a.y + a.height;
+
+test('one row is open at a time, named, and clear of the add button', async ({
+  user,
+  finger,
+  page,
+}) => {
+  await user.startWith({ contacts: contactRecords(5) });
+  await finger.swipeLeft(user.byId('contact-row').nth(0));
+  await user.seeList('swiped-name', 'Guest 1');
+  await finger.swipeLeft(user.byId('contact-row').nth(3));
+  await user.seeList('swiped-name', 'Guest 4');
+  await user.expect(user.byId('swiped-name')).toBeInViewport({ ratio: 1 });
+  await user.seeList('add-contact');
+  await finger.aim(user.button('Archive now'));
+  await page.screenshot({ path: 'out/screens/swipe.png' });
+  await finger.tap(user.button('Message'));
+  await user.seeList('swiped-name');
+  await user.expect(user.byId('add-contact')).toBeVisible();
+  user
+    .expect(await user.phone.dialed())
+    .toEqual([{ kind: 'sms', number: '5560003' }]);
+});
+
+test('the add button returns when the open row expires', async ({
+  user,
+  finger,
+}) => {
+  await user.startWith({ contacts: contactRecords(1) });
+  await finger.swipeLeft(user.byId('contact-row'));
+  await user.seeList('add-contact');
+  await user.phone.skip(11 * DAY);
+  await user.expect(user.byId('add-contact')).toBeVisible();
+});
+
+test('a toast covers no title, Back, tab or add button', async ({
+  user,
+  page,
+}) => {
+  await user.add('Pat', '5550100');
+  const clearOf = async (...controls) => {
+    await user.byId('toast').hover();
+    const toast = await user.byId('toast').boundingBox();
+    for (const control of controls) {
+      user.expect(apart(toast, await control.boundingBox())).toBe(true);
+    }
+  };
+  const title = (name) => page.getByRole('heading', { name, exact: true });
+  await clearOf(
+    title('Active'),
+    user.byId('add-contact'),
+    user.byId('tab-archive'),
+  );
+  await user.openRow('Pat');
+  await user.press('Archive now');
+  await user.see('Pat archived');
+  await clearOf(title('Contact'), page.getByLabel(/back$/i));
+});
+
+test('a toast raised while the last one slides away is shown', async ({
+  user,
+  page,
+}) => {
+  await user.startWith({ contacts: [contactRecord('Ann')] });
+  await user.phone.set({ canCall: false });
+  await user.press('Call Ann');
+  await user.phone.set({ canCall: true, writes: false });
+  await user.byId('toast').click();
+  await user.phone.set({ canCall: false });
+  await user.press('Call Ann');
+  await user.phone.set({ canCall: true });
+  await user.byId('toast').hover();
+  // In the page, to catch the first frame of the slide.
+  await page.evaluate(async () => {
+    const top = () =>
+      document.querySelector('[data-testid=toast]').getBoundingClientRect().top;
+    const resting = top();
+    while (top() < resting + 2) await new Promise(requestAnimationFrame);
+    document.querySelector('[aria-label="Call Ann"]').click();
+  });
+  await page.waitForTimeout(800);
+  await user.seeList('toast', 'AnnCould not save');
+});
+
+test('a reminder’s banner is scrolled into view', async ({ user }) => {
+  await user.startWith({
+    contacts: [contactRecord('Host')],
+    events: eventRecords(40, 'id-Host'),
+  });
+  const [reminder] = await user.seePending('reminder', 'expiry');
+  await user.openRow('Host');
+  await user.byId('contact-detail').evaluate((node) => node.scrollBy(0, 600));
+  await user.expect(user.byId('detail-call')).not.toBeInViewport();
+  await user.phone.tap(reminder.id);
+  await user.expect(user.byId('reminder-banner')).toBeInViewport({ ratio: 1 });
+});
+
+test('with its animations stalled, a sheet can still be left', async ({
+  user,
+  finger,
+  page,
+}) => {
+  const add = await finger.aim(user.byId('add-contact'));
+  await page.evaluate(() => {
+    window.requestAnimationFrame = () => 0;
+  });
+  await finger.tapAt(add);
+  await user.seeNo('No temporary contacts yet');
+  await user.expect(user.byId('save-contact')).not.toBeInViewport();
+  await finger.tapAt({ x: 60, y: 300 });
+  await user.see('No temporary contacts yet');
+  await user.expect(page.getByTestId('backdrop')).toHaveCount(0);
+});

@@ -1,0 +1,85 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { useOwnOverlay } from '../../providers/OverlayProvider';
+
+const ANIMATION = { duration: 200 };
+const OPEN_INDEX = 0;
+const NUDGE_EVERY_MS = 700;
+
+/** The part of a Sheet that slides. Its first child sticks to the top. */
+export const SheetPanel = ({ title, swipesAway, endsInField, children }) => {
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const { close, leaving } = useOwnOverlay();
+  const sheet = useRef();
+  const scroll = useRef();
+  const [opened, setOpened] = useState(false);
+
+  useEffect(() => {
+    if (leaving) sheet.current.forceClose();
+    if (leaving || opened) return undefined;
+    // Mounted while JavaScript is busy, the library can stay off screen.
+    const timer = setInterval(
+      () => sheet.current.snapToIndex(OPEN_INDEX),
+      NUDGE_EVERY_MS,
+    );
+    return () => clearInterval(timer);
+  }, [leaving, opened]);
+
+  // The library lifts the sheet over the keyboard, but scrolls to no field.
+  useEffect(() => {
+    if (!endsInField) return undefined;
+    let timer;
+    const listener = Keyboard.addListener('keyboardDidShow', () => {
+      timer = setTimeout(
+        () => scroll.current.scrollToEnd(),
+        NUDGE_EVERY_MS / 2,
+      );
+    });
+    return () => {
+      listener.remove();
+      clearTimeout(timer);
+    };
+  }, [endsInField]);
+
+  return (
+    <BottomSheet
+      ref={sheet}
+      onChange={() => setOpened(true)}
+      onClose={() => close()}
+      animationConfigs={ANIMATION}
+      topInset={top}
+      enablePanDownToClose={swipesAway}
+      keyboardBlurBehavior="restore"
+      backgroundComponent={null}
+      handleComponent={null}
+      // Otherwise a screen reader treats the whole sheet as one slider.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={{
+        overflow: 'hidden',
+        borderTopLeftRadius: 16,
+        borderTopRightRadius: 16,
+        borderTopWidth: 1,
+        borderColor: colors.line,
+        backgroundColor: colors.page,
+      }}
+    >
+      <BottomSheetScrollView
+        ref={scroll}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        keyboardShouldPersistTaps="always"
+        stickyHeaderIndices={[0]}
+        contentContainerStyle={{ paddingBottom: bottom }}
+      >
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+};

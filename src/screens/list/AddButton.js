@@ -1,0 +1,30 @@
+import styled from 'styled-components/native';
+import { IconButton } from '../../components/Buttons/IconButton';
+import { useAnyRowOpen } from './openRow';
+
+const SIZE = 60;
+const MARGIN = 16;
+
+/** How far it reaches into the list from the bottom and from the right. */
+export const ADD_BUTTON_REACH = SIZE + MARGIN;
+
+const Floating = styled(IconButton)`
+  position: absolute;
+  right: ${MARGIN}px;
+  bottom: ${MARGIN}px;
+  box-shadow: 0px 2px 8px rgba(0, 0, 0, 0.35);
+`;
+
+/** Steps aside for a swiped row, whose actions it could cover. */
+export const AddButton = ({ onPress }) =>
+  !useAnyRowOpen() && (
+    <Floating
+      testID="add-contact"
+      icon="plus"
+      label="Add contact"
+      size={SIZE}
+      tone="page"
+      ground="accent"
+      onPress={onPress}
+    />
+  );

@@ -1,0 +1,62 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Button } from '../../components/Buttons/Button';
+import { Field } from '../../components/Inputs/Field';
+import { Column } from '../../components/Layout/Column';
+import { Group } from '../../components/Layout/Group';
+import { GroupRow } from '../../components/Layout/GroupRow';
+import { Row } from '../../components/Layout/Row';
+import { CUSTOM_MAX_DAYS } from '../../config/limits';
+import { useApp, useAppState } from '../../providers/AppProvider';
+import { readCustomTimer } from '../../rules/expiry';
+
+export const CustomDays = ({
+  value,
+  onChange,
+  outcomeOf,
+  onApply,
+  onUpgrade,
+}) => {
+  const { premiumOnSale } = useApp();
+  const premium = useAppState(({ data }) => data.settings.premiumActive);
+  const { timer, error } = readCustomTimer(value);
+
+  if (!premium) {
+    return (
+      premiumOnSale && (
+        <Group>
+          <GroupRow
+            icon="star-outline"
+            title="Custom"
+            caption={`1 to ${CUSTOM_MAX_DAYS} days, with Premium`}
+            onPress={onUpgrade}
+          />
+        </Group>
+      )
+    );
+  }
+  const { caption, tone } = timer ? outcomeOf(timer) : {};
+  return (
+    <Row $gap={12}>
+      <Column $fill>
+        <Field
+          Input={BottomSheetTextInput}
+          testID="custom-days"
+          label="Custom number of days"
+          value={value}
+          error={value !== '' && error}
+          hint={caption}
+          hintTone={tone}
+          onChangeText={onChange}
+          inputMode="numeric"
+          onSubmitEditing={() => timer && onApply(timer)}
+        />
+      </Column>
+      <Button
+        label="Apply"
+        tone={tone}
+        disabled={!timer}
+        onPress={() => onApply(timer)}
+      />
+    </Row>
+  );
+};
