@@ -38,6 +38,8 @@ export const createFinger = async (page) => {
         y: from.y + dy * share,
       });
     }
+    // After a fling, Chromium takes the next tap only to stop it.
+    await sleep(100);
     await send('touchEnd');
   };
 

@@ -1,4 +1,5 @@
 export const TEXT_SIZES = {
+  tab: 11,
   caption: 13,
   small: 14,
   body: 16,

@@ -70,7 +70,7 @@ export const Tabs = () => {
         tabBarButton: renderTabButton,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: TEXT_SIZES.caption, fontWeight: '500' },
+        tabBarLabelStyle: { fontSize: TEXT_SIZES.tab, fontWeight: '500' },
         tabBarItemStyle: { paddingTop: 3 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
