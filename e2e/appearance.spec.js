@@ -58,6 +58,7 @@ const findLayoutFaults = () => {
     (node) =>
       !node.closest('[data-testid^=filter-]') &&
       (node.scrollWidth > node.clientWidth + 1 ||
+        node.getBoundingClientRect().left < -1 ||
         node.getBoundingClientRect().right > window.innerWidth + 1),
   );
   return [

@@ -1,7 +1,9 @@
+import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { useKeyboardGone } from '../../hooks/useKeyboardGone';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
+import { hideToast } from '../../providers/toasts';
 import { IconButton } from '../Buttons/IconButton';
 import { Column } from '../Layout/Column';
 import { Row } from '../Layout/Row';
@@ -16,6 +18,7 @@ const TitleRow = styled(Row)`
 
 const Title = styled(ModalTitle)`
   flex: 1 1 140px;
+  min-width: 0px;
 `;
 
 const Body = styled(Column)`
@@ -31,6 +34,8 @@ export const Sheet = ({ title, action, onLeave, endsInField, children }) => {
   const leave = () => leaving || (onLeave ?? close)();
   // The library hears only of a keyboard that rises after it has mounted.
   const ready = useKeyboardGone();
+  // An earlier toast would cover the last row.
+  useLayoutEffect(() => hideToast(), []);
   return (
     <ModalFrame onLeave={leave}>
       {ready && (
@@ -41,7 +46,7 @@ export const Sheet = ({ title, action, onLeave, endsInField, children }) => {
         >
           <View>
             <TitleRow $wrap $gap={4} $justify="flex-end">
-              <Title>{title}</Title>
+              <Title numberOfLines={3}>{title}</Title>
               <IconButton icon="close" label="Cancel" onPress={leave} />
               {action}
             </TitleRow>

@@ -16,7 +16,8 @@ const Surface = styled(Row)`
 `;
 
 const Words = styled(Touchable)`
-  flex: 1 1 120px;
+  flex-grow: 1;
+  flex-basis: 62%;
   flex-direction: row;
   align-items: center;
   gap: 10px;
