@@ -1,17 +1,33 @@
-module.exports = {
+const { haste } = require('@react-native/jest-preset');
+
+// Each project resolves its platform's own files, as Metro does.
+const project = (platform, testMatch) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: haste.platforms },
   testEnvironment: './testing/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', './testing/setup.js'],
+  setupFilesAfterEnv: ['./testing/failOnConsole.js'],
   moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '<rootDir>/testing/bottomSheetMock.js',
     // Metro reads the source; the CommonJS build is only half workletized.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  testMatch: ['<rootDir>/{src,testing}/**/*.test.js'],
-  testTimeout: 120_000,
+  testMatch,
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|nanoid|any-ascii)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|nanoid|any-ascii)/)',
   ],
+});
+
+module.exports = {
+  projects: [
+    project('ios', ['<rootDir>/{src,testing}/**/*.test.js']),
+    project('android', [
+      '<rootDir>/src/App.test.js',
+      '<rootDir>/testing/screenReader.test.js',
+      '<rootDir>/testing/integration/*.test.js',
+    ]),
+  ],
+  testTimeout: 120_000,
 };

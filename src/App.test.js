@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { launchJestUser } from '../testing/jestUser';
 import { JOURNEYS } from '../testing/journeys';
 import { HOUR } from '../testing/records';
@@ -7,6 +7,18 @@ import { createBilling } from './services/billing';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
+
+/** Android reads a live region. iOS has none, and is told what to say. */
+const expectSpoken = (text) => {
+  if (Platform.OS === 'ios') {
+    const [said] = AccessibilityInfo.announceForAccessibility.mock.lastCall;
+    expect(said).toMatch(text);
+    return;
+  }
+  let view = screen.getByText(text);
+  while (view && !view.props.accessibilityLiveRegion) view = view.parent;
+  expect(view?.props.accessibilityLiveRegion).toBe('polite');
+};
 
 test.each(JOURNEYS)('%s', async (_, run) => run(await launchJestUser()));
 
@@ -27,13 +39,19 @@ test('a row offers its swipe actions to screen readers', async () => {
   await user.see('No temporary contacts yet');
 });
 
-test('iOS reads out the result count', async () => {
+test('a screen reader hears the result count', async () => {
   const user = await launchJestUser();
   await user.add('Host', '5550100');
   await user.type('search-input', 'ho');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    '1 result',
-  );
+  expectSpoken('1 result');
+});
+
+test('a screen reader hears a toast and a field’s error', async () => {
+  const user = await launchJestUser();
+  await user.add('Host', '5550100');
+  expectSpoken('Host saved for 1 day');
+  await user.fillIn('Twin', '555x1');
+  expectSpoken(/extension/i);
 });
 
 test('returning to the foreground archives what is due', async () => {

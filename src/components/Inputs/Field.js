@@ -38,7 +38,11 @@ export const Field = ({
       />
       {/* Always there, so an error does not move the controls under a thumb. */}
       <LiveRegion text={error || hint}>
-        <Text $size="caption" $tone={error ? 'danger' : hintTone}>
+        <Text
+          $size="caption"
+          $tone={error ? 'danger' : hintTone}
+          aria-hidden={!(error || hint)}
+        >
           {error || hint || '\u00A0'}
         </Text>
       </LiveRegion>

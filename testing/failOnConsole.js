@@ -1,0 +1,24 @@
+// A warning or an error on the console fails the test that caused it.
+import { format } from 'node:util';
+
+// react-native-modal uses InteractionManager, which still works in this version.
+const ACCEPTED = /^InteractionManager has been deprecated and will be removed/;
+
+const logged = [];
+
+for (const level of ['warn', 'error']) {
+  // Noted and not thrown, since the code under test might catch it.
+  console[level] = (...parts) => {
+    const text = format(...parts);
+    if (!ACCEPTED.test(text))
+      logged.push(new Error(`console.${level}: ${text}`));
+  };
+}
+
+const throwFirst = () => {
+  const [first] = logged.splice(0);
+  if (first) throw first;
+};
+
+afterEach(throwFirst);
+afterAll(throwFirst);

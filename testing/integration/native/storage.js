@@ -1,0 +1,27 @@
+// RNAsyncStorage, of @react-native-async-storage/async-storage: named databases.
+export const createStorage = () => {
+  const databases = {};
+  const open = (name) => (databases[name] ??= new Map());
+  return {
+    databases,
+    text: () =>
+      Object.values(databases)
+        .flatMap((each) => [...each])
+        .join(),
+    modules: () => ({
+      RNAsyncStorage: {
+        getValues: async (name, keys) =>
+          keys.map((key) => ({ key, value: open(name).get(key) ?? null })),
+        async setValues(name, entries) {
+          entries.forEach(({ key, value }) => open(name).set(key, value));
+          return entries;
+        },
+        async removeValues(name, keys) {
+          keys.forEach((key) => open(name).delete(key));
+        },
+        getKeys: async (name) => [...open(name).keys()],
+        clearStorage: async (name) => open(name).clear(),
+      },
+    }),
+  };
+};
