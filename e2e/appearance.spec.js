@@ -56,7 +56,7 @@ const findLayoutFaults = () => {
   );
   const clipped = shown('div[dir]').filter(
     (node) =>
-      !node.closest('[data-testid^=filter-]') &&
+      !node.closest('[data-testid^=filter-], [data-testid=number-choices]') &&
       (node.scrollWidth > node.clientWidth + 1 ||
         node.getBoundingClientRect().left < -1 ||
         node.getBoundingClientRect().right > window.innerWidth + 1),
@@ -80,12 +80,17 @@ const tour = async (user, people, look) => {
   await look('no-match');
   await user.press('Clear filters');
 
+  await user.tap('add-contact');
+  await look('blank');
+  await user.press('Cancel');
   await user.fillIn('Sam Reed', '2025550166', '1w', 'dating');
   await look('add');
   await user.type('phone-input', '2025550177');
   await look('duplicate');
   await user.type('phone-input', '202-555-0166 x12');
   await look('error');
+  await user.type('phone-input', '202-555-0166 +351 912 345 678');
+  await look('offers');
   await user.press('Cancel');
   await user.press('Discard');
 
@@ -120,6 +125,7 @@ const tour = async (user, people, look) => {
   await user.startWith({ contacts: [...contactRecords(25), { id: 'torn' }] });
   await look('notices');
   await user.fillIn('Sam Reed', '2025550166');
+  await look('at-cap');
   await user.tap('save-contact');
   await user.see('Terms of use');
   await look('premium');

@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid';
 import * as lifecycle from '../rules/lifecycle';
 import { contactById } from '../rules/lists';
 import { readName } from '../rules/names';
-import { readPhone } from '../rules/numbers';
+import { readPhone } from '../rules/numbers/readPhone';
 import { Refusal } from '../rules/Refusal';
 
 const valid = (value) => {

@@ -1,14 +1,9 @@
 import { useMemo } from 'react';
-import { FREE_ACTIVE_CONTACTS } from '../config/limits';
 import { useOverlays } from '../providers/OverlayProvider';
-import { showFailure, showRefusal, showToast } from '../providers/toasts';
+import { showRefusal, showToast } from '../providers/toasts';
 import { PremiumModal } from '../sheets/premium/PremiumModal';
 
-// For when the prompt was cancelled before the owner could answer it.
-const LIFTED_BY_PREMIUM = {
-  cap: `Free use allows ${FREE_ACTIVE_CONTACTS} active contacts`,
-  'premium-only': 'Custom timers need Premium',
-};
+const LIFTED_BY_PREMIUM = ['cap', 'premium-only'];
 
 /**
  * `attempt(action, { success, about })` runs an action, and resolves to its
@@ -19,12 +14,11 @@ export const createAttempt =
   (open) =>
   async (action, { success, about } = {}) => {
     let result = await action();
-    while (result.refused in LIFTED_BY_PREMIUM) {
+    while (LIFTED_BY_PREMIUM.includes(result.refused)) {
       const atCap = result.refused === 'cap';
       const upgraded = await open(PremiumModal, { atCap });
-      if (upgraded === undefined) {
-        showFailure(LIFTED_BY_PREMIUM[result.refused], about);
-      }
+      // Cancelled, perhaps before it was seen.
+      if (upgraded === undefined) showRefusal(result.refused, about);
       if (!upgraded) return undefined;
       result = await action();
     }

@@ -8,10 +8,10 @@ import { useBusy } from './useBusy';
  */
 export const useSheet = (changed) => {
   const { close, hold, leaving } = useOwnOverlay();
-  const [busy, run] = useBusy();
+  const [, run] = useBusy();
   useLayoutEffect(() => hold(changed), [hold, changed]);
   return {
-    busy,
+    leaving,
     close,
     submit: (task) =>
       leaving ||

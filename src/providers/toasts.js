@@ -19,11 +19,13 @@ export const showToast = (message, undo) =>
   show({ message, undo, duration: undo ? 10_000 : 3000 });
 
 /** `about` is the name of the contact that it concerns. */
-export const showFailure = (message, about) =>
-  show({ message, about, failed: true, duration: 6000 });
-
 export const showRefusal = (reason, about) =>
-  showFailure(REFUSAL_MESSAGES[reason], about);
+  show({
+    message: REFUSAL_MESSAGES[reason],
+    about,
+    failed: true,
+    duration: 6000,
+  });
 
 /** Wraps `task`, so that an error in it is told instead of lost. */
 export const tellingErrors =

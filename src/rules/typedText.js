@@ -12,11 +12,25 @@ const digitValue = (digit) => {
 export const toLatinDigits = (text) =>
   text.replace(OTHER_SCRIPT_DIGITS, digitValue);
 
-/** Undoes what keyboards and clipboards do to a number or a query. */
+// The joiners stay inside words and emoji, whose spelling needs them.
+const INVISIBLE =
+  /(?![\u200C\u200D])\p{Cf}|(?<=^|[ -~])[\u200C\u200D]+|(?<=\d)\uFE0F?\u20E3/gu;
+
+const DIALLING_LINK =
+  /\b(?:tel|sms|smsto|callto):\/*(?=[+%(\d])([^\s?&]+)(?:[?&]\S*)?/gi;
+// These always hold the country code, and mostly leave out the +.
+const CHAT_LINK =
+  /(?:https?:\/\/)?(?:\bwa\.me\/|\bt\.me\/(?=\+\d+\b)|(?:\w+\.whatsapp\.com\/|whatsapp:\/\/)send\/?\?phone=)(?:\+|%2B)?(\d+)(?:[/?&]\S*)?/gi;
+
+const unescapeAscii = (link) =>
+  link.replace(/%[2-7][\da-f]/gi, decodeURIComponent);
+
+/** Undoes what keyboards, clipboards and links do to a number or a query. */
 export const cleanTyped = (text) =>
-  toLatinDigits(text.normalize('NFKC'))
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .replace(/^tel:\/*(.*)$/i, (_, link) =>
-      link.replace(/%20/g, ' ').replace(/%2B/gi, '+').trim(),
-    );
+  // Normalising would make digits or letters of signs such as ², ① and ™.
+  toLatinDigits(text.replace(/[^\p{No}\p{So}]+/gu, (part) => part.normalize('NFKC')))
+    .replace(INVISIBLE, '')
+    .replace(/➕\uFE0F?/g, '+')
+    .replace(DIALLING_LINK, (_, number) => unescapeAscii(number))
+    .replace(CHAT_LINK, '+$1')
+    .trim();

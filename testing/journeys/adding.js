@@ -36,10 +36,11 @@ export const adding = {
 
   async 'an archived duplicate is offered for restoring'(user) {
     await user.startWith({ contacts: [contactRecord('Host', { left: -DAY })] });
-    await user.fillIn('Someone', '555-0100');
+    await user.fillIn('Someone', '555-0100', '1w', 'travel');
     await user.see('This number is in the Archive as Host');
     await user.press('Restore');
-    await user.seeRows('Host');
+    await user.see('Someone restored for 1 week');
+    await user.seeRows(/Someone.*Travel/);
   },
 
   async 'the + form takes one tap'(user) {

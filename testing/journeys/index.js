@@ -3,6 +3,7 @@ import { acceptance } from './acceptance';
 import { adding } from './adding';
 import { managing } from './managing';
 import { mistakes } from './mistakes';
+import { pasting } from './pasting';
 import { reminders } from './reminders';
 import { searching } from './searching';
 
@@ -12,6 +13,7 @@ export const JOURNEYS = Object.entries({
   reminders,
   managing,
   mistakes,
+  pasting,
   searching,
 }).flatMap(([group, journeys]) =>
   Object.entries(journeys).map(([name, run]) => [`${group}: ${name}`, run]),

@@ -6,13 +6,17 @@ import { LiveRegion } from '../Notices/LiveRegion';
 import { Caption } from '../Texts/Caption';
 import { Text } from '../Texts/Text';
 
-/** An underlined input. In a sheet, pass the sheet's own `Input`. */
+/**
+ * An underlined input. In a sheet, pass the sheet's own `Input`. `children` take
+ * the place of the line that shows the error.
+ */
 export const Field = ({
   label,
   error,
   hint,
   hintTone = 'muted',
   Input = TextInput,
+  children,
   ...props
 }) => {
   const { colors, touch, textSizes } = useTheme();
@@ -37,15 +41,17 @@ export const Field = ({
         {...props}
       />
       {/* Always there, so an error does not move the controls under a thumb. */}
-      <LiveRegion text={error || hint}>
-        <Text
-          $size="caption"
-          $tone={error ? 'danger' : hintTone}
-          aria-hidden={!(error || hint)}
-        >
-          {error || hint || '\u00A0'}
-        </Text>
-      </LiveRegion>
+      {children ?? (
+        <LiveRegion text={error || hint}>
+          <Text
+            $size="caption"
+            $tone={error ? 'danger' : hintTone}
+            aria-hidden={!(error || hint)}
+          >
+            {error || hint || '\u00A0'}
+          </Text>
+        </LiveRegion>
+      )}
     </Column>
   );
 };

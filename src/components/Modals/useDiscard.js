@@ -16,5 +16,6 @@ export const useDiscard = (name) => {
       destructive: true,
     });
     if (agreed) close(answer);
+    return agreed;
   };
 };

@@ -20,6 +20,6 @@ export const Banner = ({ icon, text, children, ...props }) => (
         </Text>
       </Column>
     </Row>
-    <Row $wrap>{children}</Row>
+    {children && <Row $wrap>{children}</Row>}
   </Surface>
 );

@@ -4,7 +4,8 @@ import { Avatar } from '../../components/Icons/Avatar';
 import { Column } from '../../components/Layout/Column';
 import { Text } from '../../components/Texts/Text';
 import { useDates } from '../../hooks/useDates';
-import { formatPhone } from '../../rules/numbers';
+import { useRegion } from '../../providers/AppProvider';
+import { formatPhone } from '../../rules/numbers/format';
 import { describeStatus } from '../../rules/wording';
 
 const Centered = styled(Column)`
@@ -22,7 +23,7 @@ export const Identity = ({ contact, now }) => (
       {contact.name}
     </Line>
     <Line $size="large" $tone="accent" $center selectable>
-      {formatPhone(contact.phone)}
+      {formatPhone(contact.phone, useRegion())}
     </Line>
     <ContactStatus
       labelId={contact.labelId}

@@ -1,12 +1,12 @@
 import styled from 'styled-components/native';
-import { TIMERS } from '../../config/timers';
-import { useDates } from '../../hooks/useDates';
-import { useAppState } from '../../providers/AppProvider';
-import { expiryFrom, reminderTime } from '../../rules/expiry';
 import { Touchable } from '../../components/Buttons/Touchable';
 import { Column } from '../../components/Layout/Column';
 import { Row } from '../../components/Layout/Row';
 import { Caption } from '../../components/Texts/Caption';
+import { TIMERS } from '../../config/timers';
+import { useDates } from '../../hooks/useDates';
+import { useAppState } from '../../providers/AppProvider';
+import { expiryFrom, reminderTime } from '../../rules/expiry';
 import { Text } from '../../components/Texts/Text';
 
 const Track = styled(Row)`

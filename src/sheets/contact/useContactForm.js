@@ -1,58 +1,73 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useState } from 'react';
-import { useAppState, useRegion } from '../../providers/AppProvider';
-import { contactById, isActive } from '../../rules/lists';
+import { useRegion } from '../../providers/AppProvider';
 import { readName } from '../../rules/names';
-import { contactsWithNumber, suggestedPlusForm } from '../../rules/numberForms';
-import { readPhone } from '../../rules/numbers';
+import { entriesIn } from '../../rules/numbers/draft';
+import { doubtAbout, formatPhone } from '../../rules/numbers/format';
+import { readPhone } from '../../rules/numbers/readPhone';
+import { usePause } from './usePause';
 
-/** The state and checks of the form behind Quick add and Edit. */
-export const useContactForm = (contact, draft) => {
+const useEntriesIn = (text, region) =>
+  useMemo(() => entriesIn(text, region), [text, region]);
+
+/**
+ * The values and checks of the form behind Quick add and Edit. It starts with
+ * `start`, and is `changed` while it differs from `saved`.
+ */
+export const useContactForm = ({ start, saved = start, storedPhone }) => {
   const region = useRegion();
-  const currentContacts = useAppState(({ data }) => data.contacts);
-  // As the form found them, so a contact just saved is not its own duplicate.
-  const [known] = useState(currentContacts);
-  const [initial] = useState(() => {
-    const { name = '', phone = '', labelId = null } = contact ?? draft ?? {};
-    return { name, phone, labelId };
-  });
-  const [values, setValues] = useState(initial);
+  const [unchanged] = useState(saved);
+  const [values, setValues] = useState(start);
   const [touched, setTouched] = useState({
-    name: initial.name !== '',
-    phone: initial.phone !== '',
+    name: start.name !== '',
+    phone: start.phone !== '',
   });
   const touch = (field) => setTouched((all) => ({ ...all, [field]: true }));
+  const set = (field, value) => {
+    setValues((all) => ({ ...all, [field]: value }));
+    touch(field);
+  };
 
-  const { error: nameError } = readName(values.name);
-  const { phone, error: phoneError } = readPhone(values.phone);
-  const newPhone = phone === contact?.phone ? undefined : phone;
-
-  const twins = useMemo(
-    () =>
-      newPhone
-        ? contactsWithNumber(currentContacts, newPhone, region).filter(
-            ({ id }) => id !== contact?.id && contactById(known, id),
-          )
-        : [],
-    [currentContacts, newPhone, region, contact, known],
+  const { name, error: nameError } = readName(values.name);
+  // A stored number is not judged again, so its contact can always be edited.
+  const isStored = values.phone === storedPhone;
+  const read = useMemo(
+    () => (isStored ? { phone: storedPhone } : readPhone(values.phone, region)),
+    [isStored, storedPhone, values.phone, region],
   );
+  const { phone } = read;
+  const remark = phone ? doubtAbout(phone) : read;
+  const [paused, leavePhone] = usePause(values.phone);
+  const speaks = touched.phone && (paused || !remark?.unfinished);
+
+  const inName = useEntriesIn(phone && name ? '' : values.name, region);
+  const inPhone = useEntriesIn(phone ? '' : values.phone, region);
+  const offers = inPhone.length > 0 ? inPhone : inName;
+  const setPhone = (number) => set('phone', formatPhone(number, region));
 
   return {
     values,
-    set(field, value) {
-      setValues((all) => ({ ...all, [field]: value }));
-      touch(field);
-    },
+    set,
     touch,
-    errors: {
-      // Once there is a number, a missing name is what keeps Save disabled.
-      name: (touched.name || phone) && nameError,
-      phone: touched.phone && phoneError,
+    setPhone,
+    leavePhone,
+    name,
+    phone,
+    newPhone: phone === storedPhone ? undefined : phone,
+    valid: Boolean(name && phone),
+    changed: !isEqual(values, unchanged),
+    // Once there is a number, a missing name is what keeps Save disabled.
+    nameError: (touched.name || phone) && nameError,
+    phoneError: speaks && remark?.error,
+    phoneHint: speaks && remark?.hint,
+    offers,
+
+    /** Moves an offered number into its field. Returns whether there is a name. */
+    accept(offer) {
+      setPhone(offer.phone);
+      const keepsName = offers === inPhone && values.name.trim() !== '';
+      if (!keepsName) set('name', offer.name);
+      return keepsName || offer.name !== '';
     },
-    valid: !nameError && !phoneError,
-    dirty: !isEqual(values, initial),
-    plusForm: newPhone && suggestedPlusForm(newPhone, region),
-    activeTwin: twins.find(isActive),
-    archivedTwin: contact ? undefined : twins.findLast((t) => !isActive(t)),
   };
 };

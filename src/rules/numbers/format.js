@@ -1,0 +1,39 @@
+// How a stored number is shown, and what is said of it.
+import {
+  formatIncompletePhoneNumber,
+  validatePhoneNumberLength,
+} from 'libphonenumber-js/min';
+import { parseInRegion } from '../numberForms';
+import { bareOf } from './run';
+
+/** Groups a + number, or one that is valid in the region. No digit changes. */
+export const formatPhone = (phone, region) => {
+  const parsed = parseInRegion(phone, region);
+  const plus = phone[0] === '+';
+  if (!(plus ? parsed?.isPossible() : parsed?.isValid())) return phone;
+  const usual = plus ? parsed.formatInternational() : parsed.formatNational();
+  if (bareOf(usual) === phone) return usual;
+  // Slower, but it keeps a prefix that the usual form adds or leaves out.
+  const asTyped = formatIncompletePhoneNumber(phone, region);
+  return bareOf(asTyped) === phone ? asTyped : phone;
+};
+
+const LENGTH_HINTS = {
+  TOO_SHORT: { hint: 'This looks too short for its country', unfinished: true },
+  INVALID_LENGTH: {
+    hint: 'This looks too short or too long for its country',
+    unfinished: true,
+  },
+  TOO_LONG: { hint: 'This looks too long for its country' },
+  INVALID_COUNTRY: { hint: 'No country is known to have this code' },
+};
+
+/** A doubt about a + number, as { hint, unfinished }. It never blocks saving. */
+export const doubtAbout = (phone) => {
+  if (phone[0] !== '+') return undefined;
+  // The library measures a number without the digits that it would drop.
+  const droppable = parseInRegion(phone)?.number.length < phone.length;
+  return LENGTH_HINTS[
+    validatePhoneNumberLength(phone) ?? (droppable && 'TOO_LONG')
+  ];
+};

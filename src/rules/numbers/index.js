@@ -1,0 +1,2 @@
+export { formatPhone } from './format';
+export { readPhone } from './readPhone';

@@ -1,0 +1,59 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
+import { Platform } from 'react-native';
+import { Field } from '../../components/Inputs/Field';
+import { Column } from '../../components/Layout/Column';
+import { NumberHints } from './NumberHints';
+
+/** Name and number. `on` holds what the hints' buttons and the Enter key do. */
+export const ContactFields = ({ form, advice, insist, on }) => {
+  const nameInput = useRef();
+  const phoneInput = useRef();
+  const accept = (offer) => {
+    if (!form.accept(offer)) nameInput.current.focus();
+  };
+
+  return (
+    <Column $gap={0}>
+      <Field
+        Input={BottomSheetTextInput}
+        ref={nameInput}
+        testID="name-input"
+        label="Name"
+        value={form.values.name}
+        error={form.nameError}
+        onChangeText={(text) => form.set('name', text)}
+        autoFocus
+        autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={() => {
+          form.touch('name');
+          phoneInput.current.focus();
+        }}
+      />
+      <Field
+        Input={BottomSheetTextInput}
+        ref={phoneInput}
+        testID="phone-input"
+        label="Phone number"
+        value={form.values.phone}
+        error={form.phoneError}
+        onChangeText={(text) => form.set('phone', text)}
+        onBlur={form.leavePhone}
+        inputMode="tel"
+        enterKeyHint="done"
+        // On iOS this is the bar above the pad, which only puts the pad away.
+        onSubmitEditing={Platform.OS === 'ios' ? undefined : on.save}
+      >
+        <NumberHints
+          form={form}
+          advice={advice}
+          insist={insist}
+          on={{ ...on, accept }}
+        />
+      </Field>
+    </Column>
+  );
+};

@@ -1,0 +1,25 @@
+import { useMemo, useState } from 'react';
+import { useAppState, useRegion } from '../../providers/AppProvider';
+import { contactById, isActive } from '../../rules/lists';
+import { contactsWithNumber, suggestedPlusForm } from '../../rules/numberForms';
+
+/** Who has a number that is new to the form, and its + form. */
+export const useNumberAdvice = (phone, contact) => {
+  const region = useRegion();
+  const contacts = useAppState(({ data }) => data.contacts);
+  // As the form found them, so a contact just saved is not its own duplicate.
+  const [known] = useState(contacts);
+  const ownId = contact?.id;
+
+  return useMemo(() => {
+    if (!phone) return {};
+    const twins = contactsWithNumber(contacts, phone, region).filter(
+      ({ id }) => id !== ownId && contactById(known, id),
+    );
+    return {
+      activeTwin: twins.find(isActive),
+      archivedTwin: ownId ? undefined : twins.findLast((t) => !isActive(t)),
+      plusForm: suggestedPlusForm(phone, region),
+    };
+  }, [contacts, known, phone, region, ownId]);
+};

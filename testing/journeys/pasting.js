@@ -1,0 +1,126 @@
+import { contactRecord, contactRecords, DAY } from '../records';
+
+const storedContacts = async (user) => (await user.phone.stored()).contacts;
+
+export const pasting = {
+  async 'a message pasted as the name takes two more taps'(user) {
+    await user.tap('add-contact');
+    await user.type(
+      'name-input',
+      'Good news: your driver Youssef (+212 612-345678) will meet you at 14:30',
+    );
+    await user.tap('number-offer');
+    await user.tap('save-contact');
+    await user.see('Youssef saved for 1 day');
+    user
+      .expect(await storedContacts(user))
+      .toMatchObject([{ name: 'Youssef', phone: '+212612345678' }]);
+  },
+
+  async 'an offer under the number leaves a typed name alone'(user) {
+    await user.fillIn('Plumber', 'Ann 202-555-0143, Bob 202-555-0199');
+    await user.see(/two numbers/);
+    await user.press('(202) 555-0199');
+    await user.tap('save-contact');
+    await user.seeRows(/Plumber.*202.*555.?0199/);
+  },
+
+  async 'an odd length after a + gets a hint, and can be saved'(user) {
+    await user.fillIn('Mira', '+1 202 555');
+    await user.see('This looks too short for its country');
+    await user.tap('save-contact');
+    await user.seeRows('+1202555');
+  },
+
+  async 'at the cap the sheet says so, and keeps the draft'(user) {
+    await user.startWith({ contacts: contactRecords(25) });
+    await user.tap('add-contact');
+    await user.see(/what you type is kept/);
+    await user.press('Cancel');
+    await user.fillIn('Pat', '5550100', '1h', 'gig');
+    await user.press('Cancel');
+    await user.openRow('Guest 1');
+    await user.press('Archive now');
+    await user.back();
+    await user.tap('add-contact');
+    await user.tap('save-contact');
+    await user.see('Pat saved for 1 hour');
+    user
+      .expect((await storedContacts(user)).at(-1))
+      .toMatchObject({ phone: '5550100', labelId: 'gig' });
+    await user.tap('add-contact');
+    user.expect(await user.value('name-input')).toBe('');
+  },
+
+  async 'Delete all forgets a kept draft'(user) {
+    await user.startWith({ contacts: contactRecords(25) });
+    await user.fillIn('Pat', '5550100');
+    await user.press('Cancel');
+    await user.tap('tab-settings');
+    await user.tap('delete-all');
+    await user.type('confirm-input', 'delete');
+    await user.tap('confirm');
+    await user.tap('tab-active');
+    await user.tap('add-contact');
+    user.expect(await user.value('name-input')).toBe('');
+  },
+
+  async 'restoring a number that is already active warns first'(user) {
+    await user.startWith({
+      contacts: [
+        contactRecord('Old', { phone: '2025550143', left: -DAY }),
+        contactRecord('New', { phone: '+12025550143' }),
+      ],
+    });
+    const restore = async () => {
+      await user.press('Restore Old');
+      await user.tap('timer-1d');
+      await user.see('This number is already saved as New');
+    };
+    await user.tap('tab-archive');
+    await restore();
+    await user.press('Open existing');
+    await user.seeList('detail-call', 'Call');
+    await user.back();
+    await restore();
+    await user.press('Restore anyway');
+    await user.see('Old restored for 1 day');
+  },
+
+  async 'a national number is shown grouped, and dialled as stored'(user) {
+    await user.add('Mira', '202.555.0143');
+    await user.openRow('Mira');
+    await user.see('(202) 555-0143');
+    await user.tap('detail-call');
+    await user.seeFact('Calls1');
+    user
+      .expect(await user.phone.dialed())
+      .toEqual([{ kind: 'call', number: '2025550143' }]);
+  },
+
+  async 'an edited number is no longer said to be in the address book'(user) {
+    await user.add('Mira', '5550101');
+    await user.openRow('Mira');
+    await user.tap('detail-save-to-phone');
+    await user.press('Keep active');
+    await user.seeFact('Address bookSaved');
+    await user.press('Edit');
+    await user.type('phone-input', '5550102');
+    await user.tap('save-contact');
+    await user.seeTimeline('Edited number', 'Saved to phone', 'Created');
+    await user.seeNo('Address book');
+  },
+
+  async 'a stored number that would be refused today does not block Edit'(
+    user,
+  ) {
+    await user.startWith({
+      contacts: [contactRecord('Mira', { phone: '+00442079460123' })],
+    });
+    await user.openRow('Mira');
+    await user.press('Edit');
+    await user.type('name-input', 'Mira Vale');
+    await user.tap('save-contact');
+    await user.seeTimeline(/^Edited name[A-Z]/);
+  },
+};
