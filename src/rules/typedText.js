@@ -28,7 +28,9 @@ const unescapeAscii = (link) =>
 /** Undoes what keyboards, clipboards and links do to a number or a query. */
 export const cleanTyped = (text) =>
   // Normalising would make digits or letters of signs such as ², ① and ™.
-  toLatinDigits(text.replace(/[^\p{No}\p{So}]+/gu, (part) => part.normalize('NFKC')))
+  toLatinDigits(
+    text.replace(/[^\p{No}\p{So}]+/gu, (part) => part.normalize('NFKC')),
+  )
     .replace(INVISIBLE, '')
     .replace(/➕\uFE0F?/g, '+')
     .replace(DIALLING_LINK, (_, number) => unescapeAscii(number))
