@@ -73,6 +73,11 @@ test.each([
 
 test.each([1, 365])('%i days are a custom timer', (days) =>
   expect(readCustomTimer(`${days}`)).toEqual({
-    timer: { id: `${days}d`, add: { days }, custom: true },
+    timer: {
+      id: `${days}d`,
+      name: expect.stringMatching(`^${days} day`),
+      add: { days },
+      custom: true,
+    },
   }),
 );
