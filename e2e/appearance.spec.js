@@ -56,7 +56,7 @@ const findLayoutFaults = () => {
   );
   const clipped = shown('div[dir]').filter(
     (node) =>
-      !node.closest('[data-testid^=filter-], [data-testid=number-choices]') &&
+      !node.closest('[data-testid^=filter-]') &&
       (node.scrollWidth > node.clientWidth + 1 ||
         node.getBoundingClientRect().left < -1 ||
         node.getBoundingClientRect().right > window.innerWidth + 1),

@@ -11,7 +11,7 @@ const Surface = styled(Touchable)`
   max-width: 100%;
   min-width: ${({ theme }) => theme.touch}px;
   min-height: ${({ theme }) => theme.touch}px;
-  padding: 6px ${({ $plain }) => ($plain ? 4 : 16)}px;
+  padding: 6px ${({ $padding }) => $padding}px;
   border-radius: ${({ theme }) => theme.radius}px;
   border-width: ${({ $plain }) => ($plain ? 0 : 1)}px;
   border-color: ${({ theme, $tone }) => theme.colors[$tone]};
@@ -29,16 +29,24 @@ export const Button = ({
   icon,
   kind = 'filled',
   tone = 'accent',
+  compact,
   ...props
 }) => {
   const filled = kind === 'filled';
   const plain = kind === 'plain';
+  const padding = compact ? 10 : 16;
   const ink = filled ? 'page' : tone;
   return (
-    <Surface $tone={tone} $filled={filled} $plain={plain} {...props}>
+    <Surface
+      $tone={tone}
+      $filled={filled}
+      $plain={plain}
+      $padding={plain ? 4 : padding}
+      {...props}
+    >
       {icon && <Icon name={icon} size={20} tone={ink} />}
       <Label
-        $size={plain ? 'small' : 'body'}
+        $size={plain || compact ? 'small' : 'body'}
         $bold
         $tone={ink}
         $center={!plain}

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Buttons/Button';
 import { Column } from '../../components/Layout/Column';
+import { Row } from '../../components/Layout/Row';
 import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
 import { useRegion } from '../../providers/AppProvider';
@@ -58,7 +59,7 @@ const hintsFor = ({ form, advice, insist, show, on }) => {
   return { tip: form.values.phone === '' && PASTE_TIP, buttons };
 };
 
-/** All that is said under the number. Its height is fixed, so nothing moves. */
+/** All that is said under the number. Its room is kept, so nothing moves. */
 export const NumberHints = (props) => {
   const region = useRegion();
   const show = (phone) => formatPhone(phone, region);
@@ -77,19 +78,11 @@ export const NumberHints = (props) => {
           {tip}
         </Text>
       )}
-      {buttons.length > 0 && (
-        <ScrollView
-          horizontal
-          testID="number-choices"
-          keyboardShouldPersistTaps="always"
-          style={styles.choices}
-          contentContainerStyle={styles.row}
-        >
-          {buttons.map((button) => (
-            <Button key={button.label} kind="plain" {...button} />
-          ))}
-        </ScrollView>
-      )}
+      <Row $wrap>
+        {buttons.map((button) => (
+          <Button key={button.label} kind="plain" compact {...button} />
+        ))}
+      </Row>
     </Column>
   );
 };
@@ -97,6 +90,4 @@ export const NumberHints = (props) => {
 const styles = StyleSheet.create({
   // Two lines and a row of buttons.
   room: { minHeight: 84, paddingTop: 2 },
-  choices: { flexGrow: 0 },
-  row: { gap: 8 },
 });

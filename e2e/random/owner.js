@@ -1,0 +1,181 @@
+// An owner who does anything, at any moment.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isInAddressBook } from '../../src/rules/lists';
+import { DAY, HOUR, MINUTE } from '../../testing/records';
+
+// A finger goes more often to what acts, or leads to something that does.
+const weightOf = ({ words, testID }) => {
+  if (/^(add|save)-contact$/.test(testID) || /back$/i.test(words)) return 15;
+  if (/^(filter|label|tab)-/.test(testID)) return 1;
+  return /^(Archive|Save|Edit|Delete|Undo|Restore|Extend|Discard)/.test(words) ? 6 : 3;
+};
+
+export const createOwner = ({ user, finger, ledger, random, look }) => {
+  const { page, phone } = user;
+  const pick = (list) => list[random(list.length)];
+  const notifications = new Map();
+  const extendedFrom = new Set();
+  let skipped = 0;
+  let serial = 100;
+
+  const controls = async () => {
+    for (let tries = 0; tries < 200; tries += 1) {
+      const still = await page.evaluate(() => window.eyes.controls());
+      if (still.length > 0) return still;
+      await sleep(40);
+    }
+    throw new Error('Nothing can be touched');
+  };
+
+  const aim = async () => {
+    const control = pick((await controls()).flatMap((each) => Array(weightOf(each)).fill(each)));
+    const within = (size) => ((random(61) - 30) / 100) * size;
+    return {
+      ...control,
+      x: control.x + within(control.width),
+      y: control.y + within(control.height),
+    };
+  };
+
+  const tapNotification = async () => {
+    for (const each of await phone.pending()) notifications.set(each.id, each);
+    const { id, kind, contactId } = pick([...notifications.values()]) ?? {};
+    if (!id) return 'no notification';
+    const action =
+      kind === 'reminder' ? pick([undefined, 'save', 'extend']) : undefined;
+    await look({ atRest: true });
+    const { contacts, events } = ledger.world();
+    const contact = contacts.find((each) => each.id === contactId);
+    const name = contact?.name;
+    if (action === 'save')
+      ledger.ask(`saved_to_phone ${name}`, `address book ${name}`);
+    if (action === 'extend') ledger.ask(`renewed 1w ${name}`);
+    const earliest = Date.now() + skipped + 7 * DAY - MINUTE;
+    await phone.tap(id, action);
+
+    // Whatever is open, the action is never dropped.
+    const holds = (test) =>
+      user.until(async () => {
+        const world = await look();
+        const now = world.contacts.find((each) => each.id === contactId);
+        user.expect(test(now, world), `${action} for ${name}`).toBe(true);
+      });
+    if (contact && action === 'save')
+      await holds(
+        (now, world) =>
+          isInAddressBook(now, world.events) ||
+          isInAddressBook(contact, events),
+      );
+    if (contact && action === 'extend' && !extendedFrom.has(id)) {
+      await holds(
+        (now) =>
+          now.status === 'active' && Date.parse(now.expiresAt) >= earliest,
+      );
+      extendedFrom.add(id);
+    }
+    return `notification ${action} for ${name}`;
+  };
+
+  const type = async () => {
+    const fields = (await controls()).filter(({ testID }) =>
+      /-input$|custom-days/.test(testID),
+    );
+    const texts = {
+      'name-input': () => `Name${(serial += 1)}x`,
+      'phone-input': () => String(5_550_100 + random(12)),
+      'search-input': () => pick(['', '', 'name', '555010']),
+      'confirm-input': () => 'delete',
+      'custom-days': () => String(1 + random(40)),
+    };
+    for (const { testID } of fields) {
+      await page.evaluate((id) => {
+        const field = [
+          ...document.querySelectorAll(`[data-testid=${id}]`),
+        ].find((node) => !node.closest('[aria-hidden=true]'));
+        field?.focus();
+        field?.select();
+      }, testID);
+      await page.keyboard.insertText(texts[testID]());
+    }
+    return `type in ${fields.map(({ testID }) => testID)}`;
+  };
+
+  const tap = async () => {
+    const { x, y, words, testID } = await aim();
+    await finger.tapAt({ x, y });
+    return `tap ${words || testID}`;
+  };
+
+  const doubleTap = async () => {
+    const { x, y, words, testID } = await aim();
+    const gap = 120 + random(231);
+    await finger.doubleTapAt({ x, y }, gap);
+    return `double tap ${words || testID}, ${gap} ms`;
+  };
+
+  const swipe = async () => {
+    const { x, y, words } = await aim();
+    const way = pick([
+      { dx: -x * 0.9 },
+      { dx: -x * 0.9 },
+      { dy: -Math.min(y - 1, 150) },
+      { dy: 150 },
+    ]);
+    await finger.swipeAt({ x, y }, way);
+    return `swipe ${words} by ${JSON.stringify(way)}`;
+  };
+
+  const skip = async () => {
+    const ms = pick([MINUTE, HOUR, DAY, 4 * DAY, -HOUR]);
+    skipped += ms;
+    await phone.skip(ms);
+    return `skip ${ms} ms`;
+  };
+
+  const steps = [
+    [doubleTap, 9],
+    [tap, 5],
+    [type, 3],
+    [swipe, 2],
+    [tapNotification, 2],
+    [skip, 1],
+  ].flatMap(([step, weight]) => Array(weight).fill(step));
+
+  return {
+    async step() {
+      const inNewForm = await page.evaluate(() => document.activeElement.ariaLabel === 'Name');
+      return (inNewForm && random(4) > 0 ? type : pick(steps))();
+    },
+
+    /** Finds the way back to Quick add, whatever is open. */
+    async proveAlive() {
+      const WAYS = [
+        /^Discard$/,
+        /^backdrop$/,
+        /back$/i,
+        /^add-contact$/,
+        /^tab-active$/,
+      ];
+      for (let tries = 0; tries < 20; tries += 1) {
+        await sleep(550);
+        const still = await controls();
+        const way = WAYS.map((pattern) =>
+          still.find(
+            ({ words, testID }) => pattern.test(words) || pattern.test(testID),
+          ),
+        ).find(Boolean);
+        if (!way) continue;
+        // A row that is swiped open hides the add button.
+        const row =
+          way.testID === 'tab-active' &&
+          tries > 10 &&
+          still.find(({ words }) => words === 'Call');
+        await finger.tapAt(
+          row ? { x: row.x, y: row.y } : { x: way.x, y: way.y },
+        );
+        if (way.testID === 'add-contact') return user.see('New contact');
+      }
+      throw new Error('There is no way back to Quick add');
+    },
+  };
+};
