@@ -7,7 +7,9 @@ import { DAY, HOUR, MINUTE } from '../../testing/records';
 const weightOf = ({ words, testID }) => {
   if (/^(add|save)-contact$/.test(testID) || /back$/i.test(words)) return 15;
   if (/^(filter|label|tab)-/.test(testID)) return 1;
-  return /^(Archive|Save|Edit|Delete|Undo|Restore|Extend|Discard)/.test(words) ? 6 : 3;
+  return /^(Archive|Save|Edit|Delete|Undo|Restore|Extend|Discard)/.test(words)
+    ? 6
+    : 3;
 };
 
 export const createOwner = ({ user, finger, ledger, random, look }) => {
@@ -28,7 +30,9 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
   };
 
   const aim = async () => {
-    const control = pick((await controls()).flatMap((each) => Array(weightOf(each)).fill(each)));
+    const control = pick(
+      (await controls()).flatMap((each) => Array(weightOf(each)).fill(each)),
+    );
     const within = (size) => ((random(61) - 30) / 100) * size;
     return {
       ...control,
@@ -143,7 +147,9 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
 
   return {
     async step() {
-      const inNewForm = await page.evaluate(() => document.activeElement.ariaLabel === 'Name');
+      const inNewForm = await page.evaluate(
+        () => document.activeElement.ariaLabel === 'Name',
+      );
       return (inNewForm && random(4) > 0 ? type : pick(steps))();
     },
 

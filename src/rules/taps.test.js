@@ -2,11 +2,25 @@ import fc from 'fast-check';
 import { isSecondTap, touchOf } from './taps';
 
 test.each([
-  ['a phone’s touch', { pageX: 0, pageY: 8, timestamp: 5 }, { x: 0, y: 8, time: 5 }],
-  ['a browser’s click', { pageX: 7, pageY: 8, timeStamp: 5, detail: 1 }, { x: 7, y: 8, time: 5 }],
+  [
+    'a phone’s touch',
+    { pageX: 0, pageY: 8, timestamp: 5 },
+    { x: 0, y: 8, time: 5 },
+  ],
+  [
+    'a browser’s click',
+    { pageX: 7, pageY: 8, timeStamp: 5, detail: 1 },
+    { x: 7, y: 8, time: 5 },
+  ],
   ['TalkBack’s click', { target: 3 }, undefined],
-  ['a key in a browser', { pageX: 0, pageY: 0, timeStamp: 5, detail: 0 }, undefined],
-])('the touch in %s', (_, nativeEvent, touch) => expect(touchOf({ nativeEvent })).toEqual(touch));
+  [
+    'a key in a browser',
+    { pageX: 0, pageY: 0, timeStamp: 5, detail: 0 },
+    undefined,
+  ],
+])('the touch in %s', (_, nativeEvent, touch) =>
+  expect(touchOf({ nativeEvent })).toEqual(touch),
+);
 
 const first = { x: 100, y: 200, time: 1000 };
 
