@@ -6,7 +6,7 @@ test('a second tab waits, then takes over with all that the first saved', async 
 }) => {
   const second = createBrowserUser(await context.newPage());
   await second.page.goto('/');
-  await second.see('Open in another tab');
+  await second.see('Already open in another tab');
   await second.seeList('add-contact');
 
   await user.page.bringToFront();
@@ -15,7 +15,7 @@ test('a second tab waits, then takes over with all that the first saved', async 
   await user.page.close();
 
   await second.seeRows('Host');
-  await second.seeNo('Open in another tab');
+  await second.seeNo('Already open in another tab');
   await second.add('Guide', '5550101', '1w');
   await second.restart();
   await second.seeRows('Host', 'Guide');

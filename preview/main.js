@@ -5,7 +5,7 @@ const LOCK = 'temp-contacts';
 
 const Waiting = () => (
   <div className="waiting" role="status">
-    <h1>Open in another tab</h1>
+    <h1>Already open in another tab</h1>
     <p>
       Temp Contacts works in one tab at a time. Close the other tab to go on
       here.

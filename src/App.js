@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Recoverable } from './components/Notices/Recoverable';
 import { Toast } from './components/Notices/Toast';
 import { useClock } from './hooks/useClock';
-import { useBillingWarning } from './hooks/useBillingWarning';
+import { useWarnings } from './hooks/useWarnings';
 import { Navigator } from './navigation/Navigator';
 import { BOTTOM_CONTROLS } from './navigation/Tabs';
 import { AppProvider, useAppState } from './providers/AppProvider';
@@ -23,7 +23,7 @@ const Page = styled(GestureHandlerRootView)`
 
 const Content = ({ onScreen }) => {
   useClock();
-  useBillingWarning();
+  useWarnings();
   const opened = useAppState(({ data }) => data !== undefined);
   const openFailure = useAppState((state) => state.openFailure);
   if (opened) return <Navigator onScreen={onScreen} />;

@@ -20,11 +20,11 @@ export const REFUSAL_MESSAGES = {
   'address-book-failed': 'Could not save to your phone. Nothing was changed',
   'address-book-silent':
     'Your address book did not answer. The contact may still appear there',
-  'contacts-denied': 'Saving to your phone needs the contacts permission',
+  'contacts-denied': 'Not saved: that needs the contacts permission',
   'saved-unrecorded':
     'Could not save the change here, but the contact is in your address book',
   cap: `Free use allows ${FREE_ACTIVE_CONTACTS} active contacts`,
-  'premium-only': 'A custom number of days needs Premium',
+  'premium-only': 'Custom timers need Premium',
   'purchase-refused':
     'The store refused the purchase, so your premium status is unchanged',
   'purchase-unrecorded':

@@ -1,4 +1,5 @@
 // Turns stored facts into the words that the screens show.
+import { EVENT_TYPES } from '../config/events';
 import { timerById } from '../config/timers';
 import { countdown, expiresSoon } from './expiry';
 import { archiveTimeOf, isActive } from './lists';
@@ -13,19 +14,17 @@ const timerNote = (detail) => {
   return name ? `for ${name}` : `(${detail})`;
 };
 
-const EVENTS = {
-  created: ['Created', timerNote],
-  extended: ['Extended', timerNote],
-  restored: ['Restored', timerNote],
-  edited: ['Edited', (detail) => detail],
-  archived: ['Archived', () => 'when its timer ended'],
-  called: ['Called'],
-  messaged: ['Messaged'],
-  saved_to_phone: ['Saved to phone'],
+const NOTES = {
+  created: timerNote,
+  extended: timerNote,
+  restored: timerNote,
+  edited: (detail) => detail,
+  archived: () => 'when its timer ended',
 };
 
 export const describeEvent = ({ type, detail }) => {
-  const [title, note] = EVENTS[type];
+  const { title } = EVENT_TYPES[type];
+  const note = NOTES[type];
   return detail && note ? `${title} ${note(detail)}` : title;
 };
 

@@ -1,6 +1,7 @@
 // Written once, and run through the screens under both Jest and Chromium.
 import { acceptance } from './acceptance';
 import { adding } from './adding';
+import { failing } from './failing';
 import { managing } from './managing';
 import { mistakes } from './mistakes';
 import { pasting } from './pasting';
@@ -15,6 +16,7 @@ export const JOURNEYS = Object.entries({
   mistakes,
   pasting,
   searching,
+  failing,
 }).flatMap(([group, journeys]) =>
   Object.entries(journeys).map(([name, run]) => [`${group}: ${name}`, run]),
 );

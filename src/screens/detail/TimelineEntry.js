@@ -4,19 +4,9 @@ import { Icon } from '../../components/Icons/Icon';
 import { Column } from '../../components/Layout/Column';
 import { Row } from '../../components/Layout/Row';
 import { Text } from '../../components/Texts/Text';
+import { EVENT_TYPES } from '../../config/events';
 import { useDates } from '../../hooks/useDates';
 import { describeEvent } from '../../rules/wording';
-
-const ICONS = {
-  created: 'plus-circle-outline',
-  called: 'phone-outline',
-  messaged: 'message-text-outline',
-  extended: 'timer-plus-outline',
-  edited: 'pencil-outline',
-  archived: 'archive-outline',
-  restored: 'restore',
-  saved_to_phone: 'account-plus-outline',
-};
 
 const Entry = styled(Row)`
   padding: 10px 4px;
@@ -28,7 +18,7 @@ export const TimelineEntry = memo(function TimelineEntry({ event }) {
   const dates = useDates();
   return (
     <Entry testID="timeline-entry" accessible $gap={14}>
-      <Icon name={ICONS[event.type]} size={22} />
+      <Icon name={EVENT_TYPES[event.type].icon} size={22} />
       <Column $fill $gap={1}>
         <Text $size="small">{describeEvent(event)}</Text>
         <Text $size="caption" $tone="muted">

@@ -19,7 +19,7 @@ const describePlan = ({ data, billingUnreachable }) => {
 export const PremiumGroup = () => {
   const { premiumOnSale } = useApp();
   const { upgrade } = useSettingsCommands();
-  const { restore, busy } = usePremium();
+  const { restore, busy, unrecorded } = usePremium();
   const active = useAppState(({ data }) => data.settings.premiumActive);
   return (
     <Group title="Premium">
@@ -28,7 +28,15 @@ export const PremiumGroup = () => {
         title={active ? 'Premium is active' : 'Free plan'}
         caption={useAppState(describePlan)}
       />
-      {!active && (
+      {unrecorded && (
+        <GroupRow
+          icon="alert-outline"
+          tone="warning"
+          title="Premium is paid for"
+          caption="It is not recorded on this phone yet. Restore purchases to finish."
+        />
+      )}
+      {premiumOnSale && !active && !unrecorded && (
         <GroupRow icon="cart-outline" title="Buy Premium" onPress={upgrade} />
       )}
       {premiumOnSale && (

@@ -1,8 +1,8 @@
 import { useSettingsCommands } from '../../commands/useSettingsCommands';
-import { Icon } from '../../components/Icons/Icon';
 import { Group } from '../../components/Layout/Group';
 import { GroupRow } from '../../components/Layout/GroupRow';
 import { useApp, useAppState } from '../../providers/AppProvider';
+import { SwitchRow } from './SwitchRow';
 
 const PERMISSION = {
   granted: 'Allowed',
@@ -15,24 +15,25 @@ export const RemindersGroup = () => {
   const { setReminders } = useSettingsCommands();
   const enabled = useAppState(({ data }) => data.settings.remindersEnabled);
   const permission = useAppState((state) => state.notificationPermission);
+  const silent = useAppState((state) => state.schedulerSilent);
   return (
     <Group title="Notifications">
-      {/* The whole row is the switch, which makes a target a thumb can hit. */}
-      <GroupRow
+      <SwitchRow
         testID="reminders-switch"
-        role="switch"
-        aria-checked={enabled}
         icon="bell-outline"
         title="Reminders"
         caption="3 days before a contact expires. Expiry notices stay on either way."
-        onPress={() => setReminders(!enabled)}
-      >
-        <Icon
-          name={enabled ? 'toggle-switch' : 'toggle-switch-off-outline'}
-          tone={enabled ? 'accent' : 'muted'}
-          size={52}
+        value={enabled}
+        onChange={setReminders}
+      />
+      {silent && (
+        <GroupRow
+          icon="alert-outline"
+          tone="warning"
+          title="Notifications are not answering"
+          caption="Reminders may be out of date. The app keeps trying."
         />
-      </GroupRow>
+      )}
       <GroupRow
         icon="shield-check-outline"
         title="Notification permission"

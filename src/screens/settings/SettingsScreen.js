@@ -1,5 +1,7 @@
 import { ScrollView } from 'react-native';
+import { version } from '../../../package.json';
 import { Column } from '../../components/Layout/Column';
+import { Text } from '../../components/Texts/Text';
 import { DataGroup } from './DataGroup';
 import { PremiumGroup } from './PremiumGroup';
 import { RemindersGroup } from './RemindersGroup';
@@ -10,6 +12,9 @@ export const SettingsScreen = () => (
       <RemindersGroup />
       <PremiumGroup />
       <DataGroup />
+      <Text $size="tab" $tone="muted" $center>
+        v{version}
+      </Text>
     </Column>
   </ScrollView>
 );

@@ -1,5 +1,5 @@
 import { ScrollView } from 'react-native';
-import { Button } from '../../components/Buttons/Button';
+import { TryAgain } from '../../components/Buttons/TryAgain';
 import { EmptyState } from '../../components/Notices/EmptyState';
 import { REFUSAL_MESSAGES } from '../../config/messages';
 import { useApp } from '../../providers/AppProvider';
@@ -18,7 +18,7 @@ export const UnopenedScreen = ({ reason }) => (
       title={REFUSAL_MESSAGES[reason]}
       hint={HINTS[reason]}
     >
-      <Button label="Try again" onPress={useApp().wake} />
+      <TryAgain onTry={useApp().sweep} />
     </EmptyState>
   </ScrollView>
 );

@@ -6,7 +6,7 @@ import { Caption } from '../../components/Texts/Caption';
 import { TIMERS } from '../../config/timers';
 import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
-import { expiryFrom, reminderTime } from '../../rules/expiry';
+import { expiryFrom, reminderFor } from '../../rules/expiry';
 import { Text } from '../../components/Texts/Text';
 
 const Track = styled(Row)`
@@ -30,14 +30,11 @@ const describeOutcome = (
   dates,
 ) => {
   const expiry = expiryFrom(now, timer);
-  const remindAt = reminderTime(expiry);
-  let reminder = `Reminder on ${dates.day(remindAt)}.`;
-  if (remindAt <= now) reminder = 'No reminder.';
-  else if (
-    !data.settings.remindersEnabled ||
-    notificationPermission === 'denied'
-  ) {
-    reminder = 'No reminder: they are turned off.';
+  const { at, coming } = reminderFor(expiry, data.settings, now);
+  let reminder =
+    at > now ? 'No reminder: they are turned off.' : 'No reminder.';
+  if (coming && notificationPermission !== 'denied') {
+    reminder = `Reminder on ${dates.day(at)}.`;
   }
   return `Expires ${dates.moment(expiry)}. ${reminder}`;
 };

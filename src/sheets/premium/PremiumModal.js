@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
-import { CUSTOM_MAX_DAYS, FREE_ACTIVE_CONTACTS } from '../../config/limits';
-import { useApp, useAppState } from '../../providers/AppProvider';
 import { Button } from '../../components/Buttons/Button';
-import { Text } from '../../components/Texts/Text';
 import { Dialog } from '../../components/Modals/Dialog';
+import { Text } from '../../components/Texts/Text';
+import { CUSTOM_MAX_DAYS } from '../../config/limits';
+import { REFUSAL_MESSAGES } from '../../config/messages';
+import { useApp, useAppState } from '../../providers/AppProvider';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
 import { PremiumOffer } from './PremiumOffer';
+
+const AT_CAP = `${REFUSAL_MESSAGES.cap}. Archive one to make room`;
 
 /** Answers true once premium is active, false if the owner leaves. */
 export const PremiumModal = ({ atCap }) => {
@@ -16,24 +19,25 @@ export const PremiumModal = ({ atCap }) => {
     if (active) close(true);
   }, [active, close]);
 
+  const leave = () => close(false);
+  if (!premiumOnSale) {
+    return (
+      <Dialog title="Limit reached">
+        {atCap && <Text>{AT_CAP}.</Text>}
+        <Text $tone="muted">Premium is not on sale in this build.</Text>
+        <Button label="Close" kind="outlined" onPress={leave} />
+      </Dialog>
+    );
+  }
   return (
     <Dialog title="Upgrade to Premium">
-      {atCap && (
-        <Text $bold>
-          Free use allows {FREE_ACTIVE_CONTACTS} active contacts. Archive one to
-          make room, or go Premium.
-        </Text>
-      )}
+      {atCap && <Text $bold>{AT_CAP}, or go Premium.</Text>}
       <Text>
         Premium gives you unlimited active contacts, and custom extends of 1 to{' '}
         {CUSTOM_MAX_DAYS} days.
       </Text>
-      {premiumOnSale ? (
-        <PremiumOffer />
-      ) : (
-        <Text $tone="muted">Premium is not on sale in this build.</Text>
-      )}
-      <Button label="Not now" kind="outlined" onPress={() => close(false)} />
+      <PremiumOffer />
+      <Button label="Not now" kind="outlined" onPress={leave} />
     </Dialog>
   );
 };

@@ -1,10 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
-import { usePremium } from './usePremium';
-import { useApp } from '../../providers/AppProvider';
-import { describePeriod } from '../../rules/wording';
 import { Button } from '../../components/Buttons/Button';
+import { TryAgain } from '../../components/Buttons/TryAgain';
 import { Row } from '../../components/Layout/Row';
 import { Text } from '../../components/Texts/Text';
+import { REFUSAL_MESSAGES } from '../../config/messages';
+import { useApp } from '../../providers/AppProvider';
+import { describePeriod } from '../../rules/wording';
+import { usePremium } from './usePremium';
 
 const useOffer = () => {
   const app = useApp();
@@ -27,15 +29,34 @@ const useOffer = () => {
 export const PremiumOffer = () => {
   const { openLink } = useApp().device;
   const { offer, failed, load } = useOffer();
-  const { buy, restore, busy } = usePremium();
+  const { buy, restore, busy, unrecorded } = usePremium();
+  const restoreButton = (kind) => (
+    <Button
+      kind={kind}
+      label="Restore purchases"
+      disabled={busy}
+      onPress={restore}
+    />
+  );
 
+  if (unrecorded) {
+    return (
+      <>
+        <Text $bold>
+          {REFUSAL_MESSAGES['purchase-unrecorded']}. Restore purchases to
+          finish: you are not charged again.
+        </Text>
+        {restoreButton('filled')}
+      </>
+    );
+  }
   if (failed) {
     return (
       <>
         <Text $tone="danger" role="alert">
           Could not reach the store. Check your connection.
         </Text>
-        <Button testID="buy-premium" label="Try again" onPress={load} />
+        <TryAgain testID="buy-premium" onTry={load} />
       </>
     );
   }
@@ -60,15 +81,9 @@ export const PremiumOffer = () => {
         until you cancel in the store’s subscription settings, at least 24 hours
         before the period ends.
       </Text>
-      <Row $wrap $gap={4} $justify="space-between">
+      <Row $wrap $justify="space-evenly">
         {link('Terms of use', offer.termsUrl)}
         {link('Privacy policy', offer.privacyUrl)}
-        <Button
-          kind="plain"
-          label="Restore purchases"
-          disabled={busy}
-          onPress={restore}
-        />
       </Row>
       <Button
         testID="buy-premium"
@@ -76,6 +91,7 @@ export const PremiumOffer = () => {
         disabled={busy}
         onPress={buy}
       />
+      {restoreButton('outlined')}
     </>
   );
 };

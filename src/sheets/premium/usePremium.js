@@ -1,5 +1,5 @@
 import { useBusy } from '../../hooks/useBusy';
-import { useApp } from '../../providers/AppProvider';
+import { useApp, useAppState } from '../../providers/AppProvider';
 import { showRefusal, showToast } from '../../providers/toasts';
 
 const report = ({ refused, active, outcome }) => {
@@ -13,9 +13,14 @@ const report = ({ refused, active, outcome }) => {
 export const usePremium = () => {
   const app = useApp();
   const [busy, run] = useBusy();
+  const unrecorded = useAppState(
+    ({ purchaseUnrecorded, data }) =>
+      purchaseUnrecorded && !data.settings.premiumActive,
+  );
   const askBilling = (request) => run(() => request().then(report));
   return {
     busy,
+    unrecorded,
     buy: () => askBilling(app.buyPremium),
     restore: () => askBilling(app.restorePremium),
   };

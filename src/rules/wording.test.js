@@ -1,0 +1,37 @@
+import { contactRecord, DAY } from '../../testing/records';
+import { describeEvent, describePeriod, describeStatus } from './wording';
+
+test.each([
+  ['created', 'created 1h', 'Created for 1 hour'],
+  ['extended', 'extended 1d', 'Extended for 1 day'],
+  ['extended', 'extended 45d', 'Extended for 45 days'],
+  ['restored', 'restored 1m', 'Restored for 1 month'],
+  ['restored', null, 'Restored'],
+  ['extended', 'by x2d', 'Extended (by x2d)'],
+  ['extended', 'by 2dx', 'Extended (by 2dx)'],
+  ['edited', 'name, number', 'Edited name, number'],
+  ['archived', 'expired', 'Archived when its timer ended'],
+  ['called', 'twice', 'Called'],
+  ['saved_to_phone', null, 'Saved to phone'],
+])('%s with %j reads %s', (type, detail, text) =>
+  expect(describeEvent({ type, detail })).toBe(text),
+);
+
+test.each([
+  ['P3D', '3 days'],
+  ['P1W', 'week'],
+  ['P12M', '12 months'],
+  ['P1Y', 'year'],
+])('%s is %s', (period, text) => expect(describePeriod(period)).toBe(text));
+
+test.each([
+  [5 * DAY, '5d left', false],
+  [2 * DAY, '2d left', true],
+  [-DAY, 'Archived on day 9', false],
+])('a contact with %i ms left reads %s', (left, status, soon) => {
+  const now = 10 * DAY;
+  const dates = { day: (time) => `on day ${time / DAY}` };
+  expect(
+    describeStatus(contactRecord('Kit', { now, left }), now, dates),
+  ).toEqual({ status, soon });
+});
