@@ -1,24 +1,32 @@
-// For a mutation run by hand; docs/architecture.md has the command.
+// For a mutation run by hand, one FOLDER of src at a time. The command is in
+// docs/architecture.md.
 import jest from './jest.config.js';
+
+const { FOLDER } = process.env;
+
+// The quick tests alone: no screens, no model, and none of React Native's mocks.
+const ACTION_TESTS = ['actions/*', 'services/deadlines'];
+const TESTS = {
+  rules: ['rules/**/*'],
+  db: ['db/*', ...ACTION_TESTS],
+  actions: ACTION_TESTS,
+};
 
 export default {
   testRunner: 'jest',
-  mutate: ['src/{rules,db,actions}/**/*.js', '!**/*.test.js'],
+  mutate: [`src/${FOLDER}/**/*.js`, '!**/*.test.js'],
   jest: {
-    // The quick tests: no screens, no model, and none of React Native's mocks.
     config: {
-      ...jest,
-      preset: undefined,
+      projects: undefined,
+      testEnvironment: './testing/mutationEnvironment.js',
       setupFiles: ['./testing/setup.js'],
-      testMatch: [
-        '<rootDir>/src/{rules,db,actions}/**/*.test.js',
-        '<rootDir>/src/services/deadlines.test.js',
-      ],
+      testMatch: TESTS[FOLDER].map((name) => `<rootDir>/src/${name}.test.js`),
+      transformIgnorePatterns: jest.projects[0].transformIgnorePatterns,
     },
   },
   concurrency: 2,
   ignorePatterns: ['android', 'ios', 'dist', 'out'],
   reporters: ['clear-text', 'json', 'progress-append-only'],
-  jsonReporter: { fileName: 'out/mutation.json' },
+  jsonReporter: { fileName: `out/mutation/${FOLDER}.json` },
   tempDirName: 'out/stryker',
 };

@@ -71,13 +71,11 @@ test.each([
   ),
 );
 
-test.each([1, 365])('%i days are a custom timer', (days) =>
+test.each([
+  [1, '1 day'],
+  [365, '365 days'],
+])('%i is the custom timer %s', (days, name) =>
   expect(readCustomTimer(`${days}`)).toEqual({
-    timer: {
-      id: `${days}d`,
-      name: expect.stringMatching(`^${days} day`),
-      add: { days },
-      custom: true,
-    },
+    timer: { id: `${days}d`, name, add: { days }, custom: true },
   }),
 );
