@@ -4,23 +4,18 @@ import jest from './jest.config.js';
 
 const { FOLDER } = process.env;
 
-// The quick tests alone: no screens, no model, and none of React Native's mocks.
-const ACTION_TESTS = ['actions/*', 'services/deadlines'];
-const TESTS = {
-  rules: ['rules/**/*'],
-  db: ['db/*', ...ACTION_TESTS],
-  actions: ACTION_TESTS,
-};
-
 export default {
   testRunner: 'jest',
   mutate: [`src/${FOLDER}/**/*.js`, '!**/*.test.js'],
   jest: {
+    enableFindRelatedTests: false,
+    // With none of React Native's mocks, which take long to load.
     config: {
       projects: undefined,
-      testEnvironment: './testing/mutationEnvironment.js',
+      roots: ['<rootDir>/testing'],
+      testEnvironment: './testing/mutation/environment.js',
       setupFiles: ['./testing/setup.js'],
-      testMatch: TESTS[FOLDER].map((name) => `<rootDir>/src/${name}.test.js`),
+      testMatch: ['<rootDir>/testing/mutation/quickTests.js'],
       transformIgnorePatterns: jest.projects[0].transformIgnorePatterns,
     },
   },

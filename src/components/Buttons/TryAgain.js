@@ -22,11 +22,13 @@ export const TryAgain = ({ onTry, ...props }) => {
         disabled={busy}
         onPress={() => run(tryAgain)}
       />
-      <LiveRegion text={note}>
-        {/* The empty line keeps the button from moving under the thumb. */}
-        <Text $size="small" $tone="muted" $center>
-          {note || ' '}
-        </Text>
+      {/* Room for the note keeps the button from moving under the thumb. */}
+      <LiveRegion text={note} style={{ minHeight: 20 }}>
+        {note && (
+          <Text $size="small" $tone="muted" $center>
+            {note}
+          </Text>
+        )}
       </LiveRegion>
     </>
   );

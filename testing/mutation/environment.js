@@ -1,4 +1,4 @@
-const Environment = require('./environment');
+const Environment = require('../environment');
 
 let killed;
 
