@@ -192,3 +192,22 @@ test('damage is reported until it is acknowledged', async () => {
   await app.acknowledgeDamage();
   expect((await phone.stored()).settings).toEqual(settings);
 });
+
+test('a Scheduler that fails leaves the permission as last known', async () => {
+  const { app, scheduler } = createTestPhone().launch();
+  const known = {
+    notificationPermission: 'undetermined',
+    schedulerSilent: false,
+  };
+  expect(app.state.getState()).toMatchObject(known);
+  jest.spyOn(scheduler, 'permissionStatus').mockRejectedValue(new Error('no'));
+  await app.sweep();
+  expect(app.state.getState()).toMatchObject(known);
+});
+
+test('a subscriber’s launch survives a failed read', async () => {
+  const { app, phone } = createTestPhone().launch();
+  phone.set({ subscribed: true, reads: false });
+  await app.wake();
+  expect(app.state.getState().openFailure).toBe('unreadable');
+});

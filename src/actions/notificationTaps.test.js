@@ -35,7 +35,7 @@ test('Extend acts once, however often it is reported', async () => {
   await phone.skip(DAY);
   await phone.tap(id, 'extend');
   await phone.tap(id);
-  expect(app.takeTaps().map(({ action }) => action)).toEqual([
+  expect(app.takeTaps().map(({ action }) => action)).toStrictEqual([
     'extend',
     undefined,
   ]);
@@ -48,7 +48,7 @@ test('an Extend that was refused can be tried again', async () => {
   await phone.tap(id, 'extend');
   phone.set({ writes: true });
   await phone.tap(id, 'extend');
-  expect(app.takeTaps().map(({ result }) => result.refused)).toEqual([
+  expect(app.takeTaps().map(({ result }) => result.refused)).toStrictEqual([
     'unwritable',
     undefined,
   ]);
