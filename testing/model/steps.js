@@ -122,9 +122,43 @@ const anyStep = fc.oneof(
     }),
   ),
   often(
-    2,
+    3,
     step('corrupt', { pick, harm: fc.constantFrom(...Object.keys(HARMS)) }),
   ),
+);
+
+const heldOnce = (service, after, landsFirst, inner) => ({
+  type: 'hang',
+  service,
+  after,
+  count: 1,
+  landsFirst,
+  inner,
+});
+const lastAnswers = { type: 'land', pick: -1, next: 'answer' };
+
+// Chance alone seldom lines these up.
+const plot = fc.oneof(
+  // A notification is set after its contact has changed again.
+  fc
+    .tuple(pick, fc.constantFrom('edit', 'archive', 'remove'))
+    .map(([same, type]) => [
+      heldOnce('scheduler', 2, false, { type: 'edit', pick: same }),
+      { type, pick: same },
+      lastAnswers,
+    ]),
+  // A check from before a purchase answers after it.
+  fc.constant([
+    { type: 'premium', paid: false },
+    heldOnce('billing', 0, true, { type: 'wake' }),
+    { type: 'premium', paid: true },
+    lastAnswers,
+  ]),
+  // The clock is wrong while the app sleeps, and then corrected.
+  fc.constant([
+    { type: 'jump', ms: 8 * DAY, deliver: true, wake: false },
+    { type: 'jump', ms: -8 * DAY, deliver: false, wake: true },
+  ]),
 );
 
 export const STEPS_PER_RUN = 50;
@@ -132,8 +166,10 @@ export const STEPS_PER_RUN = 50;
 export const scenario = fc.record({
   // Near the cap of 25, and past the limit of 50 notifications.
   guests: fc.constantFrom(0, 3, 24, 25, 28),
-  steps: fc.array(anyStep, {
-    minLength: STEPS_PER_RUN,
-    maxLength: STEPS_PER_RUN,
-  }),
+  steps: fc
+    .array(fc.oneof(often(25, anyStep), plot), {
+      minLength: STEPS_PER_RUN,
+      maxLength: STEPS_PER_RUN,
+    })
+    .map((steps) => steps.flat().slice(0, STEPS_PER_RUN)),
 });

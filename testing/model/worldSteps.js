@@ -40,9 +40,10 @@ export const WORLD_STEPS = {
     run.hang(plan);
     const done = await passTime(act());
     run.hang();
-    // If not even the old data could be written back, a restart may find either.
+    // If the old data cannot be written back either, a restart may find the new.
+    const stuck = plan.count > 1 || !game.world.getState().writes;
     if (done) game.model = apply(game.model);
-    else if (!game.writes.acknowledged) game.unsure.push(apply(game.model));
+    else if (stuck) game.unsure.push(apply(game.model));
 
     const { schedulerSilent, openFailure } = run.app.state.getState();
     if (schedulerSilent) game.seen.add('scheduler silent');
