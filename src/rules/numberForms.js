@@ -15,11 +15,13 @@ const describePlan = (regionOrCode) => {
   const metadata = new Metadata();
   metadata.selectNumberingPlan(regionOrCode);
   const plan = metadata.numberingPlan;
+  const dialOutSource = plan.IDDPrefix() || '00';
   return {
     code: plan.callingCode(),
     // What stands in for +code inside the country: 0 in most, 8 in Russia.
     trunk: plan.nationalPrefix() || '',
-    dialOut: new RegExp(`^(?:${plan.IDDPrefix() || '00'})`),
+    dialOutSource,
+    dialOut: new RegExp(`^(?:${dialOutSource})`),
   };
 };
 
@@ -56,12 +58,6 @@ export const internationalReadings = (phone, region) => {
 export const internationalDigits = (phone, region) =>
   internationalReadings(phone, region)[0];
 
-/** How the digits after a + are dialled inside their own country. */
-export const nationalForm = (digits) => {
-  const plan = planOfInternational(digits);
-  return plan ? plan.trunk + digits.slice(plan.code.length) : '';
-};
-
 export const parseInRegion = (phone, region) => {
   const digits = internationalDigits(phone, region);
   return digits === undefined
@@ -69,7 +65,7 @@ export const parseInRegion = (phone, region) => {
     : parsePhoneNumberFromString(`+${digits}`);
 };
 
-/** Like `nationalForm`, but from a parse, which knows each country's quirks. */
+/** How a parsed number is dialled inside its own country. */
 export const nationalDigits = (parsed) =>
   parsed.formatNational().replace(/\D/g, '');
 

@@ -92,6 +92,7 @@ export const adding = {
     user.expect(await user.isDisabled('save-contact')).toBe(true);
     await user.press('Cancel');
     await user.press('Discard');
+    await user.add('Kit', '5550100');
     await user.type('search-input', 'ab'.repeat(5e5));
     await user.see('Nothing matches');
   },

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import styled from 'styled-components/native';
 import { labelById } from '../../config/labels';
 import { useRegion } from '../../providers/AppProvider';
+import { isActive } from '../../rules/lists';
 import { formatPhone } from '../../rules/numbers';
 import { highlightName, highlightPhone } from '../../rules/search/highlight';
 import { Touchable } from '../Buttons/Touchable';
@@ -12,27 +13,28 @@ import { Text } from '../Texts/Text';
 import { ContactStatus } from './ContactStatus';
 
 const Surface = styled(Row)`
-  padding-right: 10px;
+  padding-right: 9px;
   border-radius: ${({ theme }) => theme.radius}px;
-  background-color: ${({ theme, $soon }) =>
-    $soon ? theme.colors.warningCard : theme.colors.card};
+  border: 1px solid
+    ${({ theme, $ground }) => theme.colors[$ground === 'page' ? 'line' : $ground]};
+  background-color: ${({ theme, $ground }) => theme.colors[$ground]};
 `;
 
 const Main = styled(Touchable)`
   flex: 1;
   gap: 3px;
-  padding: 10px 10px 10px 68px;
+  padding: 9px 10px 9px 67px;
 `;
 
 // Over the button rather than in it, so initials are no part of its name.
 const AvatarSlot = styled.View`
   position: absolute;
-  left: 10px;
+  left: 9px;
 `;
 
 /** `words` are the query's, to highlight. `children` is the button at the right. */
 export const ContactCard = ({
-  contact: { name, phone, labelId },
+  contact,
   status,
   soon,
   words,
@@ -40,31 +42,39 @@ export const ContactCard = ({
   children,
   ...press
 }) => {
+  const { name, phone, labelId } = contact;
+  const quiet = !isActive(contact);
+  const liveGround = soon ? 'warningCard' : 'card';
   const region = useRegion();
   const shown = useMemo(() => formatPhone(phone), [phone]);
-  const byNumber = words.some(({ isNumber }) => isNumber);
+  const byNumber = words.some(({ groups }) => groups);
   const spoken = [name, shown, labelById(labelId)?.name, status];
   return (
-    <Surface testID={testID} $soon={soon} $gap={0}>
+    <Surface testID={testID} $ground={quiet ? 'page' : liveGround} $gap={0}>
       <Main aria-label={spoken.filter(Boolean).join(', ')} {...press}>
-        <Text $bold>
+        <Text $bold $tone={quiet ? 'muted' : 'text'}>
           {words.length > 0 ? (
             <Highlighted runs={highlightName(name, words)} />
           ) : (
             name
           )}
         </Text>
-        <Text $tone="accent">
+        <Text $tone={quiet ? 'muted' : 'accent'}>
           {byNumber ? (
             <Highlighted runs={highlightPhone(shown, phone, words, region)} />
           ) : (
             shown
           )}
         </Text>
-        <ContactStatus labelId={labelId} status={status} soon={soon} />
+        <ContactStatus
+          labelId={labelId}
+          status={status}
+          soon={soon}
+          quiet={quiet}
+        />
       </Main>
       <AvatarSlot pointerEvents="none">
-        <Avatar name={name} />
+        <Avatar name={name} labelId={labelId} quiet={quiet} />
       </AvatarSlot>
       {children}
     </Surface>

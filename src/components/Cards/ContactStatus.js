@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { labelById } from '../../config/labels';
 import { Icon } from '../Icons/Icon';
@@ -5,13 +6,16 @@ import { Row } from '../Layout/Row';
 import { Text } from '../Texts/Text';
 
 const Tag = styled(Text)`
-  padding: 2px 8px;
+  padding: 1px 7px;
+  border: 1px solid ${({ $color }) => $color};
   border-radius: 10px;
   overflow: hidden;
-  background-color: ${({ $color }) => $color};
+  background-color: ${({ $color, $quiet }) => ($quiet ? 'transparent' : $color)};
 `;
 
+// As high as a tag, so cards with and without a label are of one height.
 const Status = styled(Text)`
+  padding: 2px 0px;
   flex-shrink: 1;
 `;
 
@@ -20,12 +24,23 @@ const Fitted = styled(Row)`
 `;
 
 /** The label chip, and the countdown or archive date from `describeStatus`. */
-export const ContactStatus = ({ labelId, status, soon }) => {
+export const ContactStatus = memo(function ContactStatus({
+  labelId,
+  status,
+  soon,
+  quiet,
+}) {
   const label = labelById(labelId);
   return (
     <Fitted $wrap $gap={6}>
       {label && (
-        <Tag $size="caption" $bold $tone="onLabel" $color={label.color}>
+        <Tag
+          $size="caption"
+          $bold
+          $tone={quiet ? 'muted' : 'onLabel'}
+          $quiet={quiet}
+          $color={label.color}
+        >
           {label.name}
         </Tag>
       )}
@@ -37,4 +52,4 @@ export const ContactStatus = ({ labelId, status, soon }) => {
       </Fitted>
     </Fitted>
   );
-};
+});

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
+import { labelById } from '../../config/labels';
 import { initialsOf } from '../../rules/names';
 import { circle } from '../Layout/circle';
 import { Text } from '../Texts/Text';
@@ -8,25 +10,41 @@ const SMALL = 46;
 
 const Circle = styled.View`
   ${circle}
-  background-color: ${({ theme }) => theme.colors.accent};
+  ${({ theme, $quiet, $color = theme.colors.accent }) =>
+    $quiet ? `border: 2px solid ${$color};` : `background-color: ${$color};`}
 `;
 
-export const Avatar = ({ name, size = SMALL }) => {
+/** In its label's colour: filled, or only a ring when `quiet`. */
+export const Avatar = memo(function Avatar({
+  name,
+  labelId,
+  quiet,
+  size = SMALL,
+}) {
   const initials = initialsOf(name);
+  const color = labelById(labelId)?.color;
+  const onFill = color ? 'onLabel' : 'page';
+  const ink = quiet ? 'muted' : onFill;
   return (
-    <Circle $size={size} aria-hidden>
+    <Circle
+      testID="avatar"
+      $size={size}
+      $color={color}
+      $quiet={quiet}
+      aria-hidden
+    >
       {initials ? (
         <Text
           $size={size > SMALL ? 'header' : 'large'}
           $bold
-          $tone="page"
+          $tone={ink}
           allowFontScaling={false}
         >
           {initials}
         </Text>
       ) : (
-        <Icon name="account" size={size * 0.55} tone="page" />
+        <Icon name="account" size={size * 0.55} tone={ink} />
       )}
     </Circle>
   );
-};
+});

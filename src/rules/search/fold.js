@@ -1,11 +1,14 @@
-// Folds text to the form that search compares: no case, accents or separators,
-// and one spelling for each letter.
+// Folds text to the form that search compares: no case or accents, a space for
+// any separator, and one spelling for each letter.
 import { disassemble } from 'es-hangul';
 import { deburr } from 'es-toolkit/string/deburr';
 import { toLatinDigits } from '../typedText';
+import { LINE_BREAK } from './lines';
 
-const SEPARATORS =
-  /[\s\p{Pd}\p{Cc}\p{Cf}−'‘’‚‛`ʻʼʽʹʾʿ′׳״.,()/·・、。،۔ـ\p{Variation_Selector}]/gu;
+const INVISIBLE = /[\p{Cf}\p{Variation_Selector}ـ]/u;
+const SEPARATOR =
+  /[\s\p{Pd}\p{Pc}\p{Cc}\p{Quotation_Mark}−`ʻʼʽʹʺʾʿ′❛-❞׳״.,:()/·•・、。،۔]/u;
+const SYMBOL = /[\p{S}\p{P}]/u;
 
 // Accents, and Hebrew, Arabic and Syriac vowel points. Marks that make another
 // letter, such as Indic vowels and Japanese voicing, are not among them.
@@ -47,6 +50,9 @@ const KATAKANA = /[ァ-ヶヽヾ]/;
 const KATAKANA_TO_HIRAGANA = 0x60;
 
 const foldCharacter = (character) => {
+  if (INVISIBLE.test(character)) return '';
+  if (SEPARATOR.test(character)) return ' ';
+  if (SYMBOL.test(character)) return ` ${character} `;
   // Split into keystrokes, so a syllable matches while it is being composed.
   if (HANGUL_SYLLABLE.test(character)) {
     return disassemble(character).normalize('NFKD');
@@ -57,7 +63,6 @@ const foldCharacter = (character) => {
   const plain = character
     .normalize('NFD')
     .replace(ACCENTS, '')
-    .replace(SEPARATORS, '')
     .normalize('NFC');
   return VARIANTS.get(plain) ?? deburr(toLatinDigits(plain));
 };
@@ -73,21 +78,26 @@ const foldKnown = (character) => {
   return result;
 };
 
-// A noncharacter, which no stored name holds.
-const BETWEEN_TEXTS = '\uFFFF';
-
-// Skips the common letters that fold to themselves.
+// Skips the common characters that fold to themselves.
 const MAY_CHANGE =
-  /[^a-z0-9а-ик-яα-ρσ-ω\u062A-\u063A\u0641-\u0648\u4E00-\u9FFF\uFFFF\uD800-\uDBFF]|[\uD800-\uDBFF][\uDC00-\uDFFF]?/g;
+  /[^ a-z0-9а-ик-яα-ρσ-ω\u062A-\u063A\u0641-\u0648\u0904-\u0928\u092A-\u0930\u0935-\u0963ぁ-ゖ\u4E00-\u9FFF\uFFFF\uD800-\uDBFF]|[\uD800-\uDBFF][\uDC00-\uDFFF]?/g;
 
-/** Folds many texts as one string, which keeps the work in native code. */
-export const foldAll = (texts) =>
-  texts
-    .join(BETWEEN_TEXTS)
-    .normalize('NFKC')
-    .toLowerCase()
-    .replaceAll(' ', '')
-    .replace(MAY_CHANGE, foldKnown)
-    .split(BETWEEN_TEXTS);
+/** Folds many lines at once, which keeps the work in native code. */
+export const foldLines = (lines) =>
+  lines.normalize('NFKC').toLowerCase().replace(MAY_CHANGE, foldKnown);
 
-export const fold = (text) => foldAll([text]).join('');
+export const foldEach = (texts) =>
+  foldLines(texts.join(LINE_BREAK)).split(LINE_BREAK);
+
+export const withoutSpaces = (text) => text.replaceAll(' ', '');
+
+/** Where `needle` starts a word of folded text, not counting spaces, or -1. */
+export const wordStartOf = (folded, needle) => {
+  const text = withoutSpaces(folded);
+  let offset = 0;
+  for (const word of folded.split(' ')) {
+    if (text.startsWith(needle, offset)) return offset;
+    offset += word.length;
+  }
+  return -1;
+};

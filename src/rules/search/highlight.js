@@ -1,19 +1,23 @@
-import { foldAll } from './fold';
-import { NATIONAL_START, phoneKeyOf } from './keys';
+import { foldEach, withoutSpaces, wordStartOf } from './fold';
+import { createNumberLines } from './numberLines';
+import { divisionsOf } from './query';
 
 // What is drawn as one character: a flag, or a base with its marks, skin tone
 // and joined parts. A highlight never splits one.
 const CLUSTER =
   /\p{Regional_Indicator}{2}|[^](?:[\p{M}\uFF9E\uFF9F\u1160-\u11FF\p{Emoji_Modifier}]|\u200D[^])*/gu;
 
-/** Splits `shown` into runs, { text, matched }, by where needles lie in it. */
-const toRuns = (shown, findNeedles) => {
+/**
+ * Splits `shown` into runs, { text, matched }. `findSpans` gets the folded text
+ * without and with spaces, and gives [start, length] pairs in the first.
+ */
+const toRuns = (shown, findSpans) => {
   const clusters = shown.match(CLUSTER) ?? [];
-  const folds = foldAll(clusters);
-  const whole = folds.join('');
-  const spans = findNeedles(whole)
-    .map((needle) => [whole.indexOf(needle), needle.length])
-    .filter(([start, length]) => start >= 0 && length > 0);
+  const spaced = foldEach(clusters);
+  const folds = spaced.map(withoutSpaces);
+  const spans = findSpans(folds.join(''), spaced.join('')).filter(
+    ([start]) => start >= 0,
+  );
 
   const runs = [];
   let offset = 0;
@@ -30,22 +34,40 @@ const toRuns = (shown, findNeedles) => {
   return runs;
 };
 
+/** A word as one run, then as each `part` that its digit groups divide into. */
+const readingsOf = ({ text, groups = [] }, part) => [
+  text,
+  ...divisionsOf(groups).map((division) => division[part]),
+];
+
 export const highlightName = (name, words) =>
-  toRuns(name, () => words.map(({ text }) => text));
+  toRuns(name, (folded, spaced) =>
+    words.map((word) => {
+      const needle =
+        readingsOf(word, 'inName').find((each) => folded.includes(each)) ??
+        word.text;
+      const start = wordStartOf(spaced, needle);
+      return [start < 0 ? folded.indexOf(needle) : start, needle.length];
+    }),
+  );
 
 // A number found in another form shares its end with the form on screen.
-const longestEndWithin = (needle, digits) => {
-  let end = needle.replace(NATIONAL_START, '');
+const spanOf = (typed, digits) => {
+  let end = typed;
   while (!digits.includes(end)) end = end.slice(1);
-  return end;
+  const last = !digits.startsWith(end) && digits.endsWith(end);
+  return [last ? digits.length - end.length : digits.indexOf(end), end.length];
 };
 
 export const highlightPhone = (shown, phone, words, region) => {
-  const key = phoneKeyOf(phone, region);
-  return toRuns(shown, (digits) =>
-    words
-      .flatMap(({ needles }) => needles)
-      .filter((needle) => key.includes(needle))
-      .map((needle) => longestEndWithin(needle, digits)),
-  );
+  const numbers = createNumberLines([phone], region);
+  const found = words
+    .filter(({ groups }) => groups)
+    .flatMap(
+      (word) =>
+        readingsOf(word, 'inNumber').find(
+          (typed) => numbers.find(typed).length > 0,
+        ) ?? [],
+    );
+  return toRuns(shown, (digits) => found.map((typed) => spanOf(typed, digits)));
 };

@@ -1,30 +1,65 @@
+import { disassemble } from 'es-hangul';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { memoize } from 'es-toolkit/function/memoize';
 import { QUERY_MAX_LENGTH } from '../../config/limits';
 import { cleanTyped } from '../typedText';
-import { fold } from './fold';
-import { numberNeedles } from './keys';
+import { foldEach, withoutSpaces } from './fold';
+import { LINE_BREAK } from './lines';
 
 const NUMBER = /^\+?\d*$/;
 const DIGITS = /^\d+$/;
+// A Japanese keyboard types its long vowel mark for a dash.
+const DASH_IN_NUMBER = /(\d)ー/g;
 
-/** The query's words: { typed, text (folded), isNumber, needles }. */
-export const parseQuery = (query, region) => {
+// A Korean keyboard joins two typed initials, as ㄱ and ㅅ into ㄳ.
+const KOREAN_CONSONANT = /[ㄱ-ㅎ]/g;
+const splitKnown = memoize(disassemble);
+
+/**
+ * The query's distinct words: { typed, text (folded), groups }. Neighbouring
+ * digit groups make one word, and only such a word has `groups`.
+ */
+export const parseQuery = (query) => {
+  const parts = cleanTyped(
+    query.slice(0, QUERY_MAX_LENGTH).replace(KOREAN_CONSONANT, splitKnown),
+  )
+    .replaceAll(LINE_BREAK, '')
+    .replace(DASH_IN_NUMBER, '$1-')
+    .split(/[\s,]+/);
   const words = [];
-  const cleaned = cleanTyped(query.slice(0, QUERY_MAX_LENGTH));
-  for (const typed of cleaned.split(/[\s,]+/)) {
-    const text = fold(typed);
+  foldEach(parts).forEach((folded, at) => {
+    const text = withoutSpaces(folded);
     const previous = words.at(-1);
-    if (previous?.isNumber && DIGITS.test(text)) {
-      previous.typed += ` ${typed}`;
+    if (previous?.groups && DIGITS.test(text)) {
+      previous.typed += ` ${parts[at]}`;
       previous.text += text;
+      previous.groups.push(text);
     } else if (text) {
-      words.push({ typed, text, isNumber: NUMBER.test(text) });
+      const groups = NUMBER.test(text) ? [text] : undefined;
+      words.push({ typed: parts[at], text, groups });
     }
-  }
-  return words.map((word) => ({
-    ...word,
-    needles: word.isNumber ? numberNeedles(word.text, region) : [word.text],
-  }));
+  });
+  return uniqBy(words, ({ text }) => text);
 };
+
+const MOST_GROUPS_IN_NAME = 3;
+
+/** How digit groups may divide into a name's and a number's: 214 and 0177. */
+export const divisionsOf = (groups) => {
+  const divide = (name, number) => ({
+    inName: name.join(''),
+    inNumber: number.join(''),
+  });
+  return groups
+    .slice(1, MOST_GROUPS_IN_NAME + 1)
+    .flatMap((_, at) => [
+      divide(groups.slice(0, at + 1), groups.slice(at + 1)),
+      divide(groups.slice(-at - 1), groups.slice(0, -at - 1)),
+    ]);
+};
+
+export const longestFirst = (words) =>
+  [...words].sort((a, b) => b.text.length - a.text.length);
 
 // Shorter runs, as in "Room 214", are more likely part of a name.
 const SHORTEST_DRAFT_NUMBER = 5;
@@ -32,8 +67,8 @@ const SHORTEST_DRAFT_NUMBER = 5;
 /** What Quick add starts with, for a query that found nobody. */
 export const draftFromWords = (words) => {
   const number = words.findLast(
-    ({ isNumber, text }) =>
-      isNumber && (words.length === 1 || text.length >= SHORTEST_DRAFT_NUMBER),
+    ({ groups, text }) =>
+      groups && (words.length === 1 || text.length >= SHORTEST_DRAFT_NUMBER),
   );
   return {
     name: words

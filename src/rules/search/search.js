@@ -1,104 +1,119 @@
 import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
 import { LABELS } from '../../config/labels';
-import { keysOf } from './keys';
-import { findTypos } from './typos';
+import { cachePerObject } from '../cachePerObject';
+import { activeContacts, archivedContacts } from '../lists';
+import { createCloseMatcher } from './close/closeMatches';
+import { splitAt } from './lines';
+import { createMatcher } from './matches';
 
 export const ALL_LABELS = 'all';
 export const NO_LABEL = 'none';
 
+/** How many cards fill a phone's screen. */
+export const SCREENFUL = 7;
+
 export const underChip = (contact, chip) =>
   chip === ALL_LABELS || (contact.labelId ?? NO_LABEL) === chip;
 
-// Kept per contact, so changing one does not refold the rest.
-const knownEntriesIn = memoize(() => new WeakMap());
-
-const entriesOf = (contacts, region) => {
-  const known = knownEntriesIn(region);
-  const entries = contacts.map(known.get, known);
-  const fresh = contacts.filter((_, at) => !entries[at]);
-  const keys = keysOf(fresh, region);
-  let next = 0;
-  return entries.map((entry, at) => {
-    if (entry) return entry;
-    const contact = contacts[at];
-    const made = { contact, key: keys[next++] };
-    known.set(contact, made);
-    return made;
-  });
-};
-
-const narrow = (entries, { needles }) => {
-  const [first] = needles;
-  const count = needles.length;
-  return entries.filter(({ key }) => {
-    if (key.includes(first)) return true;
-    for (let at = 1; at < count; at += 1) {
-      if (key.includes(needles[at])) return true;
-    }
-    return false;
-  });
-};
-
 const CHIPS = [NO_LABEL, ...LABELS.map(({ id }) => id)];
+const PLACE_OF_CHIP = new Map(CHIPS.map((chip, place) => [chip, place]));
 
-export const resultOf = (matches) => {
-  const counts = { [ALL_LABELS]: matches.length };
-  for (const chip of CHIPS) counts[chip] = 0;
-  matches.forEach(({ labelId }) => {
-    counts[labelId ?? NO_LABEL] += 1;
-  });
-  return { matches, counts };
+/** A function from places in `contacts` to how many of them each chip holds. */
+export const chipCounter = (contacts) => {
+  // By number, since a keystroke can count thousands.
+  const chipAt = contacts.map(({ labelId }) => PLACE_OF_CHIP.get(labelId) ?? 0);
+  return (lines) => {
+    const tally = CHIPS.map(() => 0);
+    for (let at = 0, count = lines.length; at < count; at += 1) {
+      tally[chipAt[lines[at]]] += 1;
+    }
+    const counts = { [ALL_LABELS]: lines.length };
+    CHIPS.forEach((chip, place) => (counts[chip] = tally[place]));
+    return counts;
+  };
 };
 
-/** Whatever matches all of `words` also matches `wider`. */
-const implies = (words, wider) =>
-  words.some(({ needles }) =>
-    needles.every((needle) =>
-      wider.needles.some((part) => needle.includes(part)),
-    ),
-  );
+export const countByChip = cachePerObject((contacts) =>
+  chipCounter(contacts)([...contacts.keys()]),
+);
 
-/** Searches one list, in its order. Nothing is folded until the first word. */
-export const createSearch = (contacts, region) => {
-  const everything = resultOf(contacts);
-  // Each step narrows the one before it: a longer query scans only what is
-  // left, and a backspace scans nothing.
-  const steps = [];
+/** Searches both tabs at once. `lists` holds each tab's contacts, in order. */
+export const createSearch = (lists, region) => {
+  const contacts = lists.Active.concat(lists.Archive);
+  const matcher = createMatcher(contacts, region);
+  const findClose = createCloseMatcher(matcher);
+  const count = chipCounter(contacts);
+  const firstArchived = lists.Active.length;
+  const tabOf = (line) => (line < firstArchived ? 'Active' : 'Archive');
 
-  const prepare = () => {
-    steps[0] ??= { words: [], entries: entriesOf(contacts, region) };
-  };
+  const find = (words, tab, chip = ALL_LABELS) => {
+    const lines = matcher.find(words);
+    const [active, archived] = splitAt(lines, firstArchived);
+    const [here, there] =
+      tab === 'Active' ? [active, archived] : [archived, active];
+    const isBest = (line) =>
+      words.every((word) => matcher.isAtEdge(word, line));
 
-  const stepFor = (words) => {
-    prepare();
-    while (!steps.at(-1).words.every((wider) => implies(words, wider))) {
-      steps.pop();
-    }
-    const last = steps.at(-1);
-    const added = words.filter((word) => !implies(last.words, word));
-    if (added.length > 0) {
-      steps.push({ words, entries: added.reduce(narrow, last.entries) });
-    }
-    return steps.at(-1);
+    return {
+      /** This tab's matches, by chip. */
+      counts: count(here),
+      total: lines.length,
+
+      /**
+       * The first `limit` matches, in groups that keep their tab's order. `best`
+       * are at the start of a word or at either end of a number.
+       */
+      groups(limit = Infinity) {
+        const [best, inside, otherLabels] = [[], [], []];
+        for (let at = 0; at < here.length && best.length < limit; at += 1) {
+          const contact = contacts[here[at]];
+          if (!underChip(contact, chip)) otherLabels.push(contact);
+          else (isBest(here[at]) ? best : inside).push(contact);
+        }
+        let room = limit;
+        const take = (group) => {
+          const taken = group.slice(0, room);
+          room -= taken.length;
+          return taken;
+        };
+        return {
+          best: take(best),
+          inside: take(inside),
+          otherLabels: take(otherLabels),
+          otherTab: take(there).map((line) => contacts[line]),
+        };
+      },
+
+      /** Close matches, best first. A call of its own, to delay no match. */
+      close: once(() =>
+        lines.length < SCREENFUL
+          ? findClose(words, {
+              except: lines,
+              mayGuess: !lines.some(isBest),
+              isPreferred: (line) => tabOf(line) === tab,
+            })
+          : [],
+      ),
+    };
   };
 
   return {
-    everything,
-    prepare,
-
-    /** { matches, counts }, with a count for each chip. */
-    find(words) {
-      if (words.length === 0) return everything;
-      const step = stepFor(words);
-      step.result ??= resultOf(step.entries.map(({ contact }) => contact));
-      return step.result;
-    },
-
-    /** A few contacts that would match but for one typo. */
-    suggest(words, chip) {
-      prepare();
-      const matching = (others) => others.reduce(narrow, steps[0].entries);
-      return findTypos(words, matching, (contact) => underChip(contact, chip));
-    },
+    /** Does ahead of the first keystroke what that would wait for. */
+    prepare: matcher.names,
+    /** What one or more words find from a tab, under a chip. */
+    find,
   };
 };
+
+const searchesOf = cachePerObject((contacts) =>
+  memoize((region) =>
+    createSearch(
+      { Active: activeContacts(contacts), Archive: archivedContacts(contacts) },
+      region,
+    ),
+  ),
+);
+
+/** The one search of the stored contacts, which both tabs share. */
+export const searchOf = (contacts, region) => searchesOf(contacts)(region);

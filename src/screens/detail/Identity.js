@@ -18,7 +18,7 @@ const Line = styled(Text)`
 
 export const Identity = ({ contact, now }) => (
   <Centered $padding={4} $gap={6}>
-    <Avatar name={contact.name} size={64} />
+    <Avatar name={contact.name} labelId={contact.labelId} size={64} />
     <Line $size="title" $bold $center role="heading">
       {contact.name}
     </Line>

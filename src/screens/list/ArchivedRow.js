@@ -13,7 +13,7 @@ export const ArchivedRow = memo(function ArchivedRow({ commands, ...card }) {
       <IconButton
         icon="restore"
         label={`Restore ${contact.name}`}
-        ground="page"
+        ground="card"
         subject={contact.id}
         onPress={() => commands.renew(contact)}
       />

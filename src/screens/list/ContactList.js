@@ -1,51 +1,80 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { SCREENFUL } from '../../rules/search/search';
+import { ADD_BUTTON_REACH } from './AddButton';
 import { closeOpenRow } from './openRow';
+import { createRowLayout } from './rowLayout';
+import { useAfterPaint } from './useAfterPaint';
+import { useReveal } from './useReveal';
 
-const SCREENFUL = 7;
+// With room for headings.
+const FIRST_ROWS = SCREENFUL + 1;
 
-const byId = ({ id }) => id;
-// A keystroke replaces most rows, and refilling one is cheaper than making one.
-const byPlace = (_, place) => String(place);
+const heightIn = ({ nativeEvent }) => nativeEvent.layout.height;
 
-export const ContactList = ({ search, renderRow, header, whenEmpty }) => {
-  const { shown, filtering, query, chip } = search;
-  const filter = `${chip} ${query}`;
-
+export const ContactList = ({
+  search,
+  renderRow,
+  onRevealed,
+  header,
+  footer,
+  whenEmpty,
+}) => {
+  const { rows, filterKey, showAll } = search;
   const list = useRef();
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  const [layout] = useState(createRowLayout);
+  const scrolling = useReveal(list, layout, search, onRevealed);
 
   // A new filter draws what is in view at once, and the rest right after.
-  const justFiltered = useDeferredValue(filter) !== filter;
+  const justFiltered = useAfterPaint(filterKey) !== filterKey;
+  const shown = useMemo(
+    () => (justFiltered ? rows.slice(0, FIRST_ROWS) : rows),
+    [justFiltered, rows],
+  );
 
   return (
     <FlatList
       ref={list}
       testID="contact-list"
-      data={justFiltered ? shown.slice(0, SCREENFUL) : shown}
-      keyExtractor={filtering ? byPlace : byId}
+      data={shown}
+      getItemLayout={layout.of}
       renderItem={({ item }) => (
-        <View style={styles.row}>{renderRow(item)}</View>
+        <View
+          style={styles.row}
+          onLayout={(event) => layout.noteRow(item, heightIn(event))}
+        >
+          {renderRow(item)}
+        </View>
       )}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <View onLayout={(event) => layout.noteHeader(heightIn(event))}>
+          {header}
+        </View>
+      }
+      ListFooterComponent={footer}
       ListEmptyComponent={whenEmpty}
-      initialNumToRender={SCREENFUL}
+      initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={4}
       windowSize={5}
+      onEndReached={justFiltered ? undefined : showAll}
+      onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => {
         Keyboard.dismiss();
         closeOpenRow();
+        if (search.revealId) onRevealed();
       }}
       contentContainerStyle={styles.rows}
+      {...scrolling}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  // The bottom padding lets the last row scroll clear of the add button.
-  rows: { flexGrow: 1, paddingHorizontal: 10, paddingBottom: 92 },
+  rows: {
+    flexGrow: 1,
+    paddingHorizontal: 10,
+    paddingBottom: ADD_BUTTON_REACH + 16,
+  },
   row: { paddingVertical: 5 },
 });

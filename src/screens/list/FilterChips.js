@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Buttons/Chip';
 import { LABELS } from '../../config/labels';
@@ -5,16 +7,47 @@ import { ALL_LABELS, NO_LABEL } from '../../rules/search/search';
 
 const CHIPS = [{ id: ALL_LABELS, name: 'All' }, ...LABELS];
 const WITH_NO_LABEL = [...CHIPS, { id: NO_LABEL, name: 'No label' }];
+const GAP = 6;
+const MARGIN = 10;
 
-export const FilterChips = ({ search, onChoose }) => {
-  const { chip, counts, unfilteredCounts: totals } = search;
+export const FilterChips = ({ search: { chip, counts, totals }, onChoose }) => {
   const mixed = totals[NO_LABEL] > 0 && totals[NO_LABEL] < totals[ALL_LABELS];
   const chips = mixed || chip === NO_LABEL ? WITH_NO_LABEL : CHIPS;
+
+  const row = useRef();
+  const offset = useRef(0);
+  const widths = useRef({}).current;
+
+  // Moves no further than it must, so a chip in view stays under the finger.
+  const showChosen = () => {
+    const place = chips.findIndex(({ id }) => id === chip);
+    const start = sumBy(chips.slice(0, place), ({ id }) => widths[id] + GAP);
+    const least = start + widths[chip] + 2 * MARGIN - widths.row;
+    const x = Math.min(start, Math.max(offset.current, least));
+    if (x >= 0 && x !== offset.current) row.current.scrollTo({ x });
+  };
+  const onChosen = useEffectEvent(showChosen);
+  useEffect(() => onChosen(), [chip]);
+
+  // Counts change the chips' widths with each keystroke.
+  const measure =
+    (id) =>
+    ({ nativeEvent }) => {
+      widths[id] = nativeEvent.layout.width || undefined;
+      if (chip !== ALL_LABELS) showChosen();
+    };
+
   return (
     <ScrollView
+      ref={row}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        offset.current = nativeEvent.contentOffset.x;
+      }}
+      onLayout={measure('row')}
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
@@ -26,6 +59,7 @@ export const FilterChips = ({ search, onChoose }) => {
           color={color}
           count={counts[id]}
           chosen={id === chip}
+          onLayout={measure(id)}
           onPress={() => onChoose(id === chip ? ALL_LABELS : id)}
         />
       ))}
@@ -35,5 +69,5 @@ export const FilterChips = ({ search, onChoose }) => {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: 10, paddingBottom: 4 },
+  chips: { gap: GAP, paddingHorizontal: MARGIN, paddingBottom: 4 },
 });

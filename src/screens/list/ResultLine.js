@@ -3,7 +3,6 @@ import { Button } from '../../components/Buttons/Button';
 import { Row } from '../../components/Layout/Row';
 import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
-import { ALL_LABELS } from '../../rules/search/search';
 import { counted } from '../../rules/wording';
 
 const Line = styled(Row)`
@@ -13,40 +12,54 @@ const Line = styled(Row)`
   align-content: center;
 `;
 
-/** The result count, and the way to every match that is out of sight. */
-export const ResultLine = ({ search, otherTab, onLiftChip, onOpenOther }) => {
-  const { filtering, shown, chip, words, counts, otherTabCounts } = search;
-  const summary = filtering ? counted(shown.length, 'result') : '';
+const Counts = styled(LiveRegion)`
+  flex-direction: row;
+  flex-wrap: wrap;
+  flex-shrink: 1;
+  align-items: baseline;
+  column-gap: 4px;
+`;
 
-  const underOtherChips = counts[ALL_LABELS] - shown.length;
-  // If the chip hides all that the query finds over there, go without it.
-  const chipThere =
-    otherTabCounts[chip] || words.length === 0 ? chip : ALL_LABELS;
-  const inOtherTab = otherTabCounts[chipThere];
+/** How many match here and elsewhere, which screen readers say as it changes. */
+export const ResultLine = ({ search, otherTab, onClear, onOpenOther }) => {
+  const { filtering, chip, words, counts, elsewhereCount, closeCount } = search;
+  const nothing = filtering && counts[chip] === 0;
+  const summary = nothing ? 'Nothing matches' : counted(counts[chip], 'result');
+  const rest = [
+    elsewhereCount > 0 && `${elsewhereCount} elsewhere`,
+    closeCount > 0 && `${closeCount} close`,
+  ].filter(Boolean);
+  // With a query, the other tab's matches are cards in the list.
+  const inOtherTab =
+    filtering && words.length === 0 ? search.otherTotals[chip] : 0;
 
   return (
     <Line $wrap $justify="space-between" $open={filtering}>
-      <LiveRegion role="status" text={summary}>
+      <Counts role="status" text={filtering && [summary, ...rest].join(', ')}>
         {filtering && (
-          <Text $size="small" $tone="muted">
+          <Text
+            $size="small"
+            $bold={nothing}
+            $tone={nothing ? 'text' : 'muted'}
+          >
             {summary}
           </Text>
         )}
-      </LiveRegion>
-      {underOtherChips > 0 && (
-        <Button
-          kind="plain"
-          icon="filter-off-outline"
-          label={`${underOtherChips} more under other labels`}
-          onPress={onLiftChip}
-        />
+        {rest.length > 0 && (
+          <Text $size="small" $tone="muted">
+            · {rest.join(' · ')}
+          </Text>
+        )}
+      </Counts>
+      {nothing && (
+        <Button kind="plain" label="Clear filters" onPress={onClear} />
       )}
       {inOtherTab > 0 && (
         <Button
           kind="plain"
           icon="arrow-right"
           label={`${inOtherTab} more in ${otherTab}`}
-          onPress={() => onOpenOther(chipThere)}
+          onPress={onOpenOther}
         />
       )}
     </Line>

@@ -1,13 +1,13 @@
 import { activeContacts, archivedContacts } from '../../rules/lists';
-import { ActiveRow } from './ActiveRow';
-import { ArchivedRow } from './ArchivedRow';
+import { plainRows, rowsByMonth } from '../../rules/search/rows';
 
 /** All that differs between the two lists. */
 export const TABS = {
   Active: {
     other: 'Archive',
     select: activeContacts,
-    Row: ActiveRow,
+    unfilteredRows: plainRows,
+    otherHeading: 'In the Archive',
     empty: {
       icon: 'account-clock-outline',
       title: 'No temporary contacts yet',
@@ -17,7 +17,8 @@ export const TABS = {
   Archive: {
     other: 'Active',
     select: archivedContacts,
-    Row: ArchivedRow,
+    unfilteredRows: rowsByMonth,
+    otherHeading: 'In Active',
     empty: {
       icon: 'archive-outline',
       title: 'Archive is empty',

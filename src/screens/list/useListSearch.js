@@ -1,49 +1,86 @@
-import { memoize } from 'es-toolkit/function/memoize';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useAppState, useRegion } from '../../providers/AppProvider';
-import { useFilter } from '../../providers/FilterProvider';
-import { cachePerObject } from '../../rules/cachePerObject';
+import { NO_FILTER, useFilter } from '../../providers/FilterProvider';
+import { contactById } from '../../rules/lists';
 import { parseQuery } from '../../rules/search/query';
-import { ALL_LABELS, createSearch, underChip } from '../../rules/search/search';
+import { FIRST_PAGE, groupedRows, plainRows } from '../../rules/search/rows';
+import {
+  ALL_LABELS,
+  countByChip,
+  SCREENFUL,
+  searchOf,
+  underChip,
+} from '../../rules/search/search';
 import { TABS } from './tabs';
+import { useAfterPaint } from './useAfterPaint';
 
-// Shared by both tabs, since each also counts the other's matches.
-const searchOf = cachePerObject((list) =>
-  memoize((region) => createSearch(list, region)),
-);
+const NONE = [];
 
-const NOTHING = { counts: { [ALL_LABELS]: 0 } };
+// Close matches are worked out once the matches are painted. Until then the last
+// ones stay, so that cards do not blink with each keystroke.
+const closeMatchesOf = (found, earlier, contacts) => {
+  if (!found || !earlier || found.total >= SCREENFUL) return NONE;
+  if (earlier === found) return found.close();
+  const matches = Object.values(found.groups()).flat();
+  return earlier
+    .close()
+    .flatMap(({ id }) => contactById(contacts, id) ?? [])
+    .filter((contact) => !matches.includes(contact));
+};
 
-/** What a tab shows for its query and chip, and what they leave out. */
+/** What a tab shows for its query and chip. */
 export const useListSearch = (tab) => {
+  const { select, unfilteredRows, other } = TABS[tab];
   const region = useRegion();
   const contacts = useAppState(({ data }) => data.contacts);
-  const { query, chip } = useFilter(tab);
-  const words = useMemo(() => parseQuery(query, region), [query, region]);
+  const filter = useFilter(tab);
+  const { query, chip, revealId } = contacts.length > 0 ? filter : NO_FILTER;
+  const list = select(contacts);
 
-  return useMemo(() => {
-    const searchIn = (name) => searchOf(TABS[name].select(contacts))(region);
-    const { other } = TABS[tab];
-    const search = searchIn(tab);
-    const filtering = words.length > 0 || chip !== ALL_LABELS;
-    const { matches, counts } = search.find(words);
-    const elsewhere = filtering ? searchIn(other).find(words) : NOTHING;
-    const shown =
-      chip === ALL_LABELS
-        ? matches
-        : matches.filter((contact) => underChip(contact, chip));
+  const words = useMemo(() => parseQuery(query), [query]);
+  const found = useMemo(
+    () => words.length > 0 && searchOf(contacts, region).find(words, tab, chip),
+    [contacts, region, words, tab, chip],
+  );
+  const earlier = useAfterPaint(found);
+  const close = useMemo(
+    () => closeMatchesOf(found, earlier, contacts),
+    [found, earlier, contacts],
+  );
 
-    return {
-      query,
-      chip,
-      words,
-      filtering,
-      shown,
-      counts,
-      unfilteredCounts: search.everything.counts,
-      otherTabCounts: elsewhere.counts,
-      suggestions: shown.length === 0 ? search.suggest(words, chip) : [],
-      prepare: () => [tab, other].forEach((name) => searchIn(name).prepare()),
-    };
-  }, [contacts, tab, query, chip, words, region]);
+  // Matches past the first page are grouped once the list has a use for them.
+  const filterKey = `${chip} ${query}`;
+  const [wholeFor, setWholeFor] = useState();
+  if (revealId && wholeFor !== filterKey) setWholeFor(filterKey);
+  const limit = wholeFor === filterKey ? Infinity : FIRST_PAGE;
+
+  const everyRow = useMemo(() => unfilteredRows(list), [unfilteredRows, list]);
+  const rows = useMemo(() => {
+    if (found) return groupedRows({ ...found.groups(limit), close });
+    return chip === ALL_LABELS
+      ? everyRow
+      : plainRows(list.filter((contact) => underChip(contact, chip)));
+  }, [found, limit, close, chip, everyRow, list]);
+
+  const totals = countByChip(list);
+  const counts = found ? found.counts : totals;
+  return {
+    query,
+    chip,
+    filterKey,
+    revealId,
+    words,
+    rows,
+    counts,
+    totals,
+    otherTotals: countByChip(TABS[other].select(contacts)),
+    anyContacts: contacts.length > 0,
+    filtering: Boolean(found) || chip !== ALL_LABELS,
+    elsewhereCount: found ? found.total - counts[chip] : 0,
+    closeCount: close.length,
+    // The matches have just run out, and close ones may be about to come.
+    awaitsClose: Boolean(found) && earlier !== found && earlier.total !== 0,
+    showAll: () => found.total > limit && setWholeFor(filterKey),
+    prepare: () => searchOf(contacts, region).prepare(),
+  };
 };

@@ -1,0 +1,44 @@
+import { Button } from '../../components/Buttons/Button';
+import { Column } from '../../components/Layout/Column';
+import { EmptyState } from '../../components/Notices/EmptyState';
+import { Text } from '../../components/Texts/Text';
+import { ALL_LABELS } from '../../rules/search/search';
+import { counted } from '../../rules/wording';
+import { AddFromQuery } from './AddFromQuery';
+import { TABS } from './tabs';
+
+export const EmptyList = ({ tab, search, onAdd, onOpenOther }) => {
+  const { filtering, words, otherTotals } = search;
+
+  if (search.awaitsClose) return null;
+
+  // The result line above has already said that nothing matches.
+  if (filtering) {
+    return (
+      <Column $padding={16} $gap={16}>
+        <Text $center $tone="muted">
+          {words.length > 0
+            ? 'Nobody like that in Active or the Archive.'
+            : 'Nobody here is under this label.'}
+        </Text>
+        {words.length > 0 && <AddFromQuery search={search} onAdd={onAdd} />}
+      </Column>
+    );
+  }
+
+  const isHome = tab === 'Active';
+  const archived = isHome ? otherTotals[ALL_LABELS] : 0;
+  return (
+    <EmptyState {...TABS[tab].empty}>
+      {isHome && <Button icon="plus" label="Add" onPress={() => onAdd()} />}
+      {archived > 0 && (
+        <Button
+          kind="plain"
+          icon="archive-outline"
+          label={`${counted(archived, 'contact')} in the Archive`}
+          onPress={onOpenOther}
+        />
+      )}
+    </EmptyState>
+  );
+};
