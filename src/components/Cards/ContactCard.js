@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
+import { memoize } from 'es-toolkit/function/memoize';
 import styled from 'styled-components/native';
 import { labelById } from '../../config/labels';
 import { useRegion } from '../../providers/AppProvider';
+import { cachePerObject } from '../../rules/cachePerObject';
 import { isActive } from '../../rules/lists';
-import { formatPhone } from '../../rules/numbers';
+import { formatPhone } from '../../rules/numbers/format';
 import { highlightName, highlightPhone } from '../../rules/search/highlight';
 import { Touchable } from '../Buttons/Touchable';
 import { Avatar } from '../Icons/Avatar';
@@ -32,6 +33,11 @@ const AvatarSlot = styled.View`
   left: 9px;
 `;
 
+// Parsing is slow, and a contact moves from card to card as a query is typed.
+const shownPhoneIn = memoize((region) =>
+  cachePerObject(({ phone }) => formatPhone(phone, region)),
+);
+
 /** `words` are the query's, to highlight. `children` is the button at the right. */
 export const ContactCard = ({
   contact,
@@ -46,7 +52,7 @@ export const ContactCard = ({
   const quiet = !isActive(contact);
   const liveGround = soon ? 'warningCard' : 'card';
   const region = useRegion();
-  const shown = useMemo(() => formatPhone(phone), [phone]);
+  const shown = shownPhoneIn(region)(contact);
   const byNumber = words.some(({ groups }) => groups);
   const spoken = [name, shown, labelById(labelId)?.name, status];
   return (

@@ -2,6 +2,7 @@ import { disassemble } from 'es-hangul';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import { QUERY_MAX_LENGTH } from '../../config/limits';
+import { PHONE_WORD } from '../numbers/labels';
 import { cleanTyped } from '../typedText';
 import { foldEach, withoutSpaces } from './fold';
 import { LINE_BREAK } from './lines';
@@ -9,23 +10,31 @@ import { LINE_BREAK } from './lines';
 const NUMBER = /^\+?\d*$/;
 const DIGITS = /^\d+$/;
 // A Japanese keyboard types its long vowel mark for a dash.
-const DASH_IN_NUMBER = /(\d)ー/g;
+const DASH_IN_NUMBER = /([\d０-９])ー/g;
 
 // A Korean keyboard joins two typed initials, as ㄱ and ㅅ into ㄳ.
 const KOREAN_CONSONANT = /[ㄱ-ㅎ]/g;
 const splitKnown = memoize(disassemble);
+
+// A pasted number may come in brackets, or after an emoji or "Phone:".
+const WRAPPED_NUMBER = new RegExp(
+  String.raw`^[^\p{L}\d+]*(?:${PHONE_WORD}[^\p{L}\d+]*)?(\+?\d\P{L}{5,}\d)[^\p{L}\d]*$`,
+  'iu',
+);
+const unwrapNumber = (text) =>
+  /\d.{5,}\d/.test(text) ? text.replace(WRAPPED_NUMBER, '$1') : text;
 
 /**
  * The query's distinct words: { typed, text (folded), groups }. Neighbouring
  * digit groups make one word, and only such a word has `groups`.
  */
 export const parseQuery = (query) => {
-  const parts = cleanTyped(
-    query.slice(0, QUERY_MAX_LENGTH).replace(KOREAN_CONSONANT, splitKnown),
-  )
+  const typed = query
+    .slice(0, QUERY_MAX_LENGTH)
     .replaceAll(LINE_BREAK, '')
-    .replace(DASH_IN_NUMBER, '$1-')
-    .split(/[\s,]+/);
+    .replace(KOREAN_CONSONANT, splitKnown)
+    .replace(DASH_IN_NUMBER, '$1-');
+  const parts = unwrapNumber(cleanTyped(typed)).split(/[\s,]+/);
   const words = [];
   foldEach(parts).forEach((folded, at) => {
     const text = withoutSpaces(folded);
@@ -60,21 +69,3 @@ export const divisionsOf = (groups) => {
 
 export const longestFirst = (words) =>
   [...words].sort((a, b) => b.text.length - a.text.length);
-
-// Shorter runs, as in "Room 214", are more likely part of a name.
-const SHORTEST_DRAFT_NUMBER = 5;
-
-/** What Quick add starts with, for a query that found nobody. */
-export const draftFromWords = (words) => {
-  const number = words.findLast(
-    ({ groups, text }) =>
-      groups && (words.length === 1 || text.length >= SHORTEST_DRAFT_NUMBER),
-  );
-  return {
-    name: words
-      .filter((word) => word !== number)
-      .map(({ typed }) => typed)
-      .join(' '),
-    phone: number?.typed ?? '',
-  };
-};

@@ -1,2 +1,0 @@
-export { formatPhone } from './format';
-export { readPhone } from './readPhone';
