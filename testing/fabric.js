@@ -3,6 +3,9 @@
 // testID, loses its children to its parent (sliceChildShadowNodeViewPairs.cpp).
 import { Platform, processColor, StyleSheet } from 'react-native';
 
+export const isAndroid = Platform.OS === 'android';
+const { flatten } = StyleSheet;
+
 // `ViewEvents`, in the view's propsConversions.h. Layout and accessibility
 // handlers are not among them.
 const TOUCH_HANDLER =
@@ -11,7 +14,7 @@ const TOUCH_HANDLER =
 const isSet = (value, usual) => value !== undefined && value !== usual;
 const isVisible = (color) => processColor(color) >>> 24 > 0;
 
-export const styleOf = ({ props }) => StyleSheet.flatten(props.style) ?? {};
+export const styleOf = ({ props }) => flatten(props.style) ?? {};
 
 /** Takes nodes of the test renderer's JSON. Only a View is ever flattened. */
 export const keepsItsChildren = (node, parent) => {
@@ -39,6 +42,6 @@ export const keepsItsChildren = (node, parent) => {
     isSet(view.mixBlendMode, 'normal'),
     view.isolation === 'isolate',
     view.experimental_accessibilityOrder?.length,
-    Platform.OS === 'android' && view.elevation,
+    isAndroid && view.elevation,
   ].some(Boolean);
 };

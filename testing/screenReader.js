@@ -1,6 +1,5 @@
 // What TalkBack or VoiceOver would miss on a phone, though a browser hides it.
-import { Platform } from 'react-native';
-import { keepsItsChildren, styleOf } from './fabric';
+import { isAndroid, keepsItsChildren, styleOf } from './fabric';
 
 const ICON_GLYPHS = /[\u{F0000}-\u{FFFFD}]/gu;
 const CONTROLS = ['TextInput', 'RCTSwitch', 'AndroidSwitch'];
@@ -12,9 +11,9 @@ const labelOf = ({ props }) => props.accessibilityLabel ?? props['aria-label'];
 
 const isHidden = (node) =>
   styleOf(node).display === 'none' ||
-  (Platform.OS === 'ios'
-    ? node.props.accessibilityElementsHidden
-    : node.props.importantForAccessibility === 'no-hide-descendants');
+  (isAndroid
+    ? node.props.importantForAccessibility === 'no-hide-descendants'
+    : node.props.accessibilityElementsHidden);
 
 const nameOf = (node) => {
   if (typeof node === 'string') return node.replace(ICON_GLYPHS, '').trim();
@@ -23,7 +22,7 @@ const nameOf = (node) => {
 };
 
 const takesFocus = ({ type, props }, inElement) => {
-  if (Platform.OS === 'ios') {
+  if (!isAndroid) {
     return !inElement && (props.accessible ?? CONTROLS.includes(type));
   }
   if (props.importantForAccessibility === 'no') return false;
@@ -33,15 +32,15 @@ const takesFocus = ({ type, props }, inElement) => {
 
 const faultsOf = (node, parent, inElement) => {
   const { props } = node;
-  const flattened = !keepsItsChildren(node, parent);
+  const isFlattened = () => !keepsItsChildren(node, parent);
   const isLive = ['polite', 'assertive'].includes(
     props.accessibilityLiveRegion,
   );
   return [
-    isLive && flattened && 'a live region on a view that Fabric drops',
+    isLive && isFlattened() && 'a live region on a view that Fabric drops',
     props['aria-live'] && 'aria-live, which only a View reads',
     props.onAccessibilityEscape &&
-      flattened &&
+      isFlattened() &&
       'an escape handler on a view that Fabric drops',
     takesFocus(node, inElement) &&
       !nameOf(node) &&

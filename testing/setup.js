@@ -2,7 +2,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
+
+// The test renderer's views have no native tags, and the sheet asks for one.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => {
+  const { memoize } = require('es-toolkit/function/memoize');
+  let lastTag = 0;
+  const tagOf = memoize(() => (lastTag += 1), { cache: new WeakMap() });
+  return {
+    ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+    findNodeHandle: (view) => view && tagOf(view),
+  };
+});
 
 // The real ones turn `aria-*` into what the native views get, or leave it unread.
 jest.unmock('react-native/Libraries/Components/View/View');
