@@ -45,12 +45,14 @@ test('a screen reader hears the result count', async () => {
   expectSpoken('1 result');
 });
 
-test('a screen reader hears a toast and a field’s error', async () => {
+test('a screen reader hears a toast, a field’s error and the duplicate warning', async () => {
   const user = await launchJestUser();
   await user.add('Host', '5550100');
   expectSpoken('Host saved for 1 day');
   await user.fillIn('Twin', '555x1');
   expectSpoken(/extension/i);
+  await user.type('phone-input', '5550100');
+  expectSpoken(/already saved as Host/);
 });
 
 test('returning to the foreground archives what is due', async () => {

@@ -9,7 +9,6 @@ import { step } from '../../jestDriver';
 // The preset mocks these, though they are React Native's own JavaScript.
 jest.unmock('react-native/Libraries/AppState/AppState');
 jest.unmock('react-native/Libraries/Linking/Linking');
-jest.unmock('react-native/Libraries/Utilities/useColorScheme');
 
 // The renderer outlives the process, and has to share its React with the app.
 const sharedReact = require('react');
@@ -20,7 +19,7 @@ const listens = { addListener() {}, removeListeners() {} };
 /** `prepare` returns the libraries' native modules, at each start. */
 export const createSystem = ({ prepare, onProcessEnd }) => {
   const isAndroid = Platform.OS === 'android';
-  const settings = { colorScheme: 'light', uses24HourClock: false };
+  const settings = { uses24HourClock: false };
   let appState = 'background';
   let running;
 
@@ -37,7 +36,6 @@ export const createSystem = ({ prepare, onProcessEnd }) => {
       getConstants: () => ({ initialAppState: appState }),
       getCurrentAppState: (answer) => answer({ app_state: appState }),
     },
-    Appearance: { ...listens, getColorScheme: () => settings.colorScheme },
     DeviceEventManager: {
       invokeDefaultBackPressHandler: () => setAppState('background'),
     },
