@@ -10,7 +10,8 @@ const project = (platform, testMatch) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', './testing/setup.js'],
   setupFilesAfterEnv: ['./testing/failOnConsole.js'],
   moduleNameMapper: {
-    // Metro reads the source; the CommonJS build is only half workletized.
+    // Metro reads the source; the CommonJS builds are only half workletized.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
