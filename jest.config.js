@@ -31,4 +31,6 @@ module.exports = {
     ]),
   ],
   testTimeout: 120_000,
+  // Each boot of index.js leaves a copy of the libraries behind.
+  workerIdleMemoryLimit: '400MB',
 };

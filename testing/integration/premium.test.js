@@ -65,3 +65,10 @@ test('Restore finds a purchase from another phone, or says there is none', async
   await user.see('Premium is active');
   expect(isPremium(phone)).toBe(true);
 });
+
+test('with nothing on sale, Settings sells nothing and still links the privacy policy', async () => {
+  const phone = await inSettings({ ...PUBLISHER, productId: '' });
+  await user.seeNo('Buy Premium');
+  await user.follow(/^Privacy policy/);
+  expect(phone.links.opened).toEqual([PUBLISHER.privacyUrl]);
+});
