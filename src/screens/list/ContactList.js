@@ -1,16 +1,30 @@
-import { useMemo, useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { SCREENFUL } from '../../rules/search/search';
 import { ADD_BUTTON_REACH } from './AddButton';
 import { closeOpenRow } from './openRow';
 import { createRowLayout } from './rowLayout';
-import { useAfterPaint } from './useAfterPaint';
 import { useReveal } from './useReveal';
 
 // With room for headings.
 const FIRST_ROWS = SCREENFUL + 1;
 
 const heightIn = ({ nativeEvent }) => nativeEvent.layout.height;
+
+// Keeps what it last drew while it `waits`.
+const Cell = memo(
+  function Cell({ row, layout, renderRow }) {
+    return (
+      <View
+        style={styles.row}
+        onLayout={(event) => layout.noteRow(row, heightIn(event))}
+      >
+        {renderRow(row)}
+      </View>
+    );
+  },
+  (_, { waits }) => waits,
+);
 
 export const ContactList = ({
   search,
@@ -20,31 +34,25 @@ export const ContactList = ({
   footer,
   whenEmpty,
 }) => {
-  const { rows, filterKey, showAll } = search;
+  const { rows, justFiltered, showAll } = search;
   const list = useRef();
   const [layout] = useState(createRowLayout);
   const scrolling = useReveal(list, layout, search, onRevealed);
-
-  // A new filter draws what is in view at once, and the rest right after.
-  const justFiltered = useAfterPaint(filterKey) !== filterKey;
-  const shown = useMemo(
-    () => (justFiltered ? rows.slice(0, FIRST_ROWS) : rows),
-    [justFiltered, rows],
-  );
 
   return (
     <FlatList
       ref={list}
       testID="contact-list"
-      data={shown}
+      data={rows}
       getItemLayout={layout.of}
-      renderItem={({ item }) => (
-        <View
-          style={styles.row}
-          onLayout={(event) => layout.noteRow(item, heightIn(event))}
-        >
-          {renderRow(item)}
-        </View>
+      // A new filter redraws what is in view at once, and the rest right after.
+      renderItem={({ item, index }) => (
+        <Cell
+          row={item}
+          layout={layout}
+          renderRow={renderRow}
+          waits={justFiltered && index >= FIRST_ROWS}
+        />
       )}
       ListHeaderComponent={
         <View onLayout={(event) => layout.noteHeader(heightIn(event))}>
@@ -56,7 +64,7 @@ export const ContactList = ({
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={4}
       windowSize={5}
-      onEndReached={justFiltered ? undefined : showAll}
+      onEndReached={showAll}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => {

@@ -1,8 +1,9 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useEffect, useEffectEvent, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Buttons/Chip';
 import { LABELS } from '../../config/labels';
+import { useFilters } from '../../providers/FilterProvider';
 import { ALL_LABELS, NO_LABEL } from '../../rules/search/search';
 
 const CHIPS = [{ id: ALL_LABELS, name: 'All' }, ...LABELS];
@@ -10,7 +11,13 @@ const WITH_NO_LABEL = [...CHIPS, { id: NO_LABEL, name: 'No label' }];
 const GAP = 6;
 const MARGIN = 10;
 
-export const FilterChips = ({ search: { chip, counts, totals }, onChoose }) => {
+export const FilterChips = memo(function FilterChips({
+  tab,
+  chip,
+  counts,
+  totals,
+}) {
+  const filters = useFilters();
   const mixed = totals[NO_LABEL] > 0 && totals[NO_LABEL] < totals[ALL_LABELS];
   const chips = mixed || chip === NO_LABEL ? WITH_NO_LABEL : CHIPS;
 
@@ -60,12 +67,14 @@ export const FilterChips = ({ search: { chip, counts, totals }, onChoose }) => {
           count={counts[id]}
           chosen={id === chip}
           onLayout={measure(id)}
-          onPress={() => onChoose(id === chip ? ALL_LABELS : id)}
+          onPress={() =>
+            filters.set(tab, { chip: id === chip ? ALL_LABELS : id })
+          }
         />
       ))}
     </ScrollView>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },

@@ -22,7 +22,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const commands = useContactCommands(navigation);
   const filters = useFilters();
   const search = useListSearch(tab);
-  const { query, chip, words, rows, counts } = search;
+  const { query, chip, words, rows, counts, totals } = search;
   const onlyOthersShown =
     words.length > 0 && counts[chip] === 0 && rows.length > 0;
 
@@ -46,10 +46,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
             onChange={(text) => filters.set(tab, { query: text })}
             onFocus={search.prepare}
           />
-          <FilterChips
-            search={search}
-            onChoose={(id) => filters.set(tab, { chip: id })}
-          />
+          <FilterChips tab={tab} chip={chip} counts={counts} totals={totals} />
         </>
       )}
       <ResultLine

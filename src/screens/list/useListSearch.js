@@ -42,14 +42,17 @@ export const useListSearch = (tab) => {
     () => words.length > 0 && searchOf(contacts, region).find(words, tab, chip),
     [contacts, region, words, tab, chip],
   );
-  const earlier = useAfterPaint(found);
+  const filterKey = `${chip} ${query}`;
+  const painted = useAfterPaint(
+    useMemo(() => ({ found, filterKey }), [found, filterKey]),
+  );
+  const earlier = painted.found;
   const close = useMemo(
     () => closeMatchesOf(found, earlier, contacts),
     [found, earlier, contacts],
   );
 
   // Matches past the first page are grouped once the list has a use for them.
-  const filterKey = `${chip} ${query}`;
   const [wholeFor, setWholeFor] = useState();
   if (revealId && wholeFor !== filterKey) setWholeFor(filterKey);
   const limit = wholeFor === filterKey ? Infinity : FIRST_PAGE;
@@ -68,6 +71,7 @@ export const useListSearch = (tab) => {
     query,
     chip,
     filterKey,
+    justFiltered: painted.filterKey !== filterKey,
     revealId,
     words,
     rows,
