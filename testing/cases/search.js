@@ -161,6 +161,8 @@ export const CLOSE_NAMES = eachQuery([
   ['Dan Plumber', 'plumbers', 'blumb', 'plmb', 'dan plimber', 'plimber d'],
   ['John Smith', 'jon smith', 'jhon smtih', 'smith jon', 'johnsmtih'],
   ['John Li', 'jon li'],
+  ['Pat O’Dell', 'odelk', 'odlel', 'o’dwll'],
+  ['Anne-Marie', 'anne-marei'],
   ['Stephen', 'stpehen', 'stefan'],
   ['Eric Stone', 'erik'],
   ['Пётр', 'птер'],

@@ -44,7 +44,25 @@ export const splitAt = (lines, first) => {
 
 // Looking at this many lines one by one costs about as much as a scan.
 const FEW = 3000;
-const MOST_REMEMBERED = 100;
+const MOST_REMEMBERED = 32;
+
+/**
+ * Makes a way to find lines from `scan(needle)` and `narrow(lines, needle)`. A
+ * keystroke narrows what the one before it found, and a backspace scans nothing.
+ */
+const finder = (scan, narrow) => {
+  const remembered = [];
+  return (needle, within) => {
+    if (within) return narrow(within, needle);
+    const wider = remembered.findLast((each) => needle.startsWith(each.needle));
+    if (wider?.needle === needle) return wider.lines;
+    const lines =
+      wider?.lines.length < FEW ? narrow(wider.lines, needle) : scan(needle);
+    if (remembered.push({ needle, lines }) > MOST_REMEMBERED)
+      remembered.shift();
+    return lines;
+  };
+};
 
 /**
  * Indexes what `joinLines` made. Both ways to find give the lines that hold a
@@ -60,7 +78,7 @@ export const createLines = (text) => {
     ends[line] = start = end;
   }
 
-  const scan = (needle) => {
+  const scanText = (needle) => {
     const lines = [];
     let at = text.indexOf(needle);
     while (at >= 0) {
@@ -71,36 +89,32 @@ export const createLines = (text) => {
     return lines;
   };
 
-  const narrow = (lines, needle) =>
-    lines.filter((line) => texts[line].includes(needle));
-
-  // A keystroke narrows what the last one found, and a backspace finds it again.
-  const remembered = new Map();
+  const scanPattern = (source) => {
+    const pattern = new RegExp(source, 'g');
+    const lines = [];
+    while (pattern.test(text)) {
+      const line = lineAt[pattern.lastIndex - 1];
+      lines.push(line);
+      pattern.lastIndex = ends[line];
+    }
+    return lines;
+  };
 
   return {
     texts,
 
-    find(needle, within) {
-      if (within) return narrow(within, needle);
-      if (remembered.has(needle)) return remembered.get(needle);
-      const wider = remembered.get(needle.slice(0, -1));
-      const lines = wider?.length < FEW ? narrow(wider, needle) : scan(needle);
-      if (remembered.size === MOST_REMEMBERED) remembered.clear();
-      remembered.set(needle, lines);
-      return lines;
-    },
+    find: finder(scanText, (lines, needle) =>
+      lines.filter((line) => texts[line].includes(needle)),
+    ),
 
-    /** `source` is a pattern that cannot match across a line break. */
-    findPattern(source, within) {
-      const pattern = new RegExp(source, within ? '' : 'g');
-      if (within) return within.filter((line) => pattern.test(texts[line]));
-      const lines = [];
-      while (pattern.test(text)) {
-        const line = lineAt[pattern.lastIndex - 1];
-        lines.push(line);
-        pattern.lastIndex = ends[line];
-      }
-      return lines;
-    },
+    /**
+     * Takes a pattern's source. Without `within`, it must match inside one line,
+     * and adding to its end must only ever narrow it.
+     */
+    findPattern: finder(scanPattern, (lines, source) => {
+      if (lines.length === 0) return lines;
+      const pattern = new RegExp(source);
+      return lines.filter((line) => pattern.test(texts[line]));
+    }),
   };
 };

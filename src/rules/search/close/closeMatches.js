@@ -1,8 +1,8 @@
 import { memoize } from 'es-toolkit/function/memoize';
 import { SHORTEST_FULL_NUMBER } from '../../../config/limits';
 import { divisionsOf, longestFirst } from '../query';
-import { COST } from './likeness';
-import { createWays, SHORTEST_TYPO } from './ways';
+import { COST, SHORTEST_TYPO } from './likeness';
+import { createWays } from './ways';
 
 const MOST_SHOWN = 20;
 // More is a pasted sentence, and no half-remembered name.
@@ -54,7 +54,9 @@ export const createCloseMatcher = (matcher) => {
   };
 
   // The first word mostly stays while the next ones are typed.
-  const costsOfFirst = memoize(costsOfWord, { getCacheKey: (w) => w.typed });
+  const costsOfFirst = memoize(costsOfWord, {
+    getCacheKey: ({ typed }) => typed,
+  });
 
   /** The total cost of each line that is under `limit` for every word. */
   const costsOf = (order, limit) => {

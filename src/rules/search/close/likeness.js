@@ -1,4 +1,3 @@
-import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 import { unite } from '../lines';
 
 // What it costs to take a word of the query for a word of a name. The costs of
@@ -17,29 +16,37 @@ export const COST = {
   guess: 7,
 };
 
+export const LETTERS = /^[\p{L}\p{M}]+$/u;
+// A shorter word is one typo away from too many names to stand alone.
+export const SHORTEST_TYPO = 4;
+export const SHORTEST_START = 3;
 const SHORTEST_STEM = 4;
 const STEM_SHARE = 2 / 3;
 
 // Every spelling with one wrong, missing, extra or swapped letter, and the stem.
+// `typed` is only letters, so nothing needs escaping.
 const nearPattern = (typed) => {
-  const letters = typed.split('').map(escapeRegExp);
+  const letters = typed.split('').map((letter) => `${letter} *`);
   const spellings = letters.slice(0, SHORTEST_STEM).map((letter, at) => {
     const from = (skip) => letters.slice(at + skip).join('');
     const swapped = `${letters[at + 1] ?? ''}${letter}${from(2)}`;
-    return `${letters.slice(0, at).join('')}(?:.?${from(1)}|.${from(0)}|${swapped})`;
+    return `${letters.slice(0, at).join('')}(?:.? *${from(1)}|. *${from(0)}|${swapped})`;
   });
   return [letters.slice(0, SHORTEST_STEM).join(''), ...spellings].join('|');
 };
 
 /** At least every line within a typo of `typed`, or with its stem. */
-export const shortlist = ({ find, findPattern }, typed, within) => {
+export const shortlist = (lines, typed, within) => {
+  const { find, findPattern, hasSpaces } = lines;
   // Either half of the word is whole, unless the two middle letters swapped.
   const cut = Math.min(typed.length >> 1, SHORTEST_STEM);
   const [head, tail] = [typed.slice(0, cut), typed.slice(cut)];
   const swapped = head.slice(0, -1) + tail[0] + head.at(-1) + tail.slice(1);
+  // Where lines have spaces, one may split the head, as in O’Dell.
+  const heads = hasSpaces ? [` ${head}`, ` ${head[0]} `] : [head];
   return findPattern(
     nearPattern(typed.slice(0, 2 * SHORTEST_STEM)),
-    within ?? unite([head, tail, swapped].map((needle) => find(needle))),
+    within ?? unite([...heads, tail, swapped].map((needle) => find(needle))),
   );
 };
 

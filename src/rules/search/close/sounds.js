@@ -1,5 +1,6 @@
 // Brings any script to Latin letters, and Latin spellings of one sound to one.
 import anyAscii from 'any-ascii';
+import { withoutSpaces } from '../fold';
 
 const CASELESS = /\p{Lo}/u;
 
@@ -34,6 +35,9 @@ export const romanise = (lines) =>
     .toLowerCase()
     .replace(/[^ a-z\uFFFF]+/g, romaniseRun);
 
+/** A word of the query, romanised as one word. */
+export const latinOf = ({ typed }) => withoutSpaces(romanise(typed));
+
 export const replacer = (list) => {
   const pairs = list.split(' ').map((pair) => pair.split('>'));
   return (text) =>
@@ -47,7 +51,7 @@ const respell = replacer(
 /** From romanised text: dmitriy and dmitry give dmitri, juergen gives jurgen. */
 export const soundsOf = (latin) => respell(latin).replace(/([a-z])\1+/g, '$1');
 
-// The letters that may stand for a sound, before `soundsOf` or `roughly`.
+// The letters that may stand for a sound, voiced or not.
 const LETTERS_FOR = {
   a: 'ae',
   b: 'bp',
@@ -87,10 +91,10 @@ export const consonantsOf = (sound) => sound.replace(/[aeiouhv]/g, '');
 
 const VOWELS = 'aeiouyjhvw';
 
-/** Finds at least each romanised text with these consonants in a row. */
+/** Finds at least each romanised word that starts with these consonants. */
 export const consonantPattern = (consonants) =>
-  spelled(consonants, `[${VOWELS} ]*`);
+  ` [${VOWELS}]*${spelled(consonants, `[${VOWELS} ]*`)}`;
 
-/** As `consonantPattern`, where they are all that some words have. */
+/** As `consonantPattern`, where the word has no others. */
 export const onlyConsonantsPattern = (consonants) =>
-  ` [${VOWELS}]*${consonantPattern(consonants)}${wordEnd(consonants, `[${VOWELS}]*`)}`;
+  consonantPattern(consonants) + wordEnd(consonants, `[${VOWELS}]*`);

@@ -4,25 +4,20 @@
 import { once } from 'es-toolkit/function/once';
 import { LABELS } from '../../../config/labels';
 import { foldEach, withoutSpaces } from '../fold';
-import { createLines, joinLines, lineReader, unite } from '../lines';
-import { COST, costAgainst, shortlist } from './likeness';
+import { createLines } from '../lines';
+import { bySound } from './bySound';
 import {
-  consonantPattern,
-  consonantsOf,
-  soundPattern,
-  onlyConsonantsPattern,
-  romanise,
-  soundsOf,
-} from './sounds';
-import { differsInVowels, vowelRankOf, withVowelsAlike } from './vowels';
+  COST,
+  costAgainst,
+  LETTERS,
+  SHORTEST_START,
+  SHORTEST_TYPO,
+  shortlist,
+} from './likeness';
+import { latinOf, romanise } from './sounds';
 
-// A shorter word is one typo away from too many names to stand alone.
-export const SHORTEST_TYPO = 4;
-const SHORTEST_START = 3;
 const SHORTEST_LABEL_TYPO = 6;
-const SHORTEST_OTHER_VOWELS = 7;
 const LATIN = /^[a-z]+$/;
-const LETTERS = /^[\p{L}\p{M}]+$/u;
 
 const asTyped =
   ({ findWord, isAtEdge }) =>
@@ -34,8 +29,6 @@ const asTyped =
       else if (isTelling) note(line, COST.inside);
     });
   };
-
-const latinOf = ({ typed }) => withoutSpaces(romanise(typed));
 
 const bySpelling =
   ({ names }, latinNames) =>
@@ -56,49 +49,6 @@ const bySpelling =
       compare(names, word.text, costs);
       compare(latinNames, latinOf(word), { typo: COST.vowels });
     }
-  };
-
-const bySound =
-  ({ contacts }, latinNames) =>
-  (word, within, note) => {
-    const sound = LETTERS.test(word.text) && soundsOf(latinOf(word));
-    if (!sound) return;
-    const costs = {
-      same: COST.sound,
-      start: within || sound.length >= SHORTEST_START ? COST.start : undefined,
-      typo: sound.length >= SHORTEST_TYPO ? COST.vowels : undefined,
-    };
-    const typedRank = vowelRankOf(word.typed);
-    const moreVowelsIn = (line) => vowelRankOf(contacts[line].name) - typedRank;
-
-    const { findPattern, wordsAt } = latinNames();
-    const consonants = consonantsOf(sound);
-    const hasConsonants = consonants.length > 1;
-    const among = hasConsonants
-      ? findPattern(consonantPattern(consonants), within)
-      : within;
-    const lines = unite([
-      findPattern(soundPattern(sound, { whole: !costs.start }), among),
-      hasConsonants
-        ? findPattern(onlyConsonantsPattern(consonants), among).filter(
-            (line) => consonants.length > 2 || moreVowelsIn(line) !== 0,
-          )
-        : [],
-    ]);
-
-    const soundsAt = lineReader(soundsOf(joinLines(lines.map(wordsAt))));
-    lines.forEach((line, at) => {
-      const sounds = soundsAt(at);
-      note(line, costAgainst(sounds, sound, costs));
-      const more = hasConsonants ? moreVowelsIn(line) : 0;
-      if (more !== 0 && differsInVowels(sounds, sound, more > 0)) {
-        note(line, COST.vowels);
-      }
-      if (sound.length >= SHORTEST_OTHER_VOWELS) {
-        const alike = [sounds, sound].map(withVowelsAlike);
-        note(line, costAgainst(...alike, { same: COST.guess }));
-      }
-    });
   };
 
 const TWO_INITIALS = /[\u1100-\u1112]{2}/;
@@ -150,7 +100,7 @@ const byLabel =
 export const createWays = (matcher) => {
   const latinNames = once(() => {
     const lines = createLines(romanise(matcher.savedNames()));
-    return { ...lines, wordsAt: (line) => lines.texts[line] };
+    return { ...lines, hasSpaces: true, wordsAt: (line) => lines.texts[line] };
   });
   return [
     asTyped,
