@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { memo, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Buttons/Chip';
 import { LABELS } from '../../config/labels';
@@ -26,15 +26,14 @@ export const FilterChips = memo(function FilterChips({
   const widths = useRef({}).current;
 
   // Moves no further than it must, so a chip in view stays under the finger.
-  const showChosen = () => {
+  const showChosen = useCallback(() => {
     const place = chips.findIndex(({ id }) => id === chip);
     const start = sumBy(chips.slice(0, place), ({ id }) => widths[id] + GAP);
     const least = start + widths[chip] + 2 * MARGIN - widths.row;
     const x = Math.min(start, Math.max(offset.current, least));
     if (x >= 0 && x !== offset.current) row.current.scrollTo({ x });
-  };
-  const onChosen = useEffectEvent(showChosen);
-  useEffect(() => onChosen(), [chip]);
+  }, [chips, chip, widths]);
+  useEffect(showChosen, [showChosen]);
 
   // Counts change the chips' widths with each keystroke.
   const measure =

@@ -26,11 +26,11 @@ const STEM_SHARE = 2 / 3;
 // Every spelling with one wrong, missing, extra or swapped letter, and the stem.
 // `typed` is only letters, so nothing needs escaping.
 const nearPattern = (typed) => {
-  const letters = typed.split('').map((letter) => `${letter} *`);
+  const letters = [`${typed[0]} ?`, ...typed.slice(1).split('')];
   const spellings = letters.slice(0, SHORTEST_STEM).map((letter, at) => {
     const from = (skip) => letters.slice(at + skip).join('');
     const swapped = `${letters[at + 1] ?? ''}${letter}${from(2)}`;
-    return `${letters.slice(0, at).join('')}(?:.? *${from(1)}|. *${from(0)}|${swapped})`;
+    return `${letters.slice(0, at).join('')}(?:.?${from(1)}|.${from(0)}|${swapped})`;
   });
   return [letters.slice(0, SHORTEST_STEM).join(''), ...spellings].join('|');
 };
