@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function/memoize';
-import { SHORTEST_FULL_NUMBER } from '../../../config/limits';
+import { NAME_MAX_LENGTH, SHORTEST_FULL_NUMBER } from '../../../config/limits';
 import { divisionsOf, longestFirst } from '../query';
 import { COST, SHORTEST_TYPO } from './likeness';
 import { createWays } from './ways';
@@ -33,6 +33,7 @@ const ordersOf = (words) => {
   if (words.length > MOST_WORDS) return [];
   const order = longestFirst(words);
   const [first, second, ...rest] = order;
+  if (first.typed.length > NAME_MAX_LENGTH) return [];
   return first.text.length < SHORTEST_TYPO && second?.text.length > 1
     ? [order, [second, first, ...rest]]
     : [order];
