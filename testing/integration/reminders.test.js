@@ -84,23 +84,26 @@ describe.each([
   });
 });
 
-test.each([undefined, 'Extend 1 week'])(
-  'a tap with the action %s is not replayed by a reload, or by a launch from Recents',
-  async (action) => {
-    const phone = await withHost();
-    await phone.endProcess();
-    phone.wait(4 * DAY);
-    await phone.notifications.tap(REMINDER, action);
-    const events = phone.stored('events');
-    for (const relaunch of [phone.reload, phone.restart]) {
+describe.each([
+  ['a launch from Recents', (phone) => phone.endProcess(), 'restart'],
+  ['a reload', async () => {}, 'reload'],
+])('%s', (_, beforeTap, relaunch) => {
+  test.each([undefined, 'Extend 1 week'])(
+    'does not replay a tap with the action %s',
+    async (action) => {
+      const phone = await withHost();
+      await beforeTap(phone);
+      phone.wait(4 * DAY);
+      await phone.notifications.tap(REMINDER, action);
+      const events = phone.stored('events');
       phone.wait(HOUR);
-      await relaunch();
+      await phone[relaunch]();
       await user.seeRows('Host');
       await user.seeList('contact-detail');
       expect(phone.stored('events')).toEqual(events);
-    }
-  },
-);
+    },
+  );
+});
 
 test('a tap acts though its event was lost in a slow start, and so does the next', async () => {
   const phone = await withHost();
