@@ -71,6 +71,14 @@ export default [
           ],
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: String.raw`TemplateElement[value.raw=/\\[pP]\{/], Literal[raw=/^['"].*\\[pP]\{/]`,
+          message:
+            'Hermes may lack Unicode properties; see src/rules/characters.js.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...['structuredClone', 'TextDecoder'].map((name) => ({

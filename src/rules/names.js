@@ -1,4 +1,5 @@
 import { FIELD_CAPACITY, NAME_MAX_LENGTH } from '../config/limits';
+import { LETTER } from './characters';
 
 // Direction marks and zero-width spaces come along with pasted text. The two
 // joiners stay: emoji and Persian spelling need them.
@@ -24,7 +25,7 @@ export const readName = (typed) => {
 export const initialsOf = (name) => {
   const letters = name
     .split(' ')
-    .flatMap((word) => word.match(/\p{L}/u) ?? [])
+    .flatMap((word) => word.match(LETTER) ?? [])
     .map((letter) => [...letter.toUpperCase()][0]);
   return letters.length > 1 ? letters[0] + letters.at(-1) : letters.join('');
 };

@@ -2,6 +2,7 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 import { FIELD_CAPACITY } from '../../config/limits';
+import { LETTER } from '../characters';
 import { cleanTyped } from '../typedText';
 import { findNumbers, holdsSeveral, liesApart } from './findNumbers';
 import { nameBeside, NUMBER_MARK } from './nameBeside';
@@ -10,7 +11,7 @@ import { nameBeside, NUMBER_MARK } from './nameBeside';
 const wholePart = (typed) =>
   typed.length < FIELD_CAPACITY
     ? typed
-    : typed.slice(0, FIELD_CAPACITY).replace(/[^\p{L}]{1,40}$/u, '');
+    : typed.slice(0, FIELD_CAPACITY).replace(/[\d\s()+./-]{1,40}$/, '');
 
 const markAll = (text, numbers) => {
   let marked = '';
@@ -50,7 +51,7 @@ export const draftFrom = (query, region) => {
     return { name: entries[0].name, phone: entries[0].written };
   }
   // With several numbers, the form offers each.
-  return /\p{L}/u.test(text) || !/\d/.test(text)
+  return LETTER.test(text) || !/\d/.test(text)
     ? { name: query.trim(), phone: '' }
     : { name: '', phone: text };
 };

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { isPossiblePhoneNumber, Metadata } from 'libphonenumber-js/min';
 import { PHONE_MAX_DIGITS, SHORTEST_FULL_NUMBER } from '../../config/limits';
+import { CAPITAL, pattern, SMALL_LETTER } from '../characters';
 import { parseInRegion, planOfRegion } from '../numberForms';
 import { digitsOf, RUN, storedForm, withoutDoubtfulTrunk } from './run';
 import { splitRun } from './splitRun';
@@ -27,8 +28,8 @@ const NOT_A_NUMBER = new RegExp(
 
 // Digits that run into a word are part of a code, or of a mistyped number.
 // Scripts without capitals often have no spaces either, so they do not count.
-const WORD_BEFORE = /[\p{Lu}\p{Ll}]$|\d[oOlI]+[ .-]$/u;
-const WORD_AFTER = /^(?!x|ext)[\p{Lu}\p{Ll}]|^[ .-][oOlI]+\d/u;
+const WORD_BEFORE = pattern()`(?:${CAPITAL}|${SMALL_LETTER}|\d[oOlI]+[ .-])$`;
+const WORD_AFTER = pattern()`^(?!x|ext)(?:${CAPITAL}|${SMALL_LETTER}|[ .-][oOlI]+\d)`;
 
 // Elsewhere, five or six digits are a postcode, however valid as a number.
 const hasOnlyShortNumbers = (region) => {
@@ -70,7 +71,7 @@ const numbersInRun = ({ 0: found, index }, region) => {
  */
 export const findNumbers = (text, region) => {
   const masked = text.replace(NOT_A_NUMBER, ({ length }) => '|'.repeat(length));
-  const runs = [...masked.matchAll(new RegExp(RUN, 'gu'))].filter(([run]) => {
+  const runs = [...masked.matchAll(RUN)].filter(([run]) => {
     const size = digitsOf(run).length;
     return size >= FEWEST_DIGITS && size <= LONGEST_RUN;
   });

@@ -3,6 +3,7 @@ import {
   PHONE_MAX_DIGITS,
   PHONE_MIN_DIGITS,
 } from '../../config/limits';
+import { LETTER, pattern } from '../characters';
 import { cleanTyped } from '../typedText';
 import { findNumbers, holdsSeveral, LONGEST_RUN } from './findNumbers';
 import { LEADING_LABEL } from './labels';
@@ -17,11 +18,8 @@ import {
 import { splitRun } from './splitRun';
 
 // Quotes, brackets, emoji and the like: whatever cannot be part of the number.
-const MEANT = /[\p{L}\p{N}\p{Sc}+*#%]/u;
-const FROM_FIRST_TO_LAST = new RegExp(
-  `\\(?${MEANT.source}(?:[^]*${MEANT.source})?`,
-  'u',
-);
+const MEANT = pattern()`${LETTER}|${/[\d\p{No}\p{Sc}+*#%]/u}`;
+const FROM_FIRST_TO_LAST = pattern()`\(?${MEANT}(?:[^]*${MEANT})?`;
 const trimWrapping = (text) => FROM_FIRST_TO_LAST.exec(text)?.[0] ?? '';
 
 const unwrap = (text) => {
@@ -29,8 +27,8 @@ const unwrap = (text) => {
   return trimWrapping(trimmed.replace(LEADING_LABEL, '')) || trimmed;
 };
 
-const ONE_RUN = new RegExp(`^${RUN}$`, 'u');
-const GAPS = new RegExp(GAP, 'gu');
+const ONE_RUN = pattern()`^${RUN}$`;
+const GAPS = pattern('g')`${GAP}`;
 const EXTENSION =
   /\d[\s).,;(]{0,4}(?:[,;]|x|ext[a-z]{0,6})[\s,;.:=#]{0,4}\d{1,6}#?$/i;
 
@@ -43,7 +41,10 @@ const TOO_MANY = `Too many digits: use at most ${PHONE_MAX_DIGITS}`;
 const FAULTS = [
   [(text, region) => holdsSeveral(findNumbers(text, region)), TWO_NUMBERS],
   [(text) => EXTENSION.test(text), HAS_EXTENSION],
-  [(text) => /(?!ー)\p{L}/u.test(text), 'A number cannot contain letters'],
+  [
+    (text) => LETTER.test(text.replace(GAPS, '')),
+    'A number cannot contain letters',
+  ],
   [(text) => /[*#]/.test(text), 'A number cannot contain * or #'],
   [(text) => bareOf(text).lastIndexOf('+') > 0, 'A + can only come first'],
   [

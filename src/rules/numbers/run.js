@@ -1,8 +1,9 @@
 // A run is digits with the punctuation that people put between them.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { pattern } from '../characters';
 
-export const GAP = String.raw`[\s\p{Pd}−ー.·•∙⋅・()[\]/]`;
-export const RUN = String.raw`(?:\(?\+${GAP}{0,3}|\()?\d(?:${GAP}{0,8}\d)*`;
+export const GAP = /[\s\p{Pd}−ー.·•∙⋅・()[\]/]/u;
+export const RUN = pattern('g')`(?:\(?\+${GAP}{0,3}|\()?\d(?:${GAP}{0,8}\d)*`;
 
 export const digitsOf = (run) => run.replace(/\D/g, '');
 

@@ -2,6 +2,7 @@ import { disassemble } from 'es-hangul';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import { QUERY_MAX_LENGTH } from '../../config/limits';
+import { LETTER, pattern } from '../characters';
 import { PHONE_WORD } from '../numbers/labels';
 import { cleanTyped } from '../typedText';
 import { foldEach, withoutSpaces } from './fold';
@@ -17,10 +18,10 @@ const KOREAN_CONSONANT = /[ㄱ-ㅎ]/g;
 const splitKnown = memoize(disassemble);
 
 // A pasted number may come in brackets, or after an emoji or "Phone:".
-const WRAPPED_NUMBER = new RegExp(
-  String.raw`^[^\p{L}\d+]*(?:${PHONE_WORD}[^\p{L}\d+]*)?(\+?\d\P{L}{5,}\d)[^\p{L}\d]*$`,
-  'iu',
-);
+const WRAPPING = pattern()`(?:(?!${LETTER})[^\d+])*`;
+const WRAPPED_NUMBER = pattern(
+  'i',
+)`^${WRAPPING}(?:${PHONE_WORD}${WRAPPING})?(\+?\d(?:(?!${LETTER})[^]){5,}\d)${WRAPPING}$`;
 const unwrapNumber = (text) =>
   /\d.{5,}\d/.test(text) ? text.replace(WRAPPED_NUMBER, '$1') : text;
 
