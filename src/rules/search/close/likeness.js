@@ -1,3 +1,4 @@
+import { LETTER, MARK, pattern } from '../../characters';
 import { unite } from '../lines';
 
 // What it costs to take a word of the query for a word of a name. The costs of
@@ -16,7 +17,7 @@ export const COST = {
   guess: 7,
 };
 
-export const LETTERS = /^[\p{L}\p{M}]+$/u;
+export const LETTERS = pattern()`^(?:${LETTER}|${MARK})+$`;
 // A shorter word is one typo away from too many names to stand alone.
 export const SHORTEST_TYPO = 4;
 export const SHORTEST_START = 3;

@@ -1,15 +1,14 @@
 // Brings any script to Latin letters, and Latin spellings of one sound to one.
 import anyAscii from 'any-ascii';
+import { CASELESS_LETTER, LETTER, MARK } from '../../characters';
 import { withoutSpaces } from '../fold';
-
-const CASELESS = /\p{Lo}/u;
 
 const romaniseCharacter = (character) => {
   if (/\p{Cf}/u.test(character)) return '';
-  if (!/[\p{L}\p{M}]/u.test(character)) return ' ';
+  if (!LETTER.test(character) && !MARK.test(character)) return ' ';
   const latin = anyAscii(character);
   const letters = latin.replace(/[^a-z]/gi, '').toLowerCase();
-  if (!CASELESS.test(character)) return letters;
+  if (!CASELESS_LETTER.test(character)) return letters;
   // An Arabic or Hebrew letter that carries a vowel comes as a quote.
   if (/^['`]$/.test(latin)) return 'a';
   // A Chinese or Korean syllable comes capitalised, and is a word of its own.

@@ -1,14 +1,15 @@
 // Romanising letter by letter gives fewer vowels than people type for Arabic,
 // Hebrew or Hindi (mhmd, Mohamed), and more for Korean or kana (jiseong, Jisung).
+import { CASELESS_LETTER } from '../../characters';
 import { replacer } from './sounds';
 
 const KOREAN_OR_KANA = /[\u1100-\u11FFぁ-ヿ가-힣]/;
-const WITHOUT_CAPITALS = /(?!\p{Ideographic})\p{Lo}/u;
+const CHINESE = /[\u3400-\u9FFF]/;
 
 /** More for a script that romanises with more vowels; Latin has 0. */
 export const vowelRankOf = (text) => {
   if (KOREAN_OR_KANA.test(text)) return 1;
-  return WITHOUT_CAPITALS.test(text) ? -1 : 0;
+  return CASELESS_LETTER.test(text) && !CHINESE.test(text) ? -1 : 0;
 };
 
 const unvoice = replacer('b>p d>t g>k z>s');
