@@ -35,6 +35,7 @@ test.each([
   ['the copy of a mended record', json(wrong(ann))],
   ['a record cut short', json(ann).slice(0, 25)],
   ['her name on another record', json({ id: 'old', name: ann.name })],
+  ['her name with no closing quote', '{"name":"Ann \\"A\\"'],
   ['her number in national form', 'not JSON 2025550143'],
 ])('Delete reaches %s from an earlier launch', async (_, text) => {
   const { app, sideTexts } = await open({

@@ -85,6 +85,7 @@ describe.each([
       settings: { ...empty.settings, unseenDamage: true },
     });
     expect(sideTexts(storage)).toEqual([text]);
+    expect(keys(storage).join()).toContain(`damaged.${key}.`);
   });
 
   test('is still set aside if the first write fails', async () => {
@@ -185,6 +186,16 @@ test('a key that is not the Store’s is left alone', async () => {
   const storage = createMemoryStorage(foreign);
   expect(await reopen(storage)).toEqual(emptyData());
   expect(Object.fromEntries(storage.values)).toMatchObject(foreign);
+});
+
+test('a change to one record of several is stored', async () => {
+  const storage = createMemoryStorage();
+  const store = createStore(storage);
+  const data = await store.load();
+  const edited = [contacts[0], { ...contacts[1], name: 'Kit' }];
+  await store.save({ ...data, contacts });
+  await store.save({ ...data, contacts: edited });
+  expect((await reopen(storage)).contacts).toEqual(edited);
 });
 
 test('changed labels are reseeded', async () => {
