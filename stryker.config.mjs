@@ -1,23 +1,17 @@
 // For a mutation run by hand, one FOLDER of src at a time. The command is in
 // docs/architecture.md.
-import jest from './jest.config.js';
-
 const { FOLDER } = process.env;
 
 export default {
   testRunner: 'jest',
-  mutate: [`src/${FOLDER}/**/*.js`, '!**/*.test.js'],
+  // The folders inside rules each have a run of their own.
+  mutate: [
+    `src/${FOLDER}/${FOLDER === 'rules' ? '' : '**/'}*.js`,
+    '!**/*.test.js',
+  ],
   jest: {
     enableFindRelatedTests: false,
-    // With none of React Native's mocks, which take long to load.
-    config: {
-      projects: undefined,
-      roots: ['<rootDir>/testing'],
-      testEnvironment: './testing/mutation/environment.js',
-      setupFiles: ['./testing/setup.js'],
-      testMatch: ['<rootDir>/testing/mutation/quickTests.js'],
-      transformIgnorePatterns: jest.projects[0].transformIgnorePatterns,
-    },
+    configFile: 'testing/mutation/jest.config.js',
   },
   concurrency: 2,
   ignorePatterns: ['android', 'ios', 'dist', 'out'],

@@ -1,0 +1,11 @@
+const { projects, testTimeout } = require('../../jest.config');
+
+// With none of React Native's mocks, which take long to load.
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/testing'],
+  testEnvironment: './testing/mutation/environment.js',
+  testMatch: ['<rootDir>/testing/mutation/quickTests.js'],
+  testTimeout,
+  transformIgnorePatterns: projects[0].transformIgnorePatterns,
+};
