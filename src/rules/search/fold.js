@@ -2,18 +2,20 @@
 // any separator, and one spelling for each letter.
 import { disassemble } from 'es-hangul';
 import { deburr } from 'es-toolkit/string/deburr';
+import { LETTER, MARK, pattern } from '../characters';
 import { toLatinDigits } from '../typedText';
 import { LINE_BREAK } from './lines';
 
 const INVISIBLE = /[\p{Cf}\p{Variation_Selector}ـ]/u;
 const SEPARATOR =
   /[\s\p{Pd}\p{Pc}\p{Cc}\p{Quotation_Mark}−`ʻʼʽʹʺʾʿ′❛-❞׳״.,:()/·•・、。،۔]/u;
-const SYMBOL = /[\p{S}\p{P}]/u;
+const IN_A_WORD = pattern()`${LETTER}|${MARK}|\d`;
 
 // Accents, and Hebrew, Arabic and Syriac vowel points. Marks that make another
 // letter, such as Indic vowels and Japanese voicing, are not among them.
-const ACCENTS =
-  /(?=\p{M})[\u0300-\u074F\u08A0-\u08FF\u1AB0-\u1AFF\u1DBF-\u20FF\uFE10-\uFE2F]/gu;
+const ACCENTS = pattern(
+  'g',
+)`(?=${MARK})[\u0300-\u074F\u08A0-\u08FF\u1AB0-\u1AFF\u1DBF-\u20FF\uFE10-\uFE2F]`;
 
 // Letters that neither Unicode nor `deburr` relates to their plain form.
 const VARIANTS = new Map(
@@ -52,7 +54,7 @@ const KATAKANA_TO_HIRAGANA = 0x60;
 const foldCharacter = (character) => {
   if (INVISIBLE.test(character)) return '';
   if (SEPARATOR.test(character)) return ' ';
-  if (SYMBOL.test(character)) return ` ${character} `;
+  if (!IN_A_WORD.test(toLatinDigits(character))) return ` ${character} `;
   // Split into keystrokes, so a syllable matches while it is being composed.
   if (HANGUL_SYLLABLE.test(character)) {
     return disassemble(character).normalize('NFKD');
