@@ -126,3 +126,23 @@ test('with its animations stalled, a sheet can still be left', async ({
   await user.see('No temporary contacts yet');
   await user.expect(page.getByTestId('backdrop')).toHaveCount(0);
 });
+
+test('a sheet that did not open is mounted again', async ({
+  user,
+  finger,
+  page,
+}) => {
+  const add = await finger.aim(user.byId('add-contact'));
+  // The first one never learns its size.
+  await page.evaluate(() => {
+    const { observe } = ResizeObserver.prototype;
+    ResizeObserver.prototype.observe = () => {};
+    addEventListener('focusin', () =>
+      setTimeout(() => (ResizeObserver.prototype.observe = observe), 500),
+    );
+  });
+  await finger.tapAt(add);
+  await user.expect(user.byId('save-contact')).not.toBeInViewport();
+  await user.expect(user.byId('save-contact')).toBeInViewport();
+  await user.expect(user.byId('name-input')).toBeFocused();
+});

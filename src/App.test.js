@@ -10,7 +10,8 @@ afterEach(() => jest.clearAllTimers());
 /** Android reads a live region. iOS has none, and is told what to say. */
 const expectSpoken = (text) => {
   if (Platform.OS === 'ios') {
-    const [said] = AccessibilityInfo.announceForAccessibility.mock.lastCall;
+    const [said] =
+      AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall;
     expect(said).toMatch(text);
     return;
   }

@@ -7,6 +7,8 @@ import { Column } from '../Layout/Column';
 import { ModalFrame } from './ModalFrame';
 import { ModalTitle } from './ModalTitle';
 
+const MARGIN = 16;
+
 const Panel = styled.View`
   flex-shrink: 1;
   align-self: center;
@@ -33,7 +35,11 @@ export const Dialog = ({ title, children }) => {
         animationInTiming={150}
         style={[styles.modal, { paddingTop: top, paddingBottom: bottom }]}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.centered}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={MARGIN}
+          style={styles.centered}
+        >
           <Panel role="dialog" aria-modal aria-label={title}>
             <ScrollView keyboardShouldPersistTaps="handled">
               <Column $padding={20} $gap={14}>
@@ -49,6 +55,6 @@ export const Dialog = ({ title, children }) => {
 };
 
 const styles = StyleSheet.create({
-  modal: { margin: 16 },
+  modal: { margin: MARGIN },
   centered: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
 });

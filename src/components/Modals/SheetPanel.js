@@ -6,8 +6,8 @@ import { useTheme } from 'styled-components/native';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
 
 const ANIMATION = { duration: 200 };
-const OPEN_INDEX = 0;
-const NUDGE_EVERY_MS = 700;
+const OPENS_WITHIN_MS = 1500;
+const LIFTED_AFTER_MS = 350;
 
 /** The part of a Sheet that slides. Its first child sticks to the top. */
 export const SheetPanel = ({ title, swipesAway, endsInField, children }) => {
@@ -17,27 +17,26 @@ export const SheetPanel = ({ title, swipesAway, endsInField, children }) => {
   const sheet = useRef();
   const scroll = useRef();
   const [opened, setOpened] = useState(false);
+  const [attempt, setAttempt] = useState(1);
 
   useEffect(() => {
     if (leaving) sheet.current.forceClose();
     if (leaving || opened) return undefined;
-    // Mounted while JavaScript is busy, the library can stay off screen.
-    const timer = setInterval(
-      () => sheet.current.snapToIndex(OPEN_INDEX),
-      NUDGE_EVERY_MS,
+    // Mounted while JavaScript is busy, the library can stay off screen and deaf
+    // to the keyboard for good. What was typed is held above it.
+    const timer = setTimeout(
+      () => setAttempt(attempt + 1),
+      OPENS_WITHIN_MS * attempt,
     );
-    return () => clearInterval(timer);
-  }, [leaving, opened]);
+    return () => clearTimeout(timer);
+  }, [leaving, opened, attempt]);
 
   // The library lifts the sheet over the keyboard, but scrolls to no field.
   useEffect(() => {
     if (!endsInField) return undefined;
     let timer;
     const listener = Keyboard.addListener('keyboardDidShow', () => {
-      timer = setTimeout(
-        () => scroll.current.scrollToEnd(),
-        NUDGE_EVERY_MS / 2,
-      );
+      timer = setTimeout(() => scroll.current.scrollToEnd(), LIFTED_AFTER_MS);
     });
     return () => {
       listener.remove();
@@ -47,7 +46,9 @@ export const SheetPanel = ({ title, swipesAway, endsInField, children }) => {
 
   return (
     <BottomSheet
+      key={attempt}
       ref={sheet}
+      onAnimate={() => setOpened(true)}
       onChange={() => setOpened(true)}
       onClose={() => close()}
       animationConfigs={ANIMATION}

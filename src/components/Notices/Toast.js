@@ -25,6 +25,7 @@ export const Toast = ({ clearOf: { bottom = 0, right = 0 } }) => {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.host}>
       <LiveRegion
+        occasion={toast?.key}
         text={toast && [toast.about, toast.message].filter(Boolean).join(': ')}
         style={[
           styles.room,
