@@ -82,7 +82,7 @@ const foldKnown = (character) => {
 
 // Skips the common characters that fold to themselves.
 const MAY_CHANGE =
-  /[^ a-z0-9а-ик-яα-ρσ-ω\u062A-\u063A\u0641-\u0648\u0904-\u0928\u092A-\u0930\u0935-\u0963ぁ-ゖ\u4E00-\u9FFF\uFFFF\uD800-\uDBFF]|[\uD800-\uDBFF][\uDC00-\uDFFF]?/g;
+  /[^ a-z0-9а-ик-яα-ρσ-ω\u062A-\u063A\u0641-\u0648\u0904-\u0928\u092A-\u0930\u0935-\u0963ぁ-ゖ\u4E00-\u9FFF\uFFFF][\uDC00-\uDFFF]?/g;
 
 /** Folds many lines at once, which keeps the work in native code. */
 export const foldLines = (lines) =>
