@@ -156,7 +156,10 @@ for (const [name, setting] of Object.entries(SETTINGS)) {
         await page.waitForTimeout(600);
         await page.evaluate(scaleText, textScale);
         await page.waitForTimeout(textScale > 1 ? 500 : 0);
-        await page.screenshot({ path: `out/screens/${name}-${screen}.png` });
+        await page.screenshot({
+          path: `out/screens/${name}-${screen}.png`,
+          style: '#panel { display: none }',
+        });
         await page.evaluate(axe.source);
         const { violations } = await page.evaluate(() => window.axe.run());
         const serious = violations
