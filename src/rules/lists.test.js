@@ -55,6 +55,7 @@ test.each([
     true,
   ],
   [true, ['saved_to_phone', 'edited:number:other'], true],
+  [true, ['saved_to_phone', 'edited:number', 'called:number'], false],
   [true, ['saved_to_phone', 'edited:name, number', 'called'], false],
   [true, ['saved_to_phone', 'edited:number', 'saved_to_phone'], true],
 ])('saved %s, after %j: in the address book is %s', (savedToPhone, lines, is) =>

@@ -174,3 +174,14 @@ test.each([
     actions: [],
   });
 });
+
+test('reminders and expiry notices are merged by time', () => {
+  const contacts = [5, 9].map((days) =>
+    contactRecord(`${days}`, { now, left: days * DAY }),
+  );
+  expect(
+    planNotifications(dataOf(contacts), now).map(
+      ({ fireAt }) => (fireAt - now) / DAY,
+    ),
+  ).toEqual([2, 5, 6, 9]);
+});
