@@ -88,11 +88,9 @@ export const createScheduler = () => {
 
   return {
     async schedule(id, fireAt, { title, body }, actions) {
-      prepared ??= prepare().catch((error) => {
-        prepared = undefined;
-        throw error;
-      });
-      await prepared;
+      // No promise is kept, since one that hangs would hold up every later call.
+      if (!prepared) await prepare();
+      prepared = true;
       await notifee.createTriggerNotification(
         {
           id,

@@ -72,7 +72,8 @@ test('Android gets escaped text, an exact alarm and actions that open the app', 
 
 test('iOS gets plain text, and a category on reminders only', async () => {
   const { native, schedule } = start('ios');
-  await Promise.all([schedule(reminder), schedule(expiry)]);
+  await schedule(reminder);
+  await schedule(expiry);
   const [first, second] = native.createTriggerNotification.mock.calls.map(
     ([sent]) => sent,
   );
@@ -90,6 +91,16 @@ test('a channel that failed is made at the next try', async () => {
   await expect(schedule(reminder)).rejects.toThrow('busy');
   await schedule(reminder);
   expect(native.createTriggerNotification).toHaveBeenCalledTimes(1);
+});
+
+test('so is one that never answered, and then no more', async () => {
+  const { native, schedule } = start('android');
+  native.createChannel.mockReturnValueOnce(new Promise(() => {}));
+  schedule(reminder);
+  await schedule(reminder);
+  await schedule(reminder);
+  expect(native.createChannel).toHaveBeenCalledTimes(2);
+  expect(native.createTriggerNotification).toHaveBeenCalledTimes(2);
 });
 
 test('a blocked Android channel counts as denied', async () => {
