@@ -47,6 +47,16 @@ export const mistakes = {
     await user.seeList('confirm');
   },
 
+  async 'finishing with one reminder leaves the next one’s banner up'(user) {
+    const [ann, bob] = await withAnnAndBob(user);
+    await user.phone.tap(ann);
+    await user.press('Save to phone');
+    await user.see(/Archive Ann here too\?$/);
+    await user.phone.tap(bob);
+    await user.seeList('confirm');
+    await user.see(/^Bob expires soon/);
+  },
+
   async 'a reminder cancels an open question'(user) {
     const [, bob] = await withAnnAndBob(user);
     await user.openRow('Ann');

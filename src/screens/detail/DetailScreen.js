@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContactCommands } from '../../commands/useContactCommands';
@@ -15,13 +15,15 @@ import { ReminderBanner } from './ReminderBanner';
 import { TimelineEntry } from './TimelineEntry';
 
 export const DetailScreen = ({ route, navigation }) => {
-  // `remindedOf` is the expiry that a tapped reminder spoke of.
+  // `remindedOf` is the expiry that a tapped reminder spoke of, and `visit`
+  // tells that tap from any other.
   const { contactId, remindedOf, visit } = route.params;
   const commands = useContactCommands(navigation);
   const events = useAppState(({ data }) => data.events);
   const now = useAppState((state) => state.now);
   const { bottom } = useSafeAreaInsets();
   const contact = useContact(contactId);
+  const [dismissed, setDismissed] = useState();
   const timeline = useMemo(
     () => timelineOf(events, contactId),
     [events, contactId],
@@ -32,7 +34,10 @@ export const DetailScreen = ({ route, navigation }) => {
   }, [contact, navigation]);
   if (!contact) return null;
 
-  const reminded = isActive(contact) && remindedOf === expiryOf(contact);
+  const reminded =
+    visit !== dismissed &&
+    isActive(contact) &&
+    remindedOf === expiryOf(contact);
   return (
     <FlatList
       // Another contact or notification starts at the top, with new buttons.
@@ -48,7 +53,7 @@ export const DetailScreen = ({ route, navigation }) => {
             <ReminderBanner
               contact={contact}
               commands={commands}
-              onDismiss={() => navigation.setParams({ remindedOf: undefined })}
+              onDismiss={() => setDismissed(visit)}
             />
           )}
           <Identity contact={contact} now={now} />
