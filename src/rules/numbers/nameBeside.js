@@ -21,8 +21,9 @@ const NUMBER_WITH_LABELS = pattern(
   'gi',
 )`(?:${EDGE}{0,6}${LABEL})?${EDGE}{0,6}${NUMBER_MARK}(?:${EDGE}{0,6}${LABEL}\))?${EDGE}{0,6}`;
 
+// Headings, links, an extension and a chat's time stamp.
 const NO_PART_OF_A_NAME =
-  /\b(?:(?:name|e-?mail):|(?:https?:\/\/|[\w.+-]{1,64}@\w)\S*)/gi;
+  /\b(?:(?:name|e-?mail):|(?:https?:\/\/|[\w.+-]{1,64}@\w)\S*|(?:x|ext\.?) ?\d+\b)|\[[\d\s:,./apm-]+\]/gi;
 
 const OPENS_A_SENTENCE =
   /^(?:hi|hey|hello|dear|please|call|text|ring|reach|contact|thanks?|this|it|i|we|you|here)(?![\wÀ-ÿ])/i;

@@ -117,7 +117,8 @@ export const splitRun = (run, region) => {
     const doubtful = !whole.code && cuts.find(mayEndInStray);
     return doubtful ? [doubtful.left.run, run] : [run];
   }
-  return whole.size > LONGEST_USUAL
+  const numbersAList = /^[.)]\s/.test(leading.gap);
+  return whole.size > LONGEST_USUAL || numbersAList
     ? [leading.right.run]
     : [leading.right.run, run];
 };
