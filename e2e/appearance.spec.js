@@ -107,6 +107,9 @@ const tour = async (user, people, look) => {
   await user.tap('detail-restore');
   await look('restore');
   await user.tap('timer-as-before');
+  // Left alone, this toast could fade while a later screen is measured.
+  await user.press(/restored, as before$/);
+  await user.seeList('toast');
   await user.phone.tap(
     (await user.phone.pending()).find(({ kind }) => kind === 'reminder').id,
   );
