@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-import { useOverlays } from '../providers/OverlayProvider';
 import { showRefusal, showToast } from '../providers/toasts';
 import { PremiumModal } from '../sheets/premium/PremiumModal';
 
@@ -29,8 +27,3 @@ export const createAttempt =
     if (success) showToast(success);
     return result;
   };
-
-export const useAttempt = () => {
-  const { open } = useOverlays();
-  return useMemo(() => createAttempt(open), [open]);
-};

@@ -4,7 +4,7 @@ import { useKeptDraft } from '../providers/DraftProvider';
 import { useFilters } from '../providers/FilterProvider';
 import { useOverlays } from '../providers/OverlayProvider';
 import { PremiumModal } from '../sheets/premium/PremiumModal';
-import { useAttempt } from './attempt';
+import { createAttempt } from './attempt';
 
 const DELETE_ALL = {
   title: 'Delete all data?',
@@ -19,7 +19,7 @@ const DELETE_ALL = {
 export const useSettingsCommands = () => {
   const app = useApp();
   const { open } = useOverlays();
-  const attempt = useAttempt();
+  const attempt = createAttempt(open);
   const filters = useFilters();
   const keptDraft = useKeptDraft();
 

@@ -2,7 +2,7 @@
 import { createStore as createState } from 'zustand/vanilla';
 
 /** How long a closed overlay is still drawn, so that it can slide away. */
-export const LEAVE_MS = 250;
+const LEAVE_MS = 250;
 
 export const openOverlays = ({ stack }) =>
   stack.filter(({ leaving }) => !leaving);

@@ -24,6 +24,10 @@ export const DetailScreen = ({ route, navigation }) => {
   const { bottom } = useSafeAreaInsets();
   const contact = useContact(contactId);
   const [dismissed, setDismissed] = useState();
+  const inAddressBook = useMemo(
+    () => contact && isInAddressBook(contact, events),
+    [contact, events],
+  );
   const timeline = useMemo(
     () => timelineOf(events, contactId),
     [events, contactId],
@@ -58,10 +62,7 @@ export const DetailScreen = ({ route, navigation }) => {
           )}
           <Identity contact={contact} now={now} />
           <DetailActions contact={contact} commands={commands} />
-          <Facts
-            contact={contact}
-            inAddressBook={isInAddressBook(contact, events)}
-          />
+          <Facts contact={contact} inAddressBook={inAddressBook} />
           <Caption role="heading">Activity</Caption>
         </Column>
       }
