@@ -2,7 +2,7 @@
 import { showToast } from '../providers/toasts';
 import { expiryOf } from '../rules/expiry';
 import { activeContacts, isActive } from '../rules/lists';
-import { contactsWithNumber } from '../rules/numberForms';
+import { contactsWithNumber } from '../rules/numbers/numberForms';
 import { AddSheet } from '../sheets/contact/AddSheet';
 import { EditSheet } from '../sheets/contact/EditSheet';
 import { PremiumModal } from '../sheets/premium/PremiumModal';

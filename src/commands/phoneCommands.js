@@ -1,10 +1,10 @@
 // The commands that hand a contact to the dialer or the address book.
 import { showRefusal, showToast } from '../providers/toasts';
-import { cachePerObject } from '../rules/cachePerObject';
+import { weakMapMemoize } from 'reselect';
 import { isInAddressBook } from '../rules/lists';
 import * as questions from './questions';
 
-const underWayIn = cachePerObject(() => new Set());
+const underWayIn = weakMapMemoize(() => new Set());
 
 export const createPhoneCommands = ({ app, attempt, ask, archive }) => {
   // On a slow phone a press can be repeated while its action is under way.

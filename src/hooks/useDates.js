@@ -1,14 +1,11 @@
-import { memoize } from 'es-toolkit/function/memoize';
+import { weakMapMemoize } from 'reselect';
 import { useAppState } from '../providers/AppProvider';
-import { cachePerObject } from '../rules/cachePerObject';
 import { createDates } from '../rules/dates';
 
-const datesIn = cachePerObject((locale) =>
-  memoize((year) => createDates(locale, year)),
-);
+const datesIn = weakMapMemoize(createDates);
 
 /** { day, month, moment }: the same object until the locale or year changes. */
 export const useDates = () =>
   useAppState(({ locale, now }) =>
-    datesIn(locale)(new Date(now).getFullYear()),
+    datesIn(locale, new Date(now).getFullYear()),
   );

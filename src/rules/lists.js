@@ -1,4 +1,4 @@
-import { cachePerObject } from './cachePerObject';
+import { weakMapMemoize } from 'reselect';
 import { expiryOf } from './expiry';
 
 export const isActive = (contact) => contact.status === 'active';
@@ -16,12 +16,12 @@ const sortedBy = (contacts, rank) =>
     .map(({ contact }) => contact);
 
 /** Soonest expiry first. */
-export const activeContacts = cachePerObject((contacts) =>
+export const activeContacts = weakMapMemoize((contacts) =>
   sortedBy(contacts.filter(isActive), expiryOf),
 );
 
 /** Most recently archived first. */
-export const archivedContacts = cachePerObject((contacts) =>
+export const archivedContacts = weakMapMemoize((contacts) =>
   sortedBy(
     contacts.filter((contact) => !isActive(contact)).reverse(),
     (contact) => -archiveTimeOf(contact),

@@ -1,6 +1,6 @@
 // An id names its kind, the expiry it speaks of, and its contact. So the id
 // alone tells whether a notification on the device is still true.
-import { cachePerObject } from './cachePerObject';
+import { weakMapMemoize } from 'reselect';
 import { expiryOf, reminderFor, reminderTime } from './expiry';
 import { isActive } from './lists';
 
@@ -14,7 +14,7 @@ export const readNotificationId = (id) => {
   return { kind, contactId, time, fireAt };
 };
 
-const idsOf = cachePerObject((contact) => {
+const idsOf = weakMapMemoize((contact) => {
   const expiry = expiryOf(contact);
   return {
     time: expiry,

@@ -1,8 +1,7 @@
-import { memoize } from 'es-toolkit/function/memoize';
+import { weakMapMemoize } from 'reselect';
 import styled from 'styled-components/native';
 import { labelById } from '../../config/labels';
 import { useRegion } from '../../providers/AppProvider';
-import { cachePerObject } from '../../rules/cachePerObject';
 import { isActive } from '../../rules/lists';
 import { formatPhone } from '../../rules/numbers/format';
 import { highlightName, highlightPhone } from '../../rules/search/highlight';
@@ -34,8 +33,8 @@ const AvatarSlot = styled.View`
 `;
 
 // Parsing is slow, and a contact moves from card to card as a query is typed.
-const shownPhoneIn = memoize((region) =>
-  cachePerObject(({ phone }) => formatPhone(phone, region)),
+const shownPhone = weakMapMemoize(({ phone }, region) =>
+  formatPhone(phone, region),
 );
 
 /** `words` are the query's, to highlight. `children` is the button at the right. */
@@ -52,7 +51,7 @@ export const ContactCard = ({
   const quiet = !isActive(contact);
   const liveGround = soon ? 'warningCard' : 'card';
   const region = useRegion();
-  const shown = shownPhoneIn(region)(contact);
+  const shown = shownPhone(contact, region);
   const byNumber = words.some(({ groups }) => groups);
   const spoken = [name, shown, labelById(labelId)?.name, status];
   return (

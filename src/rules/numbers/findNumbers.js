@@ -3,7 +3,7 @@ import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { isPossiblePhoneNumber, Metadata } from 'libphonenumber-js/min';
 import { PHONE_MAX_DIGITS, SHORTEST_FULL_NUMBER } from '../../config/limits';
 import { CAPITAL, pattern, SMALL_LETTER } from '../characters';
-import { parseInRegion, planOfRegion } from '../numberForms';
+import { parseInRegion, planOfRegion } from './numberForms';
 import { digitsOf, RUN, storedForm, withoutDoubtfulTrunk } from './run';
 import { splitRun } from './splitRun';
 

@@ -3,7 +3,7 @@ import {
   formatIncompletePhoneNumber,
   validatePhoneNumberLength,
 } from 'libphonenumber-js/min';
-import { parseInRegion } from '../numberForms';
+import { parseInRegion } from './numberForms';
 import { bareOf } from './run';
 
 /** Groups a + number, or one that is valid in the region. No digit changes. */

@@ -7,7 +7,7 @@ import {
   internationalDigits,
   parseInRegion,
   planOfInternational,
-} from '../numberForms';
+} from './numberForms';
 import { bareOf, digitsOf } from './run';
 
 // Most countries' numbers have ten or eleven digits at home.

@@ -8,7 +8,7 @@ import {
   planOfInternational,
   planOfRegion,
   sameNumberAs,
-} from '../numberForms';
+} from '../numbers/numberForms';
 import { createLines, joinLines, unite } from './lines';
 
 // Ties a needle to the start of a number. Folding removes it from a query.

@@ -1,7 +1,6 @@
-import { memoize } from 'es-toolkit/function/memoize';
 import { once } from 'es-toolkit/function/once';
+import { weakMapMemoize } from 'reselect';
 import { LABELS } from '../../config/labels';
-import { cachePerObject } from '../cachePerObject';
 import { activeContacts, archivedContacts } from '../lists';
 import { createCloseMatcher } from './close/closeMatches';
 import { splitAt } from './lines';
@@ -12,6 +11,9 @@ export const NO_LABEL = 'none';
 
 /** How many cards fill a phone's screen. */
 export const SCREENFUL = 7;
+
+/** How many matches a list holds until it is scrolled to their end. */
+export const FIRST_PAGE = 30;
 
 export const underChip = (contact, chip) =>
   chip === ALL_LABELS || (contact.labelId ?? NO_LABEL) === chip;
@@ -34,7 +36,7 @@ export const chipCounter = (contacts) => {
   };
 };
 
-export const countByChip = cachePerObject((contacts) =>
+export const countByChip = weakMapMemoize((contacts) =>
   chipCounter(contacts)([...contacts.keys()]),
 );
 
@@ -106,14 +108,10 @@ export const createSearch = (lists, region) => {
   };
 };
 
-const searchesOf = cachePerObject((contacts) =>
-  memoize((region) =>
-    createSearch(
-      { Active: activeContacts(contacts), Archive: archivedContacts(contacts) },
-      region,
-    ),
+/** The one search of the stored contacts, which both tabs share. */
+export const searchOf = weakMapMemoize((contacts, region) =>
+  createSearch(
+    { Active: activeContacts(contacts), Archive: archivedContacts(contacts) },
+    region,
   ),
 );
-
-/** The one search of the stored contacts, which both tabs share. */
-export const searchOf = (contacts, region) => searchesOf(contacts)(region);

@@ -6,7 +6,7 @@ import {
   MORE_SEARCH_CASES,
   SEARCH_CASES,
 } from '../../../testing/cases/search';
-import { nationalDigits, planOfRegion } from '../numberForms';
+import { nationalDigits, planOfRegion } from '../numbers/numberForms';
 import { foldLines, withoutSpaces } from './fold';
 import { TRUNK_START } from './numberLines';
 import { parseQuery } from './query';

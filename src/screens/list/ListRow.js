@@ -20,7 +20,7 @@ const Heading = styled(Caption)`
   padding: 4px 2px 0px;
 `;
 
-/** A card or a heading, from a row of rules/search/rows. */
+/** A card or a heading, from a row of rows.js. */
 export const ListRow = ({ row: { contact, group, month }, tab, ...card }) => {
   const now = useAppState((state) => state.now);
   const dates = useDates();

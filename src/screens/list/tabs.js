@@ -1,5 +1,5 @@
 import { activeContacts, archivedContacts } from '../../rules/lists';
-import { plainRows, rowsByMonth } from '../../rules/search/rows';
+import { plainRows, rowsByMonth } from './rows';
 
 /** All that differs between the two lists. */
 export const TABS = {

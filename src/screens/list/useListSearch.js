@@ -3,14 +3,15 @@ import { useAppState, useRegion } from '../../providers/AppProvider';
 import { NO_FILTER, useFilter } from '../../providers/FilterProvider';
 import { contactById } from '../../rules/lists';
 import { parseQuery } from '../../rules/search/query';
-import { FIRST_PAGE, groupedRows, plainRows } from '../../rules/search/rows';
 import {
   ALL_LABELS,
   countByChip,
+  FIRST_PAGE,
   SCREENFUL,
   searchOf,
   underChip,
 } from '../../rules/search/search';
+import { groupedRows, plainRows } from './rows';
 import { TABS } from './tabs';
 import { useAfterPaint } from './useAfterPaint';
 

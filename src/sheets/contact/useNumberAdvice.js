@@ -1,7 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useAppState, useRegion } from '../../providers/AppProvider';
 import { contactById, isActive } from '../../rules/lists';
-import { contactsWithNumber, suggestedPlusForm } from '../../rules/numberForms';
+import {
+  contactsWithNumber,
+  suggestedPlusForm,
+} from '../../rules/numbers/numberForms';
 
 /** Who has a number that is new to the form, and its + form. */
 export const useNumberAdvice = (phone, contact) => {

@@ -1,10 +1,7 @@
 // Lays contacts out as a list's rows: { key, group, contact } for a card, and
 // { key, group } or { key, month } for a heading.
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { archiveTimeOf } from '../lists';
-
-/** How many matches a list holds until it is scrolled to their end. */
-export const FIRST_PAGE = 30;
+import { archiveTimeOf } from '../../rules/lists';
 
 // A card's key is its place among the cards of its kind. A keystroke replaces
 // most of them, and refilling a card is cheaper than making one.

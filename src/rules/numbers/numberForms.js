@@ -6,7 +6,7 @@ import {
   Metadata,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/min';
-import { SHORTEST_FULL_NUMBER } from '../config/limits';
+import { SHORTEST_FULL_NUMBER } from '../../config/limits';
 
 // Private in libphonenumber-js, so an upgrade may change them: `hasCallingCode`,
 // `callingCode`, `nationalPrefix`, and `selectNumberingPlan` given a calling
