@@ -19,6 +19,7 @@ const LAYERS = [
   'services',
   'rules',
   'config',
+  'log.js',
 ].map((name) => `./src/${name}`);
 const INTERFACE = LAYERS.slice(0, LAYERS.indexOf('./src/actions'));
 
@@ -55,7 +56,7 @@ export default [
     files: ['index.js', 'src/**'],
     ignores: ['**/*.test.js'],
     rules: {
-      // Logs can be read off the phone, so the app writes none.
+      // Logs can be read off the phone, so only src/log.js writes any.
       'no-console': 'error',
       'import-x/no-restricted-paths': [
         'error',
@@ -77,6 +78,12 @@ export default [
           selector: String.raw`TemplateElement[value.raw=/\\[pP]\{/], Literal[raw=/^['"].*\\[pP]\{/]`,
           message:
             'Hermes may lack Unicode properties; see src/rules/characters.js.',
+        },
+        {
+          selector:
+            ':matches(JSXAttribute[name.name=/^sticky/], Property[key.name=/^sticky/])',
+          message:
+            'In a sticky header, a finger that moves at all cancels its press.',
         },
       ],
       'no-restricted-globals': [

@@ -1,7 +1,13 @@
 // Drives the preview in Chromium. testing/jestUser.js is its twin.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect } from '@playwright/test';
+import {
+  DOUBLE_TAP_MS,
+  isSecondTap,
+  STRAY_CALL_MS,
+} from '../src/providers/doubleTap';
 import { withShortcuts } from '../testing/journeys/shortcuts';
-import { createFinger } from './finger';
+import { aimAt, createFinger } from './finger';
 
 const PHONE_CALLS = [
   'skip',
@@ -22,10 +28,25 @@ export const createBrowserUser = (page) => {
   const button = (name) =>
     page.getByRole('button', { name, exact: true }).first();
   const opened = () =>
-    page.getByTestId('tab-active').or(page.getByText('Try again')).waitFor();
+    page
+      .getByTestId('tab-active')
+      .or(page.getByText(/^Try again$|^Opening your/))
+      .waitFor();
+
+  // A script is quicker than a hand, and two clicks on one spot would count once.
+  let last;
+  const click = async (locator, pause = DOUBLE_TAP_MS) => {
+    const spot = await aimAt(locator);
+    if (isSecondTap(last, { ...spot, time: last?.time })) {
+      await sleep(last.time + pause - Date.now());
+    }
+    await locator.click();
+    last = { ...spot, time: Date.now() };
+  };
 
   return withShortcuts({
     page,
+    click,
     byId,
     button,
     opened,
@@ -41,9 +62,10 @@ export const createBrowserUser = (page) => {
       ]),
     ),
     until: (check) => expect(check).toPass({ timeout: 8000, intervals: [50] }),
-    tap: (id) => byId(id).click(),
+    tap: (id) => click(byId(id)),
     doubleTap: (id) => byId(id).dblclick({ delay: 40 }),
-    press: (name) => button(name).click(),
+    press: (name) =>
+      click(button(name), /^Call /.test(name) ? STRAY_CALL_MS : undefined),
     tapOutside: () =>
       page
         .getByTestId('backdrop')
@@ -51,9 +73,13 @@ export const createBrowserUser = (page) => {
         .click({ position: { x: 200, y: 8 } }),
     type: (id, text) => byId(id).fill(text),
     submit: (id) => byId(id).press('Enter'),
-    back: () => page.getByLabel(/back$/i).click(),
+    back: () => click(button('Go back')),
     value: (id) => byId(id).inputValue(),
     isDisabled: (id) => byId(id).isDisabled(),
+    isEditable: (id) => byId(id).isEditable(),
+    isBusy: async (id) => (await byId(id).getAttribute('aria-busy')) === 'true',
+    /** Needs `page.clock.install()` and a restart first. */
+    wait: (ms) => page.clock.fastForward(ms),
     isChecked: (id) => byId(id).isChecked(),
     countText: (text) =>
       reachable(page.getByText(text, { exact: true })).count(),

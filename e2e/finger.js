@@ -5,6 +5,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const PRESS_MS = 30;
 const SWIPE_STEPS = 8;
 
+/** The middle of a control, once it is still and can be touched. */
+export const aimAt = async (locator) => {
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
 export const createFinger = async (page) => {
   const session = await page.context().newCDPSession(page);
   const send = (type, point, time = Date.now()) =>
@@ -29,7 +36,8 @@ export const createFinger = async (page) => {
     await tapAt({ x: x + 3, y: y - 2 }, start + gap);
   };
 
-  const swipeAt = async (from, { dx = 0, dy = 0 }) => {
+  const swipeAt = async (from, { dx = 0, dy = 0 }, time = Date.now()) => {
+    await sleep(time - Date.now());
     await send('touchStart', from);
     for (let step = 1; step <= SWIPE_STEPS; step += 1) {
       const share = step / SWIPE_STEPS;
@@ -43,28 +51,21 @@ export const createFinger = async (page) => {
     await send('touchEnd');
   };
 
-  /** The middle of a control, once it is still and can be touched. */
-  const aim = async (locator) => {
-    await locator.click({ trial: true });
-    const { x, y, width, height } = await locator.boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
-  };
-
   return {
-    aim,
+    aim: aimAt,
     tapAt,
     doubleTapAt,
     swipeAt,
     down: (point) => send('touchStart', point),
     up: () => send('touchEnd'),
-    tap: async (locator) => tapAt(await aim(locator)),
+    tap: async (locator) => tapAt(await aimAt(locator)),
     /** Also waits for whatever the second tap might have set off. */
     async doubleTap(locator, gap) {
-      await doubleTapAt(await aim(locator), gap);
+      await doubleTapAt(await aimAt(locator), gap);
       await sleep(700);
     },
     async swipeLeft(locator) {
-      const { x, y } = await aim(locator);
+      const { x, y } = await aimAt(locator);
       await swipeAt({ x: x + 90, y }, { dx: -220 });
     },
   };

@@ -69,10 +69,50 @@ test('a toast covers no title, Back, tab or add button', async ({
   await user.openRow('Pat');
   await user.press('Archive now');
   await user.see('Pat archived');
-  await clearOf(title('Contact'), page.getByLabel(/back$/i));
+  await clearOf(title('Contact'), user.button('Go back'));
 });
 
-test('a toast raised while the last one slides away is shown', async ({
+for (const [width, height] of [
+  [320, 568],
+  [360, 340],
+  [390, 844],
+]) {
+  test(`at ${width}x${height} a failure is centred, short and covers no control`, async ({
+    user,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    const expectClearOf = (...controls) =>
+      user.until(async () => {
+        const toast = await user.byId('toast').boundingBox();
+        user.expect(toast.x + toast.width / 2).toBeCloseTo(width / 2, 0);
+        user.expect(toast.height).toBeLessThan(75);
+        for (const control of controls) {
+          user.expect(apart(toast, await control.boundingBox())).toBe(true);
+        }
+      });
+    await user.startWith({ contacts: [contactRecord('Ann')] });
+    await user.phone.set({ writes: false, payments: false });
+    await user.button('Call Ann').press('Enter');
+    await expectClearOf(user.byId('add-contact'));
+
+    await user.fillIn('Pat', '5550101');
+    await user.tap('save-contact');
+    await expectClearOf(
+      ...['save-contact', 'name-input', 'label-dating', 'label-gig'].map(
+        user.byId,
+      ),
+    );
+
+    await user.restart();
+    await user.tap('tab-settings');
+    await user.press('Buy Premium');
+    await user.tap('buy-premium');
+    await expectClearOf(page.getByRole('dialog'));
+  });
+}
+
+test('a toast raised while the last one fades is shown', async ({
   user,
   page,
 }) => {
@@ -85,12 +125,15 @@ test('a toast raised while the last one slides away is shown', async ({
   await user.press('Call Ann');
   await user.phone.set({ canCall: true });
   await user.byId('toast').hover();
-  // In the page, to catch the first frame of the slide.
+  // In the page, to catch the first frame of the fade.
   await page.evaluate(async () => {
-    const top = () =>
-      document.querySelector('[data-testid=toast]').getBoundingClientRect().top;
-    const resting = top();
-    while (top() < resting + 2) await new Promise(requestAnimationFrame);
+    const { style } = document.querySelector(
+      '[data-testid=toast]',
+    ).parentElement;
+    for (const isFading of [false, true]) {
+      while (style.opacity < 1 !== isFading)
+        await new Promise(requestAnimationFrame);
+    }
     document.querySelector('[aria-label="Call Ann"]').click();
   });
   await page.waitForTimeout(800);

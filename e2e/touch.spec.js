@@ -136,6 +136,23 @@ test('on a small phone the form scrolls, and Save stays in reach', async ({
   await user.expect(user.byId('save-contact')).toBeInViewport();
 });
 
+// A 360x640 screen, less the status bar, the navigation bar and a keyboard.
+test('with the keyboard up, name, number, timer and Save are all in view', async ({
+  user,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 310 });
+  await user.fillIn(' ', '2025550143');
+  await user.see('Enter a name');
+  for (const id of ['name-input', 'phone-input', 'timer-1m', 'save-contact']) {
+    await user.expect(user.byId(id)).toBeInViewport({ ratio: 1 });
+  }
+  const error = await page.getByText('Enter a name').boundingBox();
+  const next = await page.getByText('Phone number').boundingBox();
+  user.expect(next.y - error.y - error.height).toBeGreaterThan(5);
+  await page.screenshot({ path: 'out/screens/keyboard-up.png' });
+});
+
 test('a long timeline draws only what is near the screen', async ({ user }) => {
   await user.startWith({
     contacts: [contactRecord('Host')],

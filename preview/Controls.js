@@ -15,10 +15,12 @@ const SWITCHES = {
   writes: 'Storage writes work',
   reads: 'Storage reads work',
   payments: 'Payments go through',
+  paymentsClear: 'Payments clear at once',
   writesAnswer: 'Storage writes answer',
   readsAnswer: 'Storage reads answer',
   schedulerAnswers: 'Notifications answer',
   storeAnswers: 'App store answers',
+  purchaseAnswers: 'Purchases answer',
   addressBookAnswers: 'Address book answers',
   dialerAnswers: 'Dialer answers',
 };

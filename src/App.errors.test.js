@@ -60,13 +60,35 @@ test('an action that throws says so, keeps the form and works next time', async 
   await user.seeRows('Pat', 'Ann');
 });
 
-test('so does a button whose service rejects', async () => {
+test('so does a button whose service rejects, and the error is logged', async () => {
   const user = await withAnn(({ device }) => ({
-    device: { ...device, openSettings: () => Promise.reject(new Error('No')) },
+    device: {
+      ...device,
+      openSettings: () => Promise.reject(new Error('No settings')),
+    },
   }));
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
   await user.tap('tab-settings');
   await user.press('Open system settings');
   await user.see(UNEXPECTED);
+  expect(log.mock.calls).toEqual([[expect.stringContaining('No settings')]]);
+  log.mockRestore();
+});
+
+test('a Scheduler that throws is told on the list, until a tap sets them', async () => {
+  let broken = true;
+  const user = await withAnn(({ scheduler }) => ({
+    scheduler: {
+      ...scheduler,
+      schedule: (...call) =>
+        broken ? Promise.reject(new Error('No')) : scheduler.schedule(...call),
+    },
+  }));
+  await user.see('Reminders could not be set');
+  broken = false;
+  await user.press(/^Reminders could not be set/);
+  await user.seePending('reminder', 'expiry');
+  await user.seeNo('Reminders could not be set');
 });
 
 test('a press repeated while its call is under way dials once', async () => {

@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { OverlayStack } from './components/Modals/OverlayStack';
+import { Notices } from './components/Notices/Notices';
 import { Recoverable } from './components/Notices/Recoverable';
-import { Toast } from './components/Notices/Toast';
+import { useBillingWarning } from './hooks/useBillingWarning';
 import { useClock } from './hooks/useClock';
-import { useWarnings } from './hooks/useWarnings';
 import { Navigator } from './navigation/Navigator';
 import { BOTTOM_CONTROLS } from './navigation/Tabs';
 import { AppProvider, useAppState } from './providers/AppProvider';
@@ -21,34 +22,26 @@ const Page = styled(GestureHandlerRootView)`
   background-color: ${({ theme }) => theme.colors.page};
 `;
 
-const Content = ({ onScreen }) => {
+const Screens = memo(function Screens({ onScreen }) {
   useClock();
-  useWarnings();
+  useBillingWarning();
   const opened = useAppState(({ data }) => data !== undefined);
-  const openFailure = useAppState((state) => state.openFailure);
-  if (opened) return <Navigator onScreen={onScreen} />;
-  return openFailure ? <UnopenedScreen reason={openFailure} /> : null;
-};
+  return opened ? <Navigator onScreen={onScreen} /> : <UnopenedScreen />;
+});
 
-const Screens = () => {
+const Content = () => {
   const [screen, setScreen] = useState();
-  // Made once, so that moving the toast draws no screen again.
-  const [content] = useState(
-    <Recoverable>
-      <FilterProvider>
-        <DraftProvider>
-          <OverlayProvider>
-            <Content onScreen={setScreen} />
-          </OverlayProvider>
-        </DraftProvider>
-      </FilterProvider>
-    </Recoverable>,
-  );
   return (
-    <>
-      {content}
-      <Toast clearOf={BOTTOM_CONTROLS[screen] ?? {}} />
-    </>
+    <Page>
+      <SafeAreaProvider>
+        <OverlayStack>
+          <Recoverable>
+            <Screens onScreen={setScreen} />
+          </Recoverable>
+        </OverlayStack>
+        <Notices clearOf={BOTTOM_CONTROLS[screen] ?? {}} />
+      </SafeAreaProvider>
+    </Page>
   );
 };
 
@@ -56,13 +49,15 @@ const Screens = () => {
 export const App = ({ app }) => (
   <AppProvider value={app}>
     <ThemeProvider>
-      <Page>
-        <SafeAreaProvider>
-          <TapGuardProvider>
-            <Screens />
-          </TapGuardProvider>
-        </SafeAreaProvider>
-      </Page>
+      <TapGuardProvider>
+        <FilterProvider>
+          <DraftProvider>
+            <OverlayProvider>
+              <Content />
+            </OverlayProvider>
+          </DraftProvider>
+        </FilterProvider>
+      </TapGuardProvider>
     </ThemeProvider>
   </AppProvider>
 );

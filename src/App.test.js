@@ -22,6 +22,16 @@ const expectSpoken = (text) => {
 
 test.each(JOURNEYS)('%s', async (_, run) => run(await launchJestUser()));
 
+test('Save and Cancel are in no scroll view, where a press could be cancelled', async () => {
+  const user = await launchJestUser();
+  await user.tap('add-contact');
+  const scrolls = (view) =>
+    Boolean(view) && (view.type === 'RCTScrollView' || scrolls(view.parent));
+  expect(scrolls(screen.getByTestId('name-input'))).toBe(true);
+  expect(scrolls(screen.getByTestId('save-contact'))).toBe(false);
+  expect(scrolls(screen.getByLabelText('Cancel'))).toBe(false);
+});
+
 test('a row offers its swipe actions to screen readers', async () => {
   const user = await launchJestUser();
   await user.add('Host', '5550100');

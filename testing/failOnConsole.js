@@ -1,8 +1,10 @@
 // A warning or an error on the console fails the test that caused it.
 import { format } from 'node:util';
 
-// react-native-modal uses InteractionManager, which still works in this version.
-const ACCEPTED = /^InteractionManager has been deprecated and will be removed/;
+// react-native-modal uses InteractionManager, which still works in this version,
+// and many tests make the phone fail on purpose.
+const ACCEPTED =
+  /^(?:InteractionManager has been deprecated|Device call failed)/;
 
 const logged = [];
 

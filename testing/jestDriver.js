@@ -64,13 +64,13 @@ export const jestDriver = {
   escape: () => fire(byRole('heading'), 'accessibilityEscape'),
   type: (id, text) => fire(byId(id), 'changeText', text),
   submit: (id) => fire(byId(id), 'submitEditing'),
-  back: () =>
-    fire(byId('contact-detail'), 'dismissed', {
-      nativeEvent: { dismissCount: 1 },
-    }),
+  back: () => fire(byRole('button', 'Go back'), 'press'),
   value: async (id) => (await byId(id)).props.value,
   isDisabled: async (id) =>
     (await byId(id)).props.accessibilityState.disabled === true,
+  isEditable: async (id) => !(await byId(id)).props.readOnly,
+  isBusy: async (id) => (await byId(id)).props.accessibilityState.busy === true,
+  wait: (ms) => step(() => jest.advanceTimersByTimeAsync(ms)),
   isChecked: async (id) => (await byId(id)).props.accessibilityState.checked,
   countText: async (text) => screen.queryAllByText(text).length,
   texts: async (id) => screen.queryAllByTestId(id).map(textOf),

@@ -39,16 +39,30 @@ export const installEyes = () => {
 
   let meant = [];
   let last;
+  let shift;
+  const isCall = (control) => /^Call Name/.test(wordsOf(control));
+
+  // An owner means neither a hasty second tap, nor a call to someone who has only
+  // just come under the finger.
+  const isMeant = ({ control, pageX, pageY, timeStamp }) => {
+    const repeatsWithin = (ms) =>
+      timeStamp - last?.timeStamp < ms &&
+      Math.hypot(pageX - last.pageX, pageY - last.pageY) < 20;
+    if (repeatsWithin(450)) return false;
+    if (!isCall(control)) return true;
+    const shifted = performance.now() - shift?.time < 400;
+    if (shifted && wordsOf(control) !== shift.aimedAt) return false;
+    return !repeatsWithin(900) || control === last.control;
+  };
+
   addEventListener(
     'click',
     ({ target, pageX, pageY, timeStamp }) => {
       const control = target.closest(CONTROL);
       if (!control || control.tagName === 'INPUT') return;
-      const hasty =
-        timeStamp - last?.timeStamp < 450 &&
-        Math.hypot(pageX - last.pageX, pageY - last.pageY) < 20;
-      last = { pageX, pageY, timeStamp };
-      if (!hasty) meant.push(describe(control));
+      const click = { control, pageX, pageY, timeStamp };
+      if (isMeant(click)) meant.push(describe(control));
+      last = click;
     },
     true,
   );
@@ -81,6 +95,16 @@ export const installEyes = () => {
 
   window.eyes = {
     controls,
+    /** The list is about to shift under a finger aimed at those words. */
+    expectShift: (aimedAt) => (shift = { aimedAt, time: performance.now() }),
+    /** Whose closed, active card is at that point, with no row open. */
+    swipeableAt({ x, y }) {
+      const card = document
+        .elementFromPoint(x, y)
+        ?.closest('[data-testid$=-row]');
+      const open = document.querySelector('[data-testid=swiped-name]');
+      return !open && card?.querySelector('[aria-label^="Call "]')?.ariaLabel;
+    },
     takeMeant() {
       const taken = meant;
       meant = [];

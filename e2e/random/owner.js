@@ -1,6 +1,6 @@
 // An owner who does anything, at any moment.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isInAddressBook } from '../../src/rules/lists';
+import { activeContacts } from '../../src/rules/lists';
 import { DAY, HOUR, MINUTE } from '../../testing/records';
 
 // A finger goes more often to what acts, or leads to something that does.
@@ -48,7 +48,7 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
     const action =
       kind === 'reminder' ? pick([undefined, 'save', 'extend']) : undefined;
     await look({ atRest: true });
-    const { contacts, events } = ledger.world();
+    const { contacts } = ledger.world();
     const contact = contacts.find((each) => each.id === contactId);
     const name = contact?.name;
     if (action === 'save')
@@ -62,14 +62,9 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
       user.until(async () => {
         const world = await look();
         const now = world.contacts.find((each) => each.id === contactId);
-        user.expect(test(now, world), `${action} for ${name}`).toBe(true);
+        user.expect(test(now), `${action} for ${name}`).toBe(true);
       });
-    if (contact && action === 'save')
-      await holds(
-        (now, world) =>
-          isInAddressBook(now, world.events) ||
-          isInAddressBook(contact, events),
-      );
+    if (contact && action === 'save') await holds((now) => now.savedToPhone);
     if (contact && action === 'extend' && !extendedFrom.has(id)) {
       await holds(
         (now) =>
@@ -112,7 +107,8 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
 
   const doubleTap = async () => {
     const { x, y, words, testID } = await aim();
-    const gap = 120 + random(231);
+    // One in three is late: too slow for a double tap, too quick to be meant.
+    const gap = random(3) > 0 ? 120 + random(231) : 550 + random(300);
     await finger.doubleTapAt({ x, y }, gap);
     return `double tap ${words || testID}, ${gap} ms`;
   };
@@ -129,6 +125,41 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
     return `swipe ${words} by ${JSON.stringify(way)}`;
   };
 
+  const tapThenSwipe = async () => {
+    const { x, y, words, testID } = await aim();
+    await finger.tapAt({ x, y });
+    await sleep(200 + random(150));
+    const cardThere = () =>
+      page.evaluate((spot) => window.eyes.swipeableAt(spot), { x, y });
+    const card = x > 100 && (await cardThere());
+    await finger.swipeAt({ x, y }, { dx: -x * 0.95 });
+    // The swipe took hold, unless something else has come in front meanwhile.
+    if (card)
+      user.expect(await cardThere(), 'a swipe was swallowed').not.toBe(card);
+    return `tap ${words || testID}, then swipe`;
+  };
+
+  const expireUnderFinger = async () => {
+    const call = pick(
+      (await controls()).filter(({ words }) => /^Call Name/.test(words)),
+    );
+    const [soonest] = activeContacts((await look()).contacts);
+    if (!call || !soonest) return tap();
+    const ms =
+      Math.max(0, Date.parse(soonest.expiresAt) - Date.now() - skipped) +
+      MINUTE;
+    skipped += ms;
+    await page.evaluate(
+      ([words, by]) => {
+        window.eyes.expectShift(words);
+        return window.phone.skip(by);
+      },
+      [call.words, ms],
+    );
+    await finger.tapAt({ x: call.x, y: call.y });
+    return `${soonest.name} expires under ${call.words}`;
+  };
+
   const skip = async () => {
     const ms = pick([MINUTE, HOUR, DAY, 4 * DAY, -HOUR]);
     skipped += ms;
@@ -141,6 +172,8 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
     [tap, 5],
     [type, 3],
     [swipe, 2],
+    [tapThenSwipe, 2],
+    [expireUnderFinger, 1],
     [tapNotification, 2],
     [skip, 1],
   ].flatMap(([step, weight]) => Array(weight).fill(step));

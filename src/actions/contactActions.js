@@ -73,10 +73,8 @@ export const createContactActions = ({ change, notifications }) => {
       ),
 
     deleteContact: (id) =>
-      changeContact(
-        id,
-        (data) => lifecycle.deleteContact(data, id),
-        'undeleted',
-      ),
+      changeContact(id, (data) => lifecycle.deleteContact(data, id), {
+        refused: 'undeleted',
+      }),
   };
 };

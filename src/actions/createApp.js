@@ -1,50 +1,78 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore as createState } from 'zustand/vanilla';
-import { createStore } from '../db/store';
+import { BACKGROUND_PATIENCE_MS, SLOW_MS } from '../config/waits';
 import { createWriteQueue } from '../db/writeQueue';
-import { contactById } from '../rules/lists';
-import { withDeadlines } from '../services/deadlines';
+import { logError } from '../log';
+import { contactById, inSameOrder } from '../rules/lists';
+import { endsWithin } from '../services/deadlines';
 import { createContactActions } from './contactActions';
 import { createNotificationSync } from './notificationSync';
 import { createNotificationTaps } from './notificationTaps';
 import { createPhoneActions } from './phoneActions';
 import { createPremiumActions } from './premiumActions';
 import { createSettingsActions } from './settingsActions';
+import { createSlowWatch } from './slowCalls';
+
+/** For work that the system waits for, and penalises if it never ends. */
+const inBackground = (work) =>
+  endsWithin(work.catch(logError), BACKGROUND_PATIENCE_MS);
 
 /**
  * The whole app but its screens: `state`, and everything that the owner and the
  * clock can do. An action resolves to an object, with `refused` if it failed.
  */
-export const createApp = (givenServices) => {
-  const services = withDeadlines(givenServices);
+export const createApp = (services) => {
   const { storage, scheduler, billing, device } = services;
   const state = createState(() => ({
     data: undefined,
     openFailure: undefined,
     now: device.now(),
     locale: device.locale(),
+    // How often the active contacts have changed places by themselves.
+    reorders: 0,
+    slowCalls: [],
     notificationPermission: 'undetermined',
-    schedulerSilent: false,
+    schedulerFailing: false,
     billingUnreachable: false,
     purchaseUnrecorded: false,
     taps: [],
   }));
+
+  const onData = (data, { byTap }) =>
+    state.setState(({ data: before = data, reorders }) => ({
+      data,
+      now: device.now(),
+      openFailure: undefined,
+      reorders:
+        byTap || inSameOrder(before.contacts, data.contacts)
+          ? reorders
+          : reorders + 1,
+    }));
   const queue = createWriteQueue({
-    store: createStore(storage, () => sweep()),
+    storage,
     now: device.now,
-    publish: state.setState,
+    onData,
+    onUnopened: (openFailure) => state.setState({ openFailure }),
   });
   const notifications = createNotificationSync({ ...services, state });
+  const watch = createSlowWatch(state);
 
-  let latestSync;
   const thenSync = async (writing) => {
-    const result = await writing;
+    const result = await watch('storage', writing);
     // Not awaited: a slow Scheduler must not hold up a saved contact.
-    latestSync = notifications.sync();
+    notifications.sync();
     return result;
   };
-  const change = (rule, failure) => thenSync(queue.change(rule, failure));
-  const clear = () => thenSync(queue.clear());
+
+  /** Archives what is due. Resolves once that is stored and notifications match. */
+  const sweep = () =>
+    Promise.all([
+      watch(
+        'storage',
+        queue.change((data) => data),
+      ),
+      queue.open().then(notifications.sync),
+    ]);
 
   const findContact = (id) =>
     contactById(state.getState().data?.contacts ?? [], id);
@@ -53,22 +81,17 @@ export const createApp = (givenServices) => {
     ...services,
     state,
     findContact,
-    change,
-    clear,
+    change: (rule, failure) => thenSync(queue.change(rule, failure)),
+    clear: () => thenSync(queue.clear()),
+    sweep,
+    watch,
     notifications,
   };
   const premium = createPremiumActions(parts);
-  const taps = createNotificationTaps(parts);
+  const { openNotification, ...taps } = createNotificationTaps(parts);
 
-  /** Archives what is due, and resolves once the notifications match. */
-  const sweep = async () => {
-    await change((data) => data);
-    await latestSync;
-  };
-
-  // Awaiting the sync keeps a headless Android task alive until it is done.
-  scheduler.onTap((tap) => taps.openNotification(tap).then(() => latestSync));
-  scheduler.runPeriodically(sweep);
+  scheduler.onTap((tap) => inBackground(openNotification(tap)));
+  scheduler.runPeriodically(() => inBackground(sweep()));
   billing.onChange(premium.checkPremium);
 
   return {
@@ -77,6 +100,9 @@ export const createApp = (givenServices) => {
     privacyUrl: services.privacyUrl,
     findContact,
     sweep,
+    /** Starts another read, and waits until one answers or this one is slow too. */
+    readAgain: () =>
+      endsWithin(Promise.all([queue.readAgain(), sweep()]), SLOW_MS),
     /** For launch and each return to the foreground. */
     wake() {
       const locale = device.locale();

@@ -2,7 +2,12 @@ import { timerById } from '../config/timers';
 import { renewWithoutShortening } from '../rules/lifecycle';
 import { readNotificationId } from '../rules/notificationIds';
 
-export const createNotificationTaps = ({ change, state }) => {
+export const createNotificationTaps = ({
+  change,
+  sweep,
+  notifications,
+  state,
+}) => {
   // The system can report one tap twice.
   const extendedFrom = new Set();
 
@@ -19,14 +24,18 @@ export const createNotificationTaps = ({ change, state }) => {
   return {
     extendFromNotification,
 
-    /** Acts without any screen, then adds to `taps` in the state for them. */
+    /**
+     * Acts without any screen. For the screens it adds to `taps` in the state at
+     * once, with the promise of the action's `result`.
+     */
     async openNotification({ id, action }) {
       if (action === 'extend' && extendedFrom.has(id)) return;
-      const result = await (action === 'extend'
-        ? extendFromNotification(id)
-        : change((data) => data));
+      const result = action === 'extend' ? extendFromNotification(id) : sweep();
       const tap = { ...readNotificationId(id), id, action, result };
       state.setState(({ taps }) => ({ taps: [...taps, tap] }));
+      // Waiting keeps a headless Android task alive until the work is done.
+      await result;
+      await notifications.sync();
     },
 
     takeTaps() {

@@ -17,7 +17,6 @@ test('taps wait in order, and are taken once', async () => {
     contactId,
     kind: 'reminder',
     time: START + 7 * DAY,
-    result: {},
   };
   expect(app.takeTaps()).toMatchObject([
     { ...tap, action: undefined },
@@ -48,7 +47,8 @@ test('an Extend that was refused can be tried again', async () => {
   await phone.tap(id, 'extend');
   phone.set({ writes: true });
   await phone.tap(id, 'extend');
-  expect(app.takeTaps().map(({ result }) => result.refused)).toStrictEqual([
+  const results = await Promise.all(app.takeTaps().map(({ result }) => result));
+  expect(results.map(({ refused }) => refused)).toStrictEqual([
     'unwritable',
     undefined,
   ]);

@@ -1,18 +1,28 @@
 // What a contact does with the rest of the phone: dialer and address book.
-import { LOG_PATIENCE_MS } from '../config/deadlines';
 import { labelById } from '../config/labels';
+import { LOG_PATIENCE_MS, PHONE_DEADLINE_MS } from '../config/waits';
+import { logFailure } from '../log';
 import { logOutreach, markSavedToPhone } from '../rules/lifecycle';
-import { Overdue } from '../rules/Overdue';
-import { endsWithin } from '../services/deadlines';
+import { endsWithin, withDeadline } from '../services/deadlines';
+
+const inTime = (call) => withDeadline(call, PHONE_DEADLINE_MS);
+
+const entryOf = ({ name, phone, labelId }) => {
+  const label = labelById(labelId)?.name;
+  const note = `From Temp Contacts${label ? `, label: ${label}` : ''}`;
+  return { name, phone, note };
+};
 
 export const createPhoneActions = ({
   change,
+  watch,
   findContact,
   dialer,
   deviceContacts,
 }) => {
-  // Entries made in the address book but not recorded here, because it answered
-  // late or the write failed. A retry records the entry instead of a twin.
+  // By contact id: each save that is under way, and each entry that was made in
+  // the address book but could not be recorded here.
+  const saving = new Map();
   const unrecorded = new Map();
 
   const withContact = (action) => async (id) => {
@@ -20,52 +30,79 @@ export const createPhoneActions = ({
     return contact ? action(contact) : { refused: 'missing' };
   };
 
+  /** Resolves once the dialer is open, with the promise of how `logging` went. */
   const reach = (eventType, open) =>
     withContact(async ({ id, phone }) => {
-      let logged;
       try {
-        if (!(await dialer.canCall())) return { refused: 'cannot-call' };
-        logged = change((data, moment) =>
+        if (!(await inTime(dialer.canCall())))
+          return { refused: 'cannot-call' };
+        const logging = change((data, moment) =>
           logOutreach(data, moment, id, eventType),
         );
         // The call matters more than its log entry, so it goes ahead regardless.
-        await endsWithin(logged, LOG_PATIENCE_MS);
+        await endsWithin(logging, LOG_PATIENCE_MS);
         await open(phone);
-      } catch {
+        return { logging };
+      } catch (error) {
+        logFailure(error);
         return { refused: 'dialer-failed' };
       }
-      return logged;
     });
 
-  const saveToPhone = async ({ id, name, phone, labelId }) => {
-    const label = labelById(labelId)?.name;
-    const note = `From Temp Contacts${label ? `, label: ${label}` : ''}`;
-    const entryKey = `${id} ${phone} ${name}`;
-    const remember = (created) => unrecorded.set(entryKey, created);
+  /** The id of an entry that is right for the contact, and only needs recording. */
+  const unrecordedEntry = ({ id, name, phone }) => {
+    const made = unrecorded.get(id);
+    return made?.name === name && made.phone === phone
+      ? made.entryId
+      : undefined;
+  };
+
+  const save = async (contact) => {
+    const { id, name, phone } = contact;
+    let entryId = unrecordedEntry(contact);
     try {
       if (!(await deviceContacts.requestPermission())) {
         return { refused: 'contacts-denied' };
       }
-      if (!unrecorded.has(entryKey)) {
-        remember(await deviceContacts.create({ name, phone, note }));
-      }
+      entryId ??= await watch(
+        'addressBook',
+        deviceContacts.create(entryOf(contact)),
+      );
     } catch (error) {
-      if (!(error instanceof Overdue))
-        return { refused: 'address-book-failed' };
-      error.answer.then(remember, () => {});
-      return { refused: 'address-book-silent' };
+      logFailure(error);
+      return { refused: 'address-book-failed' };
     }
+    unrecorded.set(id, { name, phone, entryId });
     const { refused } = await change((data, moment) =>
-      markSavedToPhone(data, moment, id, unrecorded.get(entryKey)),
+      markSavedToPhone(data, moment, id, entryId),
     );
-    if (refused) return { refused: 'saved-unrecorded' };
-    unrecorded.delete(entryKey);
+    // A contact that was deleted meanwhile has nothing to record it on.
+    if (refused && refused !== 'missing')
+      return { refused: 'saved-unrecorded' };
+    unrecorded.delete(id);
     return {};
   };
 
   return {
+    // iOS asks "Call?" and waits for the owner, so that has no deadline.
     call: reach('called', (phone) => dialer.call(phone)),
-    message: reach('messaged', (phone) => dialer.sms(phone)),
-    saveToPhone: withContact(saveToPhone),
+    message: reach('messaged', (phone) => inTime(dialer.sms(phone))),
+
+    /** If the contact's save is under way, it is `joined`, and ends with that. */
+    saveToPhone: withContact(async (contact) => {
+      const { id } = contact;
+      if (saving.has(id)) return { ...(await saving.get(id)), joined: true };
+      saving.set(
+        id,
+        save(contact).finally(() => saving.delete(id)),
+      );
+      return saving.get(id);
+    }),
+
+    /** Whether Save to phone would give the contact a second entry there. */
+    wouldSaveTwice: (contact) =>
+      !saving.has(contact.id) &&
+      !unrecordedEntry(contact) &&
+      (contact.savedToPhone || unrecorded.has(contact.id)),
   };
 };

@@ -1,6 +1,6 @@
 import { holdNext, holdTimers, passTime, settle } from '../../testing/settle';
 import { withHost } from '../../testing/testPhone';
-import { LOG_PATIENCE_MS } from '../config/deadlines';
+import { LOG_PATIENCE_MS } from '../config/waits';
 
 holdTimers();
 
@@ -14,12 +14,12 @@ test.each([
   await settle();
   expect(phone.dialed()).toEqual([]);
   await write();
-  expect(await reaching).toEqual({});
+  expect(await (await reaching).logging).toEqual({});
   expect(phone.dialed()).toEqual([{ kind, number: '5550100' }]);
   expect((await phone.stored()).contacts[0][counter]).toBe(1);
 });
 
-test('a write that hangs holds up a call for a second, and is reported', async () => {
+test('a write that hangs holds up a call for a second, and still counts it', async () => {
   const { app, phone, contactId } = await withHost('1d');
   phone.set({ writesAnswer: false });
   const calling = app.call(contactId);
@@ -27,7 +27,10 @@ test('a write that hangs holds up a call for a second, and is reported', async (
   await jest.advanceTimersByTimeAsync(LOG_PATIENCE_MS);
   await settle();
   expect(phone.dialed()).toHaveLength(1);
-  expect(await passTime(calling)).toEqual({ refused: 'storage-silent' });
+  const { logging } = await passTime(calling);
+  phone.set({ writesAnswer: true });
+  expect(await logging).toEqual({});
+  expect((await phone.stored()).contacts[0].callCount).toBe(1);
 });
 
 test.each([
@@ -72,7 +75,6 @@ test('each save adds an entry, whose note names the label', async () => {
 test.each([
   ['requestPermission', async () => false, 'contacts-denied'],
   ['create', () => Promise.reject(new Error('no')), 'address-book-failed'],
-  ['create', () => new Promise(() => {}), 'address-book-silent'],
 ])('a failure of %s changes nothing (%#)', async (name, failure, refused) => {
   const { app, phone, deviceContacts, contactId } = await withHost('1d');
   const before = await phone.stored();
@@ -82,28 +84,72 @@ test.each([
   expect(await app.saveToPhone(contactId)).toEqual({});
 });
 
-test.each([
-  ['writes', 'saved-unrecorded'],
-  ['addressBookAnswers', 'address-book-silent'],
-])('a retry once %s is back makes no twin', async (name, refused) => {
+test('a slow address book is waited for, joined, and recorded when it answers', async () => {
   const { app, phone, contactId } = await withHost('1d');
-  phone.set({ [name]: false });
-  expect(await passTime(app.saveToPhone(contactId))).toEqual({ refused });
-  phone.set({ [name]: true });
-  await settle();
-  await app.saveToPhone(contactId);
+  phone.set({ addressBookAnswers: false });
+  const first = app.saveToPhone(contactId);
+  await passTime();
+  expect(app.state.getState().slowCalls).toEqual([{ part: 'addressBook' }]);
+  const second = app.saveToPhone(contactId);
+  phone.set({ addressBookAnswers: true });
+  expect(await Promise.all([first, second])).toEqual([{}, { joined: true }]);
   expect(phone.addressBook()).toHaveLength(1);
-  expect((await phone.stored()).contacts[0].deviceContactId).toBe(
-    'address-book-1',
-  );
+  expect(app.state.getState().slowCalls).toEqual([]);
+  expect((await phone.stored()).events).toMatchObject([
+    {},
+    { type: 'saved_to_phone' },
+  ]);
 });
 
-test('a retry with a new number makes a new entry', async () => {
+test('a late entry for a deleted contact records nothing', async () => {
   const { app, phone, contactId } = await withHost('1d');
-  phone.set({ writes: false });
-  await app.saveToPhone(contactId);
-  phone.set({ writes: true });
-  await app.editContact(contactId, { phone: '5550101' });
-  await app.saveToPhone(contactId);
-  expect(phone.addressBook()).toHaveLength(2);
+  phone.set({ addressBookAnswers: false });
+  const saving = app.saveToPhone(contactId);
+  await app.deleteContact(contactId);
+  phone.set({ addressBookAnswers: true });
+  expect(await saving).toEqual({});
+  expect(await phone.stored()).toMatchObject({ contacts: [], events: [] });
+});
+
+const withUnrecordedEntry = async () => {
+  const run = await withHost('1d');
+  run.phone.set({ writes: false });
+  expect(await run.app.saveToPhone(run.contactId)).toEqual({
+    refused: 'saved-unrecorded',
+  });
+  run.phone.set({ writes: true });
+  return run;
+};
+
+const asksFirst = ({ app, contactId }) =>
+  app.wouldSaveTwice(app.findContact(contactId));
+
+test('after a failed write, a retry records the entry instead of making another', async () => {
+  const run = await withUnrecordedEntry();
+  expect(asksFirst(run)).toBe(false);
+  await run.app.saveToPhone(run.contactId);
+  expect(run.phone.addressBook()).toHaveLength(1);
+  expect((await run.phone.stored()).contacts[0].deviceContactId).toBe(
+    'address-book-1',
+  );
+  expect(asksFirst(run)).toBe(true);
+});
+
+test.each([{ phone: '5550101' }, { name: 'Kit' }])(
+  'a retry after the edit %j makes a new entry, and so is asked about',
+  async (edits) => {
+    const run = await withUnrecordedEntry();
+    await run.app.editContact(run.contactId, edits);
+    expect(asksFirst(run)).toBe(true);
+    await run.app.saveToPhone(run.contactId);
+    expect(run.phone.addressBook()).toMatchObject([{}, edits]);
+  },
+);
+
+test('joining a second save that is under way is not asked about again', async () => {
+  const run = await withHost('1d');
+  expect(asksFirst(run)).toBe(false);
+  await run.app.saveToPhone(run.contactId);
+  run.app.saveToPhone(run.contactId);
+  expect(asksFirst(run)).toBe(false);
 });

@@ -1,6 +1,8 @@
+import { STORE_DEADLINE_MS } from '../config/waits';
+import { logFailure } from '../log';
 import { changeSettings } from '../rules/lifecycle';
-import { Overdue } from '../rules/Overdue';
 import { Refusal } from '../rules/Refusal';
+import { withDeadline } from '../services/deadlines';
 
 const UNRECORDED = { refused: 'purchase-unrecorded' };
 
@@ -28,25 +30,27 @@ export const createPremiumActions = ({ change, state, billing }) => {
     return purchaseUnrecorded ? UNRECORDED : { active, outcome };
   };
 
-  const ask = (request, onAnswer) => {
-    const number = nextNumber();
-    return request.then(
+  const ask = (request, number, onAnswer) =>
+    request.then(
       (status) => onAnswer(status, number),
       (error) => {
         if (error instanceof Refusal) return { refused: error.reason };
-        if (error instanceof Overdue) {
-          error.answer.then(
-            (status) => record(status, number),
-            () => {},
-          );
-        }
+        logFailure(error);
         if (number > newest) state.setState({ billingUnreachable: true });
         return { refused: 'billing-unreachable' };
       },
     );
-  };
 
-  const checkPremium = () => ask(billing.getStatus(), record);
+  const checkPremium = () => {
+    const number = nextNumber();
+    const recordLate = (request) => ask(request, number, record);
+    const request = withDeadline(
+      billing.getStatus(),
+      STORE_DEADLINE_MS,
+      recordLate,
+    );
+    return ask(request, number, record);
+  };
 
   const afterDialog = (status, number) => {
     const { active, outcome } = status;
@@ -62,9 +66,9 @@ export const createPremiumActions = ({ change, state, billing }) => {
 
   return {
     premiumOnSale: billing.onSale,
-    premiumOffer: () => billing.getOffer(),
+    premiumOffer: () => withDeadline(billing.getOffer(), STORE_DEADLINE_MS),
     checkPremium,
-    buyPremium: () => ask(billing.purchase(), afterDialog),
-    restorePremium: () => ask(billing.restore(), afterDialog),
+    buyPremium: () => ask(billing.purchase(), nextNumber(), afterDialog),
+    restorePremium: () => ask(billing.restore(), nextNumber(), afterDialog),
   };
 };

@@ -1,29 +1,31 @@
-import { showRefusal, showToast } from '../providers/toasts';
+import { showRefusal } from '../providers/toasts';
 import { PremiumModal } from '../sheets/premium/PremiumModal';
 
 const LIFTED_BY_PREMIUM = ['cap', 'premium-only'];
 
 /**
- * `attempt(action, { success, about })` runs an action, and resolves to its
- * result, or to undefined once it has told of a refusal. If premium would allow
- * the action, it offers that and then finishes it. `about` names the contact.
+ * `attempt(action, { about, undo })` runs an action, and resolves to its result,
+ * or to undefined once a toast with those options has told of a refusal. If
+ * premium would allow the action, it offers that and then finishes it.
  */
 export const createAttempt =
-  (open) =>
-  async (action, { success, about } = {}) => {
+  ({ open, markPlace }) =>
+  async (action, toast) => {
+    const isStillThere = markPlace();
     let result = await action();
-    while (LIFTED_BY_PREMIUM.includes(result.refused)) {
-      const atCap = result.refused === 'cap';
-      const upgraded = await open(PremiumModal, { atCap });
-      // Cancelled, perhaps before it was seen.
-      if (upgraded === undefined) showRefusal(result.refused, about);
-      if (!upgraded) return undefined;
+    while (
+      LIFTED_BY_PREMIUM.includes(result.refused) &&
+      (await isStillThere())
+    ) {
+      const upgraded = await open(PremiumModal, {
+        atCap: result.refused === 'cap',
+      });
+      if (upgraded === false) return undefined;
+      // Cancelled by a notification, perhaps before it was seen.
+      if (!upgraded) break;
       result = await action();
     }
-    if (result.refused) {
-      showRefusal(result.refused, about);
-      return undefined;
-    }
-    if (success) showToast(success);
-    return result;
+    if (!result.refused) return result;
+    showRefusal(result.refused, toast);
+    return undefined;
   };

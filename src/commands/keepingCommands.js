@@ -1,6 +1,7 @@
 // The commands that keep a contact: add, edit, extend and restore.
 import { showToast } from '../providers/toasts';
 import { expiryOf } from '../rules/expiry';
+import { isAtCap } from '../rules/lifecycle';
 import { activeContacts, isActive } from '../rules/lists';
 import { contactsWithNumber } from '../rules/numbers/numberForms';
 import { AddSheet } from '../sheets/contact/AddSheet';
@@ -21,15 +22,18 @@ export const createKeepingCommands = ({
   open,
   openAbout,
   attempt,
+  markPlace,
   filters,
   showContact,
 }) => {
   /** Acts, tells `describe(result)`, and brings the contact's card into view. */
-  const keep = async ({ name }, action, describe) => {
-    const result = await attempt(action, { about: name });
+  const keep = async ({ name }, action, describe, ifRefused) => {
+    const isStillThere = markPlace();
+    const result = await attempt(action, { about: name, ...ifRefused });
     if (!result) return false;
-    showToast(`${result.contact.name} ${describe(result)}`);
-    filters.reveal(result.contact.id);
+    const { id, name: about } = result.contact;
+    showToast(`${about} ${describe(result)}`, { about });
+    if (await isStillThere()) filters.reveal(id);
     return true;
   };
 
@@ -54,23 +58,28 @@ export const createKeepingCommands = ({
       (result) => describeRenewal(result, timer),
     );
 
-  const restoreAsBefore = (contact) =>
+  const restoreAsBefore = (contact, ifRefused) =>
     keep(
       contact,
       () => app.restoreAsBefore(contact.id),
       () => 'restored, as before',
+      ifRefused,
     );
 
   /** Warns before `renew` would make a number active twice. */
-  const unlessTwin = async (contact, renew) => {
+  const unlessDuplicate = async (contact, renew) => {
     const { data, locale } = app.state.getState();
     const others = isActive(contact) ? [] : activeContacts(data.contacts);
-    const [twin] = contactsWithNumber(others, contact.phone, locale.region);
-    if (!twin) return renew();
-    const answer = await openAbout(twin, (current) => (
-      <DuplicateQuestion contact={contact} twin={current} />
+    const [duplicate] = contactsWithNumber(
+      others,
+      contact.phone,
+      locale.region,
+    );
+    if (!duplicate) return renew();
+    const answer = await openAbout(duplicate, (current) => (
+      <DuplicateQuestion contact={contact} duplicate={current} />
     ));
-    if (answer === 'open') showContact(twin.id);
+    if (answer === 'open') showContact(duplicate.id);
     return answer === 'restore' ? renew() : answer === 'open';
   };
 
@@ -79,8 +88,8 @@ export const createKeepingCommands = ({
   return {
     restoreAsBefore,
 
-    add: (draft) =>
-      open(AddSheet, { draft, onSave: addNew, onRestore: renewFor }).then(
+    add: (prefill) =>
+      open(AddSheet, { prefill, onSave: addNew, onRestore: renewFor }).then(
         showChosen,
       ),
 
@@ -92,25 +101,34 @@ export const createKeepingCommands = ({
         />
       )).then(showChosen),
 
-    renew: (contact) =>
-      openAbout(contact, (current) => (
+    async renew(contact) {
+      // No timer is worth choosing while there is no room.
+      const atCap = !isActive(contact) && isAtCap(app.state.getState().data);
+      if (atCap && !(await open(PremiumModal, { atCap }))) return;
+      await openAbout(contact, (current) => (
         <TimerSheet
           contact={current}
           onTimer={(timer) =>
-            unlessTwin(current, () => renewFor(current, timer))
+            unlessDuplicate(current, () => renewFor(current, timer))
           }
-          onAsBefore={() => unlessTwin(current, () => restoreAsBefore(current))}
+          onAsBefore={() =>
+            unlessDuplicate(current, () => restoreAsBefore(current))
+          }
           onUpgrade={() => open(PremiumModal)}
         />
-      )),
+      ));
+    },
 
     /** Tells how a notification's Extend went, which ran with no screen. */
     finishExtend(contact, { id, result }) {
       // A refusal is tried again, now that premium can be offered.
-      const action = async () => ({
-        ...(result.refused ? await app.extendFromNotification(id) : result),
-        contact,
-      });
+      const action = async () => {
+        const { refused } = await result;
+        return {
+          contact,
+          ...(refused && (await app.extendFromNotification(id))),
+        };
+      };
       return keep(contact, action, () => 'kept for 1 week from now');
     },
   };

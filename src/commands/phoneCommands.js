@@ -1,53 +1,58 @@
 // The commands that hand a contact to the dialer or the address book.
-import { showRefusal, showToast } from '../providers/toasts';
-import { weakMapMemoize } from 'reselect';
-import { isInAddressBook } from '../rules/lists';
+import { showRefusal, showToast, tellingErrors } from '../providers/toasts';
 import * as questions from './questions';
 
-const underWayIn = weakMapMemoize(() => new Set());
-
-export const createPhoneCommands = ({ app, attempt, ask, archive }) => {
-  // On a slow phone a press can be repeated while its action is under way.
-  const once = async (name, { id }, action) => {
-    const underWay = underWayIn(app);
-    const key = `${name} ${id}`;
-    if (underWay.has(key)) return undefined;
-    underWay.add(key);
-    return action().finally(() => underWay.delete(key));
-  };
-
-  const reach = (how) => (contact) =>
-    once(how, contact, () =>
-      attempt(() => app[how](contact.id), { about: contact.name }),
-    );
-
-  const explainPermission = async (contact) => {
-    const answer = await ask(questions.openSettings, contact);
-    if (answer) await app.device.openSettings();
-    // Cancelled, perhaps before it was seen.
-    if (answer === undefined) showRefusal('contacts-denied', contact.name);
-  };
+export const createPhoneCommands = ({
+  app,
+  attempt,
+  markPlace,
+  ask,
+  archive,
+}) => {
+  const reach =
+    (action, uncounted) =>
+    async ({ id, name: about }) => {
+      const result = await attempt(() => action(id), { about });
+      // Not awaited: the next call need not wait for this one's log entry.
+      tellingErrors(async () => {
+        const logged = await result?.logging;
+        if (logged?.refused === 'unwritable')
+          showRefusal(uncounted.refused, { about });
+      })();
+    };
 
   return {
-    call: reach('call'),
-    message: reach('message'),
+    call: reach(app.call, { refused: 'call-uncounted' }),
+    message: reach(app.message, { refused: 'message-uncounted' }),
 
     /** Resolves to true once the contact is saved. */
     async saveToPhone(contact) {
-      const saved = isInAddressBook(contact, app.state.getState().data.events);
-      if (saved && !(await ask(questions.saveAgain, contact))) return false;
-      const result = await once('save', contact, () =>
-        app.saveToPhone(contact.id),
-      );
-      if (!result) return false;
-      if (result.refused === 'contacts-denied')
-        await explainPermission(contact);
-      else if (result.refused) showRefusal(result.refused, contact.name);
-      else {
-        showToast(`${contact.name} saved to your phone`);
-        if (await ask(questions.archiveToo, contact)) await archive(contact);
+      if (
+        app.wouldSaveTwice(contact) &&
+        !(await ask(questions.saveAgain, contact))
+      ) {
+        return false;
       }
-      return !result.refused;
+      const isStillThere = markPlace();
+      const askIfStillThere = async (question) =>
+        (await isStillThere()) ? ask(question, contact) : undefined;
+      const about = contact.name;
+      const { refused, joined } = await app.saveToPhone(contact.id);
+      // The tap that started the save tells how it went.
+      if (joined) return !refused;
+
+      if (refused === 'contacts-denied') {
+        const answer = await askIfStillThere(questions.openSettings);
+        if (answer) await app.device.openSettings();
+        // Never asked, or cancelled by a notification.
+        if (answer === undefined) showRefusal(refused, { about });
+      } else if (refused) {
+        showRefusal(refused, { about });
+      } else {
+        showToast(`${about} saved to your phone`, { about });
+        if (await askIfStillThere(questions.archiveToo)) await archive(contact);
+      }
+      return !refused;
     },
   };
 };

@@ -1,20 +1,18 @@
-import { useMemo } from 'react';
-import { Keyboard } from 'react-native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext, useMemo } from 'react';
 import { useApp } from '../providers/AppProvider';
 import { useFilters } from '../providers/FilterProvider';
 import { useOverlays } from '../providers/OverlayProvider';
 import { createContactCommands } from './contactCommands';
 
 /** What the owner can do with a contact, with its questions and messages. */
-export const useContactCommands = (navigation) => {
+export const useContactCommands = () => {
   const app = useApp();
-  const { open } = useOverlays();
+  const overlays = useOverlays();
   const filters = useFilters();
-  return useMemo(() => {
-    const showContact = (contactId) => {
-      Keyboard.dismiss();
-      navigation.navigate('Detail', { contactId });
-    };
-    return createContactCommands({ app, open, filters, showContact });
-  }, [app, open, filters, navigation]);
+  const navigation = useContext(NavigationContainerRefContext);
+  return useMemo(
+    () => createContactCommands({ app, overlays, filters, navigation }),
+    [app, overlays, filters, navigation],
+  );
 };

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useApp, useAppState } from '../providers/AppProvider';
@@ -19,30 +20,40 @@ export const useNotificationTaps = (navigation, ready) => {
   const count = useRef(0);
 
   useEffect(() => {
-    const show = ({ kind, contactId, time, action }, visit) => {
+    const show = ({ kind, contactId, time, action }, tapNumber, waited) => {
       Keyboard.dismiss();
-      if (contactId) {
-        const remindedOf = kind === 'reminder' && !action ? time : undefined;
-        navigation.navigate('Detail', { contactId, remindedOf, visit });
-      } else navigation.navigate('Tabs', { screen: 'Active' }, { pop: true });
+      if (!contactId) {
+        navigation.navigate('Tabs', { screen: 'Active' }, { pop: true });
+        return;
+      }
+      const remindedOf = kind === 'reminder' && !action ? time : undefined;
+      const params = { contactId, remindedOf, tapNumber };
+      // The form may have led to another contact, and Back then returns there.
+      if (waited) navigation.dispatch(StackActions.push('Detail', params));
+      else navigation.navigate('Detail', params);
     };
 
     const follow = async (tap) => {
       const contact = app.findContact(tap.contactId);
       if (tap.contactId && !contact) return showRefusal('missing');
 
-      const visit = (count.current += 1);
-      const isLatest = () => visit === count.current;
-      const shown = overlays
-        .interrupt()
-        .then(() => isLatest() && show(tap, visit));
-      const open = (...overlay) =>
-        shown.then(() => (isLatest() ? overlays.open(...overlay) : undefined));
+      const tapNumber = (count.current += 1);
+      const arrived = overlays.interrupt().then((waited) => {
+        const isLatest = tapNumber === count.current;
+        if (isLatest) show(tap, tapNumber, waited);
+        return isLatest;
+      });
 
-      const commands = createContactCommands({ app, open, filters });
+      const commands = createContactCommands({
+        app,
+        overlays,
+        filters,
+        navigation,
+        arrived,
+      });
       if (tap.action === 'save') await commands.saveToPhone(contact);
       if (tap.action === 'extend') await commands.finishExtend(contact, tap);
-      return shown;
+      return arrived;
     };
 
     if (ready) app.takeTaps().forEach(tellingErrors(follow));

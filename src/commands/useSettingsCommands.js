@@ -1,10 +1,10 @@
 import { ConfirmModal } from '../components/Modals/ConfirmModal';
 import { useApp } from '../providers/AppProvider';
-import { useKeptDraft } from '../providers/DraftProvider';
+import { useDrafts } from '../providers/DraftProvider';
 import { useFilters } from '../providers/FilterProvider';
 import { useOverlays } from '../providers/OverlayProvider';
+import { showRefusal, showToast } from '../providers/toasts';
 import { PremiumModal } from '../sheets/premium/PremiumModal';
-import { createAttempt } from './attempt';
 
 const DELETE_ALL = {
   title: 'Delete all data?',
@@ -15,25 +15,29 @@ const DELETE_ALL = {
   wordToType: 'DELETE',
 };
 
+const worked = ({ refused }) => {
+  if (refused) showRefusal(refused);
+  return !refused;
+};
+
 /** What the buttons do that concern no single contact. */
 export const useSettingsCommands = () => {
   const app = useApp();
   const { open } = useOverlays();
-  const attempt = createAttempt(open);
   const filters = useFilters();
-  const keptDraft = useKeptDraft();
+  const drafts = useDrafts();
 
   return {
-    setReminders: (on) => attempt(() => app.setRemindersEnabled(on)),
-    acknowledgeDamage: () => attempt(app.acknowledgeDamage),
+    setReminders: (on) => app.setRemindersEnabled(on).then(worked),
+    acknowledgeDamage: () => app.acknowledgeDamage().then(worked),
     upgrade: () => open(PremiumModal),
 
     async deleteAll() {
       if (!(await open(ConfirmModal, DELETE_ALL))) return;
-      if (await attempt(app.deleteAllData, { success: 'All data deleted' })) {
-        filters.clearAll();
-        keptDraft.current = undefined;
-      }
+      if (!worked(await app.deleteAllData())) return;
+      showToast('All data deleted');
+      filters.clearAll();
+      drafts.clear();
     },
   };
 };

@@ -4,10 +4,8 @@ import { FREE_ACTIVE_CONTACTS } from './limits';
 export const REFUSAL_MESSAGES = {
   unwritable: 'Could not save',
   undeleted: 'Could not delete. Nothing was deleted',
-  // An overdue write may yet land, so this promises neither outcome.
-  'storage-silent': 'Your phone’s storage is not answering. Please try again',
-  'scheduler-silent':
-    'Your phone’s notifications are not answering, so reminders may be out of date',
+  'call-uncounted': 'Could not save, so the call was not counted',
+  'message-uncounted': 'Could not save, so the message was not counted',
   unreadable: 'Could not read your contacts',
   'newer-format': 'Update the app to open your contacts',
   invalid: 'Check the name and the number',
@@ -17,19 +15,19 @@ export const REFUSAL_MESSAGES = {
   unexpected: 'Something went wrong. Please try again',
   'cannot-call': 'Calling not available on this device',
   'dialer-failed': 'Could not open the phone or messages app',
-  'address-book-failed': 'Could not save to your phone. Nothing was changed',
-  'address-book-silent':
-    'Your address book did not answer. The contact may still appear there',
+  'address-book-failed': 'Could not save to your phone',
   'contacts-denied': 'Not saved: that needs the contacts permission',
-  'saved-unrecorded':
-    'Could not save the change here, but the contact is in your address book',
-  cap: `Free use allows ${FREE_ACTIVE_CONTACTS} active contacts`,
+  'saved-unrecorded': 'Saved to your phone, but could not note that here',
+  cap: `You can have ${FREE_ACTIVE_CONTACTS} active contacts at a time`,
   'premium-only': 'Custom timers need Premium',
-  'purchase-refused':
-    'The store refused the purchase, so your premium status is unchanged',
-  'purchase-unrecorded':
-    'You have paid, but Premium is not recorded on this phone yet',
+  'purchase-refused': 'The store refused the purchase',
+  'purchase-unrecorded': 'You have paid, but Premium is not on yet',
   'no-subscription': 'The store has no active subscription for you',
-  'billing-unreachable':
-    'Could not reach the store, so your last known premium status applies',
+  'billing-unreachable': 'Could not reach the store. Your plan stays as it was',
+};
+
+/** What the owner is told while a part of the phone is slow. */
+export const SLOW_MESSAGES = {
+  storage: 'Storage is slow. Your latest changes are not stored yet',
+  addressBook: 'Your address book is slow. Still saving to it',
 };

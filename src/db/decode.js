@@ -1,6 +1,5 @@
 // Turns stored text into data, saving every record that can be saved.
 import { unionBy } from 'es-toolkit/array/unionBy';
-import { pick } from 'es-toolkit/object/pick';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { Refusal } from '../rules/Refusal';
 import {
@@ -12,6 +11,7 @@ import {
   partKey,
   SHAPES,
 } from './format';
+import { inOneKey, inParts } from './parts';
 
 const parse = (text) => {
   try {
@@ -42,23 +42,14 @@ const mend = (record, shape) => {
 const hasWrongValue = (record, shape) =>
   shape.some(([field, holds]) => field in record && !holds(record[field]));
 
-/** The contacts in a side key's text that were mended, and so stayed in use. */
-export const mendedContactsIn = (text) =>
-  [parse(text)]
-    .flat()
-    .filter(
-      (record) =>
-        mend(record, SHAPES.contacts) && hasWrongValue(record, SHAPES.contacts),
-    );
-
-/** The result has `text` only if that needs no rewrite. */
+/** { records, intact }: `intact` if the text needs no rewrite. */
 const decodeRecords = (key, text, list, shape, damage) => {
   if (!Array.isArray(list)) {
     damage.push({ key, text });
     return { records: [] };
   }
   if (list.every((record) => fits(record, shape))) {
-    return { records: list, text };
+    return { records: list, intact: true };
   }
   const mended = list.map((record) => mend(record, shape));
   const bad = list.filter(
@@ -78,15 +69,21 @@ const storedPartKeys = (key, values) =>
     .sort((a, b) => a - b)
     .map((index) => partKey(key, index));
 
-/** What `encode` would return, with no `texts` if they need a rewrite. */
+/** The list's layout, or only { list } if its keys need a rewrite. */
 const decodeList = (key, values, damage) => {
   const text = values[key];
   const head = parse(text);
   // Parts are found by their keys, so nothing in the list's key can cost them.
   const keys = storedPartKeys(key, values);
   if (keys.length === 0 && Array.isArray(head)) {
-    const whole = decodeRecords(key, text, head, SHAPES[key], damage);
-    return { value: whole.records, texts: whole.text && { [key]: text } };
+    const { records, intact } = decodeRecords(
+      key,
+      text,
+      head,
+      SHAPES[key],
+      damage,
+    );
+    return intact ? inOneKey(key, records) : { list: records };
   }
 
   const complete =
@@ -95,16 +92,17 @@ const decodeList = (key, values, damage) => {
   if (!complete && (text !== undefined || keys.length > 0)) {
     damage.push({ key, text: text ?? '' });
   }
-  const parts = keys.map((each) =>
+  const decoded = keys.map((each) =>
     decodeRecords(each, values[each], parse(values[each]), SHAPES[key], damage),
   );
-  const value = [].concat(...parts.map(({ records }) => records));
-  if (complete && parts.every((part) => part.text)) {
-    return { value, texts: pick(values, [key, ...keys]), parts };
+  const parts = decoded.map(({ records }) => records);
+  const list = [].concat(...parts);
+  if (complete && decoded.every(({ intact }) => intact)) {
+    return inParts(key, list, parts);
   }
-  if (!Array.isArray(head)) return { value };
-  const beside = head.map((record) => mend(record, SHAPES[key]));
-  return { value: unionBy(beside.filter(Boolean), value, ({ id }) => id) };
+  if (!Array.isArray(head)) return { list };
+  const inHead = head.map((record) => mend(record, SHAPES[key]));
+  return { list: unionBy(inHead.filter(Boolean), list, ({ id }) => id) };
 };
 
 const decodeSettings = (text, damage) => {
@@ -122,20 +120,20 @@ const decodeSettings = (text, damage) => {
 };
 
 /**
- * Returns the data, the `damage` to keep under side keys, and each list that is
- * intact as it is `encoded`, which spares a launch from encoding it again.
+ * Returns the data, the `damage` to keep under side keys, and the `layouts` of
+ * the lists that are intact, which a launch then need not write again.
  */
 export const decode = (values) => {
   const damage = [];
   const data = emptyData();
-  const encoded = {};
+  const layouts = {};
 
   const settings = decodeSettings(values.settings, damage);
 
   for (const key of LIST_KEYS) {
-    const list = decodeList(key, values, damage);
-    data[key] = list.value;
-    if (list.texts) encoded[key] = list;
+    const layout = decodeList(key, values, damage);
+    data[key] = layout.list;
+    if (layout.values) layouts[key] = layout;
   }
 
   // Labels are fixed, so whatever else is found there is simply reseeded.
@@ -145,5 +143,5 @@ export const decode = (values) => {
 
   data.settings =
     damage.length > 0 ? { ...settings, unseenDamage: true } : settings;
-  return { data, damage, encoded };
+  return { data, damage, layouts };
 };

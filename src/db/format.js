@@ -12,6 +12,7 @@ export const KEYS = [...LIST_KEYS, 'settings', 'labels'];
 
 // Android writes a value of over about 2 MB but cannot read it back. A longer
 // list becomes {"parts": n} plus n keys, each a JSON array of whole records.
+// Parts may be of uneven size.
 export const MAX_VALUE_BYTES = 1_000_000;
 export const RECORDS_PER_PART = 1000;
 export const partKey = (key, index) => `${key}.${index}`;
@@ -23,15 +24,8 @@ export const sideKey = (key, uniqueId) => `damaged.${key}.${uniqueId}`;
 /** What a key holds from the write that gives it up until it is removed. */
 export const BLANK = '[]';
 
-/** The keys are doubled under these while a write is overdue; see disk.js. */
-export const copyKey = (generation, key) => `copy.${generation}.${key}`;
-
-/** A plain key is of generation 0. */
-export const readCopyKey = (stored) => {
-  const [, generation = 0, key = stored] =
-    /^copy\.(\d+)\.(.+)/.exec(stored) ?? [];
-  return { generation: Number(generation), key };
-};
+/** Version 1.1.0 doubled all keys as `copy.<n>.<key>` while a write was slow. */
+export const COPY_KEY = /^copy\.(\d+)\.(.+)/;
 
 const eventTypes = new Set(Object.keys(EVENT_TYPES));
 const text = (value) => typeof value === 'string' && value !== '';

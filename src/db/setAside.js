@@ -1,43 +1,39 @@
-// Text that could not be understood is kept under side keys, by key.
+// Text that could not be understood is set aside under side keys. Deleting a
+// contact has to reach its records there too.
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { pickBy } from 'es-toolkit/object/pickBy';
-import { SHORTEST_FULL_NUMBER } from '../config/limits';
-import { mendedContactsIn } from './decode';
+import { sameNumberAs } from '../rules/numbers/numberForms';
 
-// The end of a number is the same in its national and its + form.
-const tracesOf = ({ id, name, phone }) => [
-  id,
-  JSON.stringify(name).slice(1, -1),
-  phone.slice(-SHORTEST_FULL_NUMBER),
-];
+// The text need not parse, so it is read with patterns.
+const RECORD_START = /(?=\{"\w)/;
+const ID = /"(?:id|contactId)":"([^"]+)(?:"|$)/g;
+const NUMBER = /"phone":"(\+?\d+)"|(\+?\d{7,})/g;
 
-// The text need not parse, so it is cut wherever a record starts.
-const cutOut = (text, traces) =>
+const captured = (text, pattern) =>
+  [...text.matchAll(pattern)].map((match) => match[1] ?? match[2]);
+
+const belongsTo = (record, { id, phone }) => {
+  const ids = captured(record, ID);
+  return ids.length > 0
+    ? ids.includes(id)
+    : captured(record, NUMBER).some(sameNumberAs(phone));
+};
+
+const cutOut = (text, deleted) =>
   text
-    .split(/(?=\{"id":)/)
-    .filter((piece) => !traces.some((trace) => piece.includes(trace)))
+    .split(RECORD_START)
+    .filter((record) => !deleted.some((contact) => belongsTo(record, contact)))
     .join('');
 
-const idOf = ({ id }) => id;
-
-// A text goes with its last record.
-const cutEach = (texts, tracesIn) =>
-  pickBy(
-    mapValues(texts, (text) => cutOut(text, tracesIn(text))),
-    (text, key) => text === texts[key] || text.length > 1,
-  );
-
-/** Without any record that mentions a contact deleted since `before`. */
+/** The `texts` without the records of contacts deleted since `before`. */
 export const withoutDeleted = (texts, before, contacts) => {
   // Most phones have no side key, and are spared a pass over all contacts.
   if (Object.keys(texts).length === 0) return texts;
-  const traces = differenceBy(before, contacts, idOf).flatMap(tracesOf);
-  return cutEach(texts, () => traces);
-};
-
-/** Without the copies of mended contacts that version 1.0 left at Delete. */
-export const withoutOrphans = (texts, contacts) =>
-  cutEach(texts, (text) =>
-    differenceBy(mendedContactsIn(text), contacts, idOf).map(idOf),
+  const deleted = differenceBy(before, contacts, ({ id }) => id);
+  return pickBy(
+    mapValues(texts, (text) => cutOut(text, deleted)),
+    // A text goes with its last record, which leaves only a bracket.
+    (text, key) => text === texts[key] || text.length > 1,
   );
+};

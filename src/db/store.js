@@ -1,46 +1,96 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { omitBy } from 'es-toolkit/object/omitBy';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { nanoid } from 'nanoid';
+import { logFailure } from '../log';
+import { newestCopy } from './copies';
 import { decode } from './decode';
-import { createDisk } from './disk';
-import { encode } from './encode';
-import { isPartKey, KEYS, sideKey } from './format';
-import { withoutDeleted, withoutOrphans } from './setAside';
+import {
+  BLANK,
+  COPY_KEY,
+  FORMAT_VERSION,
+  isPartKey,
+  KEYS,
+  sideKey,
+} from './format';
+import { layOut } from './parts';
+import { withoutDeleted } from './setAside';
+
+const toText = (value) =>
+  typeof value === 'string' ? value : JSON.stringify(value);
+
+const isNoSideKey = (_, key) =>
+  KEYS.includes(key) || isPartKey(key) || COPY_KEY.test(key);
+
+const valuesOf = ({ contacts, events }) => ({
+  ...contacts?.values,
+  ...events?.values,
+});
 
 /**
  * The Store, over a named AsyncStorage database, whose `setMany` is atomic.
- * Calls must not overlap, and the first must be a `load` that succeeds. After
- * `onLateAnswer`, a `save` puts right what an overdue write has changed.
+ * Calls must not overlap, and the first must be a `load` that succeeds.
  */
-export const createStore = (storage, onLateAnswer) => {
-  const disk = createDisk(storage, onLateAnswer);
-  let encoded;
-  // As of the last load, or the last write that succeeded.
+export const createStore = (storage) => {
+  // What each key holds, or undefined if that is unknown. A list is held as its
+  // records, since its text would double the memory.
+  let held;
+  // These three are as of the load, or of the last write that succeeded.
+  let layouts;
   let contacts;
   let setAside;
 
   const load = async () => {
-    const values = await disk.read();
-    const decoded = decode(values);
-    encoded = decoded.encoded;
-    contacts = decoded.data.contacts;
-    setAside = withoutOrphans(
-      omitBy(values, (_, key) => KEYS.includes(key) || isPartKey(key)),
-      contacts,
-    );
+    const stored = await storage.getMany(await storage.getAllKeys());
+    const copy = newestCopy(stored);
+    const { data, damage, layouts: intact } = decode(copy ?? stored);
+    layouts = copy ? {} : intact;
+    held = { ...stored, ...valuesOf(layouts) };
+    contacts = data.contacts;
+    setAside = omitBy(copy ?? stored, isNoSideKey);
     // These go into the same write that replaces the damaged text.
-    for (const { key, text } of decoded.damage) {
-      setAside[sideKey(key, nanoid())] = text;
+    for (const { key, text } of damage) setAside[sideKey(key, nanoid())] = text;
+    return data;
+  };
+
+  /** Only for keys that hold no data, so a failure is no loss. */
+  const remove = async (keys) => {
+    keys.forEach((key) => (held[key] = undefined));
+    await storage.removeMany(keys).then(() => {
+      keys.forEach((key) => delete held[key]);
+    }, logFailure);
+  };
+
+  /** Atomic: all other keys are blanked in the same call, and then removed. */
+  const replaceAll = async (values) => {
+    const spare = omitBy(held, (_, key) => key in values);
+    const changed = pickBy(
+      { ...values, ...mapValues(spare, () => BLANK) },
+      (value, key) => value !== held[key],
+    );
+    if (Object.keys(changed).length > 0) {
+      Object.assign(
+        held,
+        mapValues(changed, () => undefined),
+      );
+      await storage.setMany(mapValues(changed, toText));
+      Object.assign(held, changed);
     }
-    return decoded.data;
+    if (Object.keys(spare).length > 0) await remove(Object.keys(spare));
   };
 
   const write = async (data, sideTexts) => {
-    const texts = { ...sideTexts };
-    for (const key of KEYS) {
-      encoded[key] = encode(key, data[key], encoded[key]);
-      Object.assign(texts, encoded[key].texts);
-    }
-    await disk.write(texts);
+    const next = {
+      contacts: layOut('contacts', data.contacts, layouts.contacts),
+      events: layOut('events', data.events, layouts.events),
+    };
+    await replaceAll({
+      ...sideTexts,
+      ...valuesOf(next),
+      settings: toText({ ...data.settings, formatVersion: FORMAT_VERSION }),
+      labels: toText(data.labels),
+    });
+    layouts = next;
     contacts = data.contacts;
     setAside = sideTexts;
   };
@@ -58,7 +108,7 @@ export const createStore = (storage, onLateAnswer) => {
     async clear(empty) {
       await write(empty, {});
       const kept = empty.settings.premiumActive && 'settings';
-      await disk.remove(KEYS.filter((key) => key !== kept));
+      await remove(KEYS.filter((key) => key !== kept));
     },
   };
 };

@@ -310,6 +310,46 @@ describe('a large list', () => {
     ).toEqual([['contacts', 'events.19']]);
   });
 
+  test.each([
+    ['one record', (_, at) => at !== 1500, ['events.1']],
+    [
+      'records here and there',
+      (_, at) => at % 9000 > 0,
+      ['events.0', 'events.18', 'events.9'],
+    ],
+    ['its last part', (_, at) => at < 19_000, ['events', 'events.19']],
+  ])('that loses %s rewrites no other part', async (_, stays, written) => {
+    const storage = await storageWith({ events });
+    const store = createStore(storage);
+    const data = await store.load();
+    const write = jest.spyOn(storage, 'setMany');
+    const left = data.events.filter(stays);
+    await store.save({ ...data, events: left });
+    expect(Object.keys(write.mock.calls[0][0]).sort()).toEqual(written);
+    const read = await reopen(storage);
+    expect(JSON.stringify(read.events) === JSON.stringify(left)).toBe(true);
+    expect(read.settings.unseenDamage).toBeUndefined();
+  });
+
+  test('starts a new part once the last is full, and rewrites only an edited one', async () => {
+    const storage = await storageWith({ events });
+    const store = createStore(storage);
+    const data = await store.load();
+    const write = jest.spyOn(storage, 'setMany');
+    const edited = data.events.map((event, at) =>
+      at === 2001 ? { ...event, detail: 'new' } : event,
+    );
+    await store.save({
+      ...data,
+      events: [...edited, { ...events[0], id: 'new' }],
+    });
+    expect(Object.keys(write.mock.calls[0][0]).sort()).toEqual([
+      'events',
+      'events.2',
+      'events.20',
+    ]);
+  });
+
   test('reads back as last saved, however it grows, shrinks or fails', () => {
     const change = fc.record({
       from: fc.constantFrom(0, 1, 1000),

@@ -1,10 +1,12 @@
+import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { nanoid } from 'nanoid';
-import { createTurns } from '../rules/createTurns';
+import { PROMPT_MS } from '../config/waits';
+import { logFailure } from '../log';
 import { archiveDue, changeSettings } from '../rules/lifecycle';
 import { stampNotificationIds } from '../rules/notificationIds';
-import { Overdue } from '../rules/Overdue';
 import { Refusal } from '../rules/Refusal';
 import { emptyData } from './format';
+import { createOpener } from './opener';
 
 // A paid subscription is not the owner's data, and must work offline too.
 const afterDeleteAll = ({ settings: { premiumActive, premiumCheckedAt } }) =>
@@ -12,69 +14,81 @@ const afterDeleteAll = ({ settings: { premiumActive, premiumCheckedAt } }) =>
     ? changeSettings(emptyData(), { premiumActive, premiumCheckedAt })
     : emptyData();
 
-/**
- * The one road to the Store. Changes run one at a time, and `publish` sees a
- * change only once it is written, so a failed write leaves memory as it was.
- * Each call resolves to {} or { refused: reason }.
- */
-export const createWriteQueue = ({ store, now, publish }) => {
-  const inTurn = createTurns();
-  let data;
+const momentAt = (now) => ({ now, newId: nanoid });
 
-  const catchUp = async (moment) => {
-    const firstRead = !data;
-    try {
-      data ??= await store.load();
-    } catch (error) {
-      const refusal =
-        error instanceof Refusal ? error : new Refusal('unreadable');
-      publish({ openFailure: refusal.reason });
-      throw refusal;
-    }
-    // Expiry follows from the clock alone, so it holds even if no write works.
-    data = stampNotificationIds(archiveDue(data, moment), moment.now);
-    if (firstRead) publish({ data, now: moment.now, openFailure: undefined });
+/**
+ * The one road to the Store. Changes are written one at a time, however long
+ * each takes, and `onData(data, { byTap })` sees one only once it is written.
+ * A change resolves to {} or { refused: reason }.
+ */
+export const createWriteQueue = ({ storage, now, onData, onUnopened }) => {
+  const inTurn = limitAsync((task) => task(), 1);
+  const waitingSince = [];
+  let store;
+  let confirmed;
+
+  // Expiry follows from the clock alone, so it shows without waiting for a write.
+  const show = (byTap = false) => {
+    const latest = momentAt(Math.max(now(), ...waitingSince));
+    onData(archiveDue(confirmed, latest), { byTap });
   };
 
-  const run = (step) =>
-    inTurn(async () => {
-      const moment = { now: now(), newId: nanoid };
+  const opener = createOpener(storage, {
+    onFailure: onUnopened,
+    onOpen(opened) {
+      ({ store, data: confirmed } = opened);
+      show();
+    },
+  });
+
+  const write = async (next, method, failure) => {
+    try {
+      await store[method](next);
+      confirmed = next;
+      return {};
+    } catch (error) {
+      logFailure(error);
+      // It may have landed all the same, so the old data is written back.
+      if (next !== confirmed) await store.save(confirmed).catch(logFailure);
+      return failure;
+    }
+  };
+
+  /** A change is dated and judged at its tap, not when its turn comes. */
+  const run = (step) => {
+    const moment = momentAt(now());
+    const opening = opener.open();
+    waitingSince.push(moment.now);
+    if (confirmed) show();
+    return inTurn(async () => {
       try {
-        await catchUp(moment);
-        await step(moment);
-        return {};
+        const opened = await opening;
+        if (!confirmed) return opened;
+        confirmed = archiveDue(confirmed, moment);
+        return await step(moment);
       } catch (error) {
         if (error instanceof Refusal) return { refused: error.reason };
         throw error;
       } finally {
-        publish({ data, now: moment.now });
+        waitingSince.shift();
+        if (confirmed) show(now() - moment.now < PROMPT_MS);
       }
     });
-
-  const write = async (next, call, failure) => {
-    try {
-      await call(next);
-      data = next;
-    } catch (error) {
-      // It may have landed all the same, so the old data is written back.
-      if (next !== data) change((same) => same);
-      throw new Refusal(error instanceof Overdue ? 'storage-silent' : failure);
-    }
   };
 
-  /** `failure` is the reason to give if the write fails. */
-  const change = (rule, failure = 'unwritable') =>
-    run((moment) => {
-      const next = rule(data, moment);
-      // Catching up has just stamped data that the rule left alone.
-      const stamped =
-        next === data ? data : stampNotificationIds(next, moment.now);
-      return write(stamped, store.save, failure);
-    });
-
   return {
-    change,
+    ...opener,
+
+    /** `failure` is the result if the write fails. */
+    change: (rule, failure = { refused: 'unwritable' }) =>
+      run((moment) => {
+        const next = stampNotificationIds(rule(confirmed, moment), moment.now);
+        return write(next, 'save', failure);
+      }),
+
     clear: () =>
-      run(() => write(afterDeleteAll(data), store.clear, 'undeleted')),
+      run(() =>
+        write(afterDeleteAll(confirmed), 'clear', { refused: 'undeleted' }),
+      ),
   };
 };

@@ -7,9 +7,9 @@ import { activeContacts } from '../rules/lists';
 
 const MINUTE = 60_000;
 
-const untilNextTick = ({ data, now }) => {
+const nextTick = ({ data, now }) => {
   const [soonest] = activeContacts(data.contacts);
-  return soonest ? Math.min(MINUTE, expiryOf(soonest) - now) : MINUTE;
+  return Math.min(now + MINUTE, soonest ? expiryOf(soonest) : Infinity);
 };
 
 /** Sweeps at launch, on foreground, each minute, and as a timer ends. */
@@ -30,7 +30,10 @@ export const useClock = () => {
     let timer;
     const restart = (state) => {
       clearTimeout(timer);
-      if (state.data) timer = setTimeout(sweep, untilNextTick(state));
+      if (!state.data) return;
+      // The clock may have gone back since the last tick.
+      const wait = Math.min(MINUTE, nextTick(state) - app.device.now());
+      timer = setTimeout(sweep, wait);
     };
     restart(app.state.getState());
     const unsubscribe = app.state.subscribe(restart);

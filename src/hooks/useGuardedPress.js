@@ -1,22 +1,31 @@
 import { useRef } from 'react';
+import { touchOf } from '../providers/doubleTap';
 import { useTapGuard } from '../providers/TapGuardProvider';
-import { tellingErrors } from '../providers/toasts';
-import { touchOf } from '../rules/taps';
 
 /** The handlers for a Pressable; see Touchable. */
-export const useGuardedPress = ({ onPress, disabled, subject, toggles }) => {
+export const useGuardedPress = ({
+  onPress,
+  disabled,
+  toggles,
+  dials,
+  contactId,
+  justMoved,
+}) => {
   const admit = useTapGuard();
-  const touchedSubject = useRef(subject);
-  const act = () => tellingErrors(onPress)();
+  const atTouchStart = useRef({ contactId });
 
   return {
-    onPressIn: () => (touchedSubject.current = subject),
+    onPressIn: () => (atTouchStart.current = { contactId, justMoved }),
     onPress(event) {
-      const swapped = touchOf(event) && touchedSubject.current !== subject;
+      const start = atTouchStart.current;
+      const misaimed =
+        touchOf(event) &&
+        (justMoved || start.justMoved || start.contactId !== contactId);
       // The ref also tells this control from every other.
-      if (admit(event, toggles && touchedSubject) && !swapped) act();
+      const traits = { control: atTouchStart, toggles, dials };
+      if (admit(event, traits) && !misaimed) onPress();
     },
     // Without this, VoiceOver activates a control by faking a touch on it.
-    onAccessibilityTap: disabled ? undefined : act,
+    onAccessibilityTap: disabled ? undefined : onPress,
   };
 };

@@ -5,12 +5,28 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useNotificationTaps } from '../commands/useNotificationTaps';
+import { IconButton } from '../components/Buttons/IconButton';
 import { DetailScreen } from '../screens/detail/DetailScreen';
 import { HEADER, screenLayout, Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
+
+// The system's own Back button would act on the second half of a double tap.
+const detailOptions = ({ navigation }) => ({
+  title: 'Contact',
+  headerBackVisible: false,
+  headerLeft: () => (
+    <IconButton
+      icon={Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left'}
+      label="Go back"
+      tone="text"
+      onPress={navigation.goBack}
+    />
+  ),
+});
 
 const toNavigationTheme = ({ dark, colors }) => ({
   ...DefaultTheme,
@@ -52,11 +68,7 @@ export const Navigator = ({ onScreen }) => {
         <Stack.Screen
           name="Detail"
           component={DetailScreen}
-          options={{
-            title: 'Contact',
-            headerBackButtonDisplayMode: 'minimal',
-            headerTintColor: theme.colors.text,
-          }}
+          options={detailOptions}
         />
       </Stack.Navigator>
     </NavigationContainer>

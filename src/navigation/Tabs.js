@@ -35,9 +35,9 @@ const TAB_BAR_HEIGHT = 68;
 
 /** The fixed controls at the bottom of each screen, which no toast covers. */
 export const BOTTOM_CONTROLS = {
-  Active: { bottom: TAB_BAR_HEIGHT, right: ADD_BUTTON_REACH },
-  Archive: { bottom: TAB_BAR_HEIGHT },
-  Settings: { bottom: TAB_BAR_HEIGHT },
+  Active: { tabBar: TAB_BAR_HEIGHT, addButton: ADD_BUTTON_REACH },
+  Archive: { tabBar: TAB_BAR_HEIGHT },
+  Settings: { tabBar: TAB_BAR_HEIGHT },
 };
 
 const SCREENS = [

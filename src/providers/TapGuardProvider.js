@@ -1,62 +1,36 @@
-import { createContext, useContext, useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { createContext, useContext, useState } from 'react';
 import { createStore as createState, useStore as useSelected } from 'zustand';
-import {
-  DOUBLE_TAP_MS,
-  isSecondTap,
-  SAME_SPOT_PX,
-  touchOf,
-} from '../rules/taps';
+import { DOUBLE_TAP_MS, isSecondTap, isStrayCall, touchOf } from './doubleTap';
 
 const TapGuardContext = createContext();
 
-/** `admit(event, toggle)` says whether a press may act. */
+/** `admit(event, { control, toggles, dials })` says whether a press may act. */
 export const useTapGuard = () => useContext(TapGuardContext).admit;
 
+/** Whether the next touch could still be the second half of a double tap. */
+export const useJustTapped = () =>
+  useSelected(useContext(TapGuardContext).justTapped);
+
 const createGuard = () => {
-  const state = createState(() => ({ last: undefined }));
-  const admit = (event, toggle) => {
+  const justTapped = createState(() => false);
+  let last;
+  let timer;
+
+  const admit = (event, traits) => {
     const place = touchOf(event);
     if (!place) return true;
-    const touch = { ...place, toggle };
-    const { last } = state.getState();
+    const touch = { ...place, ...traits };
     const second = isSecondTap(last, touch);
+    const stray = isStrayCall(last, touch);
     // A third tap is no more meant than the second.
-    state.setState({ last: second ? { ...last, time: touch.time } : touch });
-    return !second;
+    last = second ? { ...last, time: touch.time } : touch;
+
+    justTapped.setState(true);
+    clearTimeout(timer);
+    timer = setTimeout(() => justTapped.setState(false), DOUBLE_TAP_MS);
+    return !second && !stray;
   };
-  return { state, admit };
-};
-
-// Fields, switches and the system's Back button ask no guard, so the spot of a
-// tap is also covered for a moment.
-const Cover = ({ state, admit }) => {
-  const last = useSelected(state, (all) => all.last);
-  const [lifted, setLifted] = useState();
-  useEffect(() => {
-    const timer = last && setTimeout(() => setLifted(last), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [last]);
-
-  if (!last || last.toggle || last === lifted) return null;
-  return (
-    <View
-      aria-hidden
-      collapsable={false}
-      onStartShouldSetResponder={(event) => {
-        admit(event);
-        return true;
-      }}
-      style={{
-        // Touches are placed on the page, of which the preview is only a part.
-        position: Platform.OS === 'web' ? 'fixed' : 'absolute',
-        left: last.x - SAME_SPOT_PX,
-        top: last.y - SAME_SPOT_PX,
-        width: 2 * SAME_SPOT_PX,
-        height: 2 * SAME_SPOT_PX,
-      }}
-    />
-  );
+  return { justTapped, admit };
 };
 
 export const TapGuardProvider = ({ children }) => {
@@ -64,7 +38,6 @@ export const TapGuardProvider = ({ children }) => {
   return (
     <TapGuardContext.Provider value={guard}>
       {children}
-      <Cover {...guard} />
     </TapGuardContext.Provider>
   );
 };

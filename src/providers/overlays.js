@@ -1,4 +1,4 @@
-// The stack of sheets and dialogs. OverlayProvider draws it.
+// The stack of sheets and dialogs. components/Modals/OverlayStack draws it.
 import { createStore as createState } from 'zustand/vanilla';
 
 /** How long a closed overlay is still drawn, so that it can slide away. */
@@ -6,6 +6,9 @@ const LEAVE_MS = 250;
 
 export const openOverlays = ({ stack }) =>
   stack.filter(({ leaving }) => !leaving);
+
+/** The key of the overlay in front, or undefined if a screen is. */
+export const topKeyOf = (state) => openOverlays(state).at(-1)?.key;
 
 export const createOverlays = () => {
   const state = createState(() => ({ stack: [] }));
@@ -20,6 +23,8 @@ export const createOverlays = () => {
   const open = (Component, props) =>
     new Promise((resolve) => {
       const key = (lastKey += 1);
+      const isOpen = () =>
+        openOverlays(state.getState()).some((each) => each.key === key);
       // By the clock, not by the animation, which may never report its end.
       const close = (answer) => {
         update(key, { leaving: true });
@@ -30,23 +35,29 @@ export const createOverlays = () => {
         resolve(answer);
       };
       const hold = (held) => update(key, { held });
-      change((stack) => [...stack, { key, Component, props, close, hold }]);
+      change((stack) => [
+        ...stack,
+        { key, Component, props, isOpen, close, hold },
+      ]);
     });
 
-  /** Cancels all but forms that hold changes. Resolves once none is open. */
-  const interrupt = () =>
-    new Promise((resolve) => {
-      for (const { held, close } of openOverlays(state.getState())) {
-        if (!held) close();
-      }
-      const check = () => {
-        if (openOverlays(state.getState()).length > 0) return;
+  /**
+   * Cancels all but forms that hold changes. If there is such a form, it resolves
+   * to true once that has gone, and so after whatever closing it led to.
+   */
+  const interrupt = async () => {
+    for (const { held, close } of openOverlays(state.getState())) {
+      if (!held) close();
+    }
+    if (!topKeyOf(state.getState())) return false;
+    return new Promise((resolve) => {
+      const unsubscribe = state.subscribe(({ stack }) => {
+        if (stack.length > 0) return;
         unsubscribe();
-        resolve();
-      };
-      const unsubscribe = state.subscribe(check);
-      check();
+        resolve(true);
+      });
     });
+  };
 
   return { state, open, interrupt };
 };

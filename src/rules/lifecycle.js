@@ -1,10 +1,16 @@
 // Each rule takes the data and a moment, { now, newId }, and returns the next
 // data or throws a Refusal.
 import { takeWhile } from 'es-toolkit/array/takeWhile';
+import { pick } from 'es-toolkit/object/pick';
 import { FREE_ACTIVE_CONTACTS } from '../config/limits';
 import { expiryFrom, expiryOf } from './expiry';
 import { activeContacts, contactById, isActive, ranOut } from './lists';
 import { Refusal } from './Refusal';
+
+/** The fields that the owner fills in, each with its word in the timeline. */
+const EDITABLE = { name: 'name', phone: 'number', labelId: 'label' };
+
+export const editableOf = (contact) => pick(contact, Object.keys(EDITABLE));
 
 const iso = (time) => new Date(time).toISOString();
 
@@ -70,14 +76,12 @@ export const archiveDue = (data, moment) => {
 
 export const addContact = (data, moment, entry) => {
   requireRoom(data);
-  const { id, name, phone, labelId, timer } = entry;
+  const { id, timer } = entry;
   return {
     ...changeSettings(data, { lastTimerChoice: timer.id }),
     contacts: data.contacts.concat({
       id,
-      name,
-      phone,
-      labelId,
+      ...editableOf(entry),
       status: 'active',
       createdAt: iso(moment.now),
       expiresAt: iso(expiryFrom(moment.now, timer)),
@@ -104,13 +108,16 @@ export const renewContact = (data, moment, id, timer) => {
   }
   if (!isActive(contact)) requireRoom(data);
   const type = isActive(contact) ? 'extended' : 'restored';
+  const expiry = expiryFrom(moment.now, timer);
+  const sooner = isActive(contact) && expiry < expiryOf(contact);
   const fields = {
     status: 'active',
     archivedAt: null,
-    expiresAt: iso(expiryFrom(moment.now, timer)),
+    expiresAt: iso(expiry),
     timerChoice: timer.custom ? contact.timerChoice : timer.id,
   };
-  return amend(data, moment, contact, fields, type, `${type} ${timer.id}`);
+  const detail = `${type} ${timer.id}${sooner ? ', sooner' : ''}`;
+  return amend(data, moment, contact, fields, type, detail);
 };
 
 export const canRestoreAsBefore = (contact, now) =>
@@ -142,19 +149,15 @@ export const archiveContact = (data, moment, id) => {
     : data;
 };
 
-const EDITABLE = { name: 'name', phone: 'number', labelId: 'label' };
-
 /** A field that `edits` leaves out stays as it is. */
 export const editContact = (data, moment, id, edits) => {
   const contact = requireContact(data, id);
-  const { name, phone, labelId } = { ...contact, ...edits };
-  const fields = { name, phone, labelId };
-  const changed = Object.keys(EDITABLE)
-    .filter((field) => fields[field] !== contact[field])
-    .map((field) => EDITABLE[field]);
-  return changed.length > 0
-    ? amend(data, moment, contact, fields, 'edited', changed.join(', '))
-    : data;
+  const changed = Object.keys(EDITABLE).filter(
+    (field) => field in edits && edits[field] !== contact[field],
+  );
+  if (changed.length === 0) return data;
+  const detail = changed.map((field) => EDITABLE[field]).join(', ');
+  return amend(data, moment, contact, pick(edits, changed), 'edited', detail);
 };
 
 const COUNTERS = { called: 'callCount', messaged: 'messageCount' };

@@ -59,14 +59,14 @@ test.each([
     mira(),
     [week],
     { expiresAt: iso(now + 7 * DAY), timerChoice: '1w' },
-    event('extended', 'extended 1w'),
+    event('extended', 'extended 1w, sooner'),
   ],
   [
     'renewContact',
     mira(),
     [custom],
     { expiresAt: iso(now + 9 * DAY) },
-    event('extended', 'extended 9d'),
+    event('extended', 'extended 9d, sooner'),
   ],
   [
     'renewWithoutShortening',

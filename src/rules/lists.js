@@ -28,6 +28,15 @@ export const archivedContacts = weakMapMemoize((contacts) =>
   ),
 );
 
+/** Whether two sets of contacts show the same active people in the same order. */
+export const inSameOrder = (some, others) => {
+  const [a, b] = [activeContacts(some), activeContacts(others)];
+  return (
+    a === b ||
+    (a.length === b.length && a.every(({ id }, at) => id === b[at].id))
+  );
+};
+
 export const contactById = (contacts, id) =>
   contacts.find((contact) => contact.id === id);
 

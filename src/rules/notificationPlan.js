@@ -21,6 +21,8 @@ const expiryNoticeFor = (contact) => ({
   fireAt: expiryOf(contact),
   title: `${contact.name} has expired`,
   body: 'The contact was archived. You can restore it at any time.',
+  // It asks for nothing, and may come at night.
+  silent: true,
   actions: [],
 });
 

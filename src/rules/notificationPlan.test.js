@@ -125,7 +125,7 @@ describe('the tray', () => {
   });
 });
 
-test('a reminder offers its two actions, and an expiry notice none', () =>
+test('a reminder offers its two actions, and an expiry notice is silent and has none', () =>
   expect(
     planNotifications(dataOf([contactRecord('Mira', { now })]), now),
   ).toEqual([
@@ -144,6 +144,7 @@ test('a reminder offers its two actions, and an expiry notice none', () =>
       fireAt: now + 10 * DAY,
       title: 'Mira has expired',
       body: expect.stringContaining('archived'),
+      silent: true,
       actions: [],
     },
   ]));

@@ -1,31 +1,46 @@
 // Turns stored facts into the words that the screens show.
 import { EVENT_TYPES } from '../config/events';
+import { FREE_ACTIVE_CONTACTS } from '../config/limits';
+import { REFUSAL_MESSAGES } from '../config/messages';
 import { timerById } from '../config/timers';
 import { countdown, expiresSoon } from './expiry';
-import { archiveTimeOf, isActive } from './lists';
+import { activeContacts, archiveTimeOf, isActive } from './lists';
 
 export const counted = (count, noun) =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-const timerNote = (detail) => {
-  const id = detail.split(' ').at(-1);
+const timerName = (id) => {
   const days = /^(\d+)d$/.exec(id)?.[1];
-  const name = days ? counted(Number(days), 'day') : timerById(id)?.name;
-  return name ? `for ${name}` : `(${detail})`;
+  return days ? counted(Number(days), 'day') : timerById(id)?.name;
 };
 
-const NOTES = {
-  created: timerNote,
-  extended: timerNote,
-  restored: timerNote,
-  edited: (detail) => detail,
-  archived: () => 'when its timer ended',
+const withTimer = (title, detail) => {
+  const [, id, sooner] = /(\w*)(, sooner)?$/.exec(detail);
+  const name = timerName(id);
+  if (!name) return `${title} (${detail})`;
+  return sooner ? `Shortened to ${name}` : `${title} for ${name}`;
+};
+
+const WITH_DETAIL = {
+  created: withTimer,
+  extended: withTimer,
+  restored: withTimer,
+  edited: (title, detail) => `${title} ${detail}`,
+  archived: (title) => `${title} when its timer ended`,
 };
 
 export const describeEvent = ({ type, detail }) => {
   const { title } = EVENT_TYPES[type];
-  const note = NOTES[type];
-  return detail && note ? `${title} ${note(detail)}` : title;
+  return (detail && WITH_DETAIL[type]?.(title, detail)) || title;
+};
+
+/** What it takes to make room for one more active contact, at or over the cap. */
+export const describeCap = (contacts) => {
+  const count = activeContacts(contacts).length;
+  const over = count - FREE_ACTIVE_CONTACTS;
+  return over > 0
+    ? `${REFUSAL_MESSAGES.cap}, and you have ${count}. Archive ${over + 1} to make room`
+    : `${REFUSAL_MESSAGES.cap}. Archive one to make room`;
 };
 
 const PERIOD_UNITS = { D: 'day', W: 'week', M: 'month', Y: 'year' };

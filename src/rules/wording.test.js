@@ -1,11 +1,17 @@
-import { contactRecord, DAY } from '../../testing/records';
-import { describeEvent, describePeriod, describeStatus } from './wording';
+import { contactRecord, contactRecords, DAY } from '../../testing/records';
+import {
+  describeCap,
+  describeEvent,
+  describePeriod,
+  describeStatus,
+} from './wording';
 
 test.each([
   ['created', 'created 1h', 'Created for 1 hour'],
   ['extended', 'extended 1d', 'Extended for 1 day'],
   ['extended', 'extended 45d', 'Extended for 45 days'],
   ['restored', 'restored 1m', 'Restored for 1 month'],
+  ['extended', 'extended 1h, sooner', 'Shortened to 1 hour'],
   ['restored', null, 'Restored'],
   ['extended', 'by x2d', 'Extended (by x2d)'],
   ['extended', 'by 2dx', 'Extended (by 2dx)'],
@@ -15,6 +21,18 @@ test.each([
   ['saved_to_phone', null, 'Saved to phone'],
 ])('%s with %j reads %s', (type, detail, text) =>
   expect(describeEvent({ type, detail })).toBe(text),
+);
+
+test.each([
+  [25, 'at a time. Archive one to make room'],
+  [26, 'at a time, and you have 26. Archive 2 to make room'],
+])('with %i active, the cap says what makes room', (count, end) =>
+  expect(
+    describeCap([
+      ...contactRecords(count),
+      contactRecord('Old', { left: -DAY }),
+    ]),
+  ).toBe(`You can have 25 active contacts ${end}`),
 );
 
 test.each([

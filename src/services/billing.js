@@ -2,7 +2,9 @@
 // what StoreKit and Google Play say. A call rejects if the store cannot be
 // reached, and with a Refusal if the store refuses a purchase.
 import { NativeEventEmitter } from 'react-native';
+import { STORE_DEADLINE_MS } from '../config/waits';
 import { Refusal } from '../rules/Refusal';
+import { withDeadline } from './deadlines';
 
 const statusOf = (active, outcome) => ({
   active,
@@ -34,6 +36,9 @@ export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
     return statusOf(paid.length > 0, waiting ? 'pending' : undefined);
   };
 
+  // The store's dialogs wait for the owner. Only the check after one is timed.
+  const statusInTime = () => withDeadline(getStatus(), STORE_DEADLINE_MS);
+
   return {
     onSale: true,
     getStatus,
@@ -44,8 +49,6 @@ export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
       privacyUrl,
     }),
 
-    // These two wait for the owner, and have no deadline. Through `this`, the
-    // check that follows has the one that createApp gives to getStatus.
     async purchase() {
       const answer = await native.purchase(productId).catch((error) => {
         throw error.code === 'unreachable'
@@ -53,7 +56,7 @@ export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
           : new Refusal('purchase-refused');
       });
       if (answer === 'cancelled') return statusOf(false, 'cancelled');
-      const status = await this.getStatus().catch(() => statusOf(false));
+      const status = await statusInTime().catch(() => statusOf(false));
       if (answer === 'pending') return { ...status, outcome: 'pending' };
       return status.active || status.outcome
         ? status
@@ -63,7 +66,7 @@ export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
     async restore() {
       return (await native.sync()) === 'cancelled'
         ? statusOf(false, 'cancelled')
-        : this.getStatus();
+        : statusInTime();
     },
 
     onChange(listener) {

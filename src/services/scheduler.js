@@ -12,11 +12,18 @@ import notifee, {
 import { REMINDER_ACTIONS } from '../rules/notificationPlan';
 import { runPeriodically } from './backgroundTask';
 
-const CHANNEL = {
+// Android fixes a channel's sound for good, so reminders keep their released id.
+const REMINDERS = {
   id: 'expiry',
-  name: 'Reminders and expiry notices',
+  name: 'Reminders',
   importance: AndroidImportance.DEFAULT,
   sound: 'default',
+};
+const EXPIRY_NOTICES = {
+  id: 'expiry-notices',
+  name: 'Expiry notices',
+  importance: AndroidImportance.LOW,
+  vibration: false,
 };
 const REMINDER_CATEGORY = 'reminder';
 
@@ -28,7 +35,8 @@ const fromText = (text = '') =>
   Platform.OS === 'android' ? unescapeHtml(text) : text;
 
 const prepare = async () => {
-  await notifee.createChannel(CHANNEL);
+  await notifee.createChannel(REMINDERS);
+  await notifee.createChannel(EXPIRY_NOTICES);
   await notifee.setNotificationCategories([
     {
       id: REMINDER_CATEGORY,
@@ -79,7 +87,7 @@ const permissionStatus = async () => {
   }
   const blocked =
     authorizationStatus === AuthorizationStatus.DENIED ||
-    (await notifee.isChannelBlocked(CHANNEL.id));
+    (await notifee.isChannelBlocked(REMINDERS.id));
   return blocked ? 'denied' : 'granted';
 };
 
@@ -87,7 +95,7 @@ export const createScheduler = () => {
   let prepared;
 
   return {
-    async schedule(id, fireAt, { title, body }, actions) {
+    async schedule(id, fireAt, { title, body, silent }, actions) {
       // No promise is kept, since one that hangs would hold up every later call.
       if (!prepared) await prepare();
       prepared = true;
@@ -98,7 +106,7 @@ export const createScheduler = () => {
           body: asText(body),
           data: { setAt: String(Date.now()) },
           android: {
-            channelId: CHANNEL.id,
+            channelId: (silent ? EXPIRY_NOTICES : REMINDERS).id,
             smallIcon: 'ic_notification',
             pressAction: opensApp('default'),
             actions: actions.map((action) => ({
@@ -107,7 +115,7 @@ export const createScheduler = () => {
             })),
           },
           ios: {
-            sound: 'default',
+            ...(!silent && { sound: 'default' }),
             ...(actions.length > 0 && { categoryId: REMINDER_CATEGORY }),
           },
         },

@@ -27,8 +27,8 @@ const start = (os, answers) => {
     return {
       native,
       scheduler,
-      schedule: ({ id, fireAt, title, body, actions }) =>
-        scheduler.schedule(id, fireAt, { title, body }, actions),
+      schedule: ({ id, fireAt, actions, ...payload }) =>
+        scheduler.schedule(id, fireAt, payload, actions),
       emitWhileOpen: (event) => DeviceEventEmitter.emit(foreground, event),
       emitWhileClosed: (event) =>
         os === 'ios'
@@ -85,6 +85,30 @@ test('iOS gets plain text, and a category on reminders only', async () => {
   ]);
 });
 
+test('on Android an expiry notice has a silent channel of its own', async () => {
+  const { native, schedule } = start('android');
+  await schedule(reminder);
+  await schedule(expiry);
+  const [sounding, silent] = native.createTriggerNotification.mock.calls.map(
+    ([{ android }]) =>
+      native.createChannel.mock.calls
+        .flat()
+        .find(({ id }) => id === android.channelId),
+  );
+  expect(sounding).toMatchObject({ id: 'expiry', sound: 'default' });
+  expect(silent).toMatchObject({ id: 'expiry-notices', vibration: false });
+  expect(silent.sound).toBeUndefined();
+});
+
+test('on iOS only a reminder has a sound', async () => {
+  const { native, schedule } = start('ios');
+  await schedule(reminder);
+  await schedule(expiry);
+  expect(
+    native.createTriggerNotification.mock.calls.map(([{ ios }]) => ios.sound),
+  ).toStrictEqual(['default', undefined]);
+});
+
 test('a channel that failed is made at the next try', async () => {
   const { native, schedule } = start('android');
   native.createChannel.mockRejectedValueOnce(new Error('busy'));
@@ -99,14 +123,15 @@ test('so is one that never answered, and then no more', async () => {
   schedule(reminder);
   await schedule(reminder);
   await schedule(reminder);
-  expect(native.createChannel).toHaveBeenCalledTimes(2);
+  // The one that hangs, then both channels once.
+  expect(native.createChannel).toHaveBeenCalledTimes(3);
   expect(native.createTriggerNotification).toHaveBeenCalledTimes(2);
 });
 
-test('a blocked Android channel counts as denied', async () => {
+test('of the Android channels, only the reminders’ counts as denied', async () => {
   const { scheduler } = start('android', {
     getNotificationSettings: async () => ({ authorizationStatus: 1 }),
-    isChannelBlocked: async () => true,
+    isChannelBlocked: async (id) => id === 'expiry',
   });
   expect(await scheduler.permissionStatus()).toBe('denied');
 });

@@ -1,5 +1,6 @@
 // The address book, the dialer, the system's settings and Android's Back.
 import { Platform } from 'react-native';
+import { DAY, MINUTE } from '../records';
 import { installApp, user } from './phone';
 
 const isAndroid = Platform.OS === 'android';
@@ -47,13 +48,37 @@ test('Save to phone, refused, changes nothing and leads to system settings', asy
 test('a call and a message open their apps and are logged, unless nothing can call', async () => {
   const phone = await onDetail();
   await user.tap('detail-call');
+  await phone.open();
   await user.tap('detail-message');
+  await phone.open();
   expect(phone.links.opened).toEqual(['tel:+12025550143', 'sms:+12025550143']);
 
   phone.links.schemes = [];
   await user.tap('detail-call');
   await user.see('Calling not available on this device');
   await user.seeTimeline('Messaged', 'Called', 'Created');
+});
+
+test('back from a long call, it is counted, nothing has failed and the clock runs', async () => {
+  const phone = await onDetail();
+  const answer = phone.storage.holdWrites();
+  await user.tap('detail-call');
+  await user.wait(1000);
+  expect([phone.links.opened.length, phone.isActive()]).toEqual([1, false]);
+
+  // On Android the timer for this line is paused with all others.
+  await user.wait(10 * MINUTE);
+  expect(await user.countText(/^Storage is slow/)).toBe(isAndroid ? 0 : 1);
+  await phone.step(answer);
+  await phone.open();
+  await user.seeFact('Calls1');
+  await user.seeNo(/slow|Could not/);
+  await user.see('23h 50m left');
+
+  await user.tap('detail-call');
+  phone.wait(DAY);
+  await phone.open();
+  await user.seeTimeline('Archived when', 'Called', 'Called', 'Created');
 });
 
 test('times follow the 24-hour switch', async () => {

@@ -138,7 +138,7 @@ export const acceptance = {
     await user.startWith({ contacts: contactRecords(25) });
     await user.fillIn('Plumber', '5551234567', '1h');
     await user.tap('save-contact');
-    await user.see(/Free use allows 25 active contacts/);
+    await user.see(/You can have 25 active contacts at a time.*or go Premium/);
     await user.press('Not now');
     user.expect(await user.value('name-input')).toBe('Plumber');
     user.expect((await user.phone.stored()).contacts).toHaveLength(25);

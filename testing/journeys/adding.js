@@ -37,7 +37,7 @@ export const adding = {
   async 'an archived duplicate is offered for restoring'(user) {
     await user.startWith({ contacts: [contactRecord('Host', { left: -DAY })] });
     await user.fillIn('Someone', '555-0100', '1w', 'travel');
-    await user.see('This number is in the Archive as Host');
+    await user.see('In the Archive as Host');
     await user.press('Restore');
     await user.see('Someone restored for 1 week');
     await user.seeRows(/Someone.*Travel/);

@@ -7,6 +7,7 @@ import { mistakes } from './mistakes';
 import { pasting } from './pasting';
 import { reminders } from './reminders';
 import { searching } from './searching';
+import { waiting } from './waiting';
 
 export const JOURNEYS = Object.entries({
   acceptance,
@@ -17,6 +18,7 @@ export const JOURNEYS = Object.entries({
   pasting,
   searching,
   failing,
+  waiting,
 }).flatMap(([group, journeys]) =>
   Object.entries(journeys).map(([name, run]) => [`${group}: ${name}`, run]),
 );

@@ -23,7 +23,7 @@ export const managing = {
     await user.see('Calling not available on this device');
     await user.phone.set({ canCall: true, writes: false });
     await user.tap('detail-call');
-    await user.see('Could not save');
+    await user.see('Could not save, so the call was not counted');
     await user.seeFact('Calls0');
     user.expect(await user.phone.dialed()).toHaveLength(1);
   },
@@ -70,16 +70,29 @@ export const managing = {
     await user.see('Host saved to your phone');
   },
 
-  async 'a restore past the cap finishes after the purchase'(user) {
+  async 'a restore at the cap offers premium before any timer'(user) {
     await user.startWith({
       contacts: [...contactRecords(25), contactRecord('Host', { left: -DAY })],
     });
     await user.tap('tab-archive');
     await user.openRow('Host');
     await user.tap('detail-restore');
-    await user.tap('timer-1d');
+    await user.see('Upgrade to Premium');
+    await user.seeList('timer-1d');
     await user.tap('buy-premium');
+    await user.tap('timer-1d');
     await user.seeTimeline('Restored for 1 day');
+  },
+
+  async 'over the cap, the prompt says how many to archive'(user) {
+    await user.startWith({
+      contacts: [...contactRecords(26), contactRecord('Host', { left: -DAY })],
+    });
+    await user.tap('tab-archive');
+    await user.press('Restore Host');
+    await user.see(/and you have 26. Archive 2 to make room/);
+    await user.press('Not now');
+    await user.seeRows('Host');
   },
 
   async 'premium extends by a custom number of days'(user) {
@@ -104,6 +117,19 @@ export const managing = {
     await user.see(/Could not reach the store/);
     await user.tap('tab-settings');
     await user.see('Premium is active');
+  },
+
+  async 'a contact saved before asks again, whatever was edited since'(user) {
+    await user.add('Mira', '2025550143');
+    await user.openRow('Mira');
+    await user.tap('detail-save-to-phone');
+    await user.press('Keep active');
+    await user.press('Edit');
+    await user.type('phone-input', '+1 202 555 0143');
+    await user.tap('save-contact');
+    await user.tap('detail-save-to-phone');
+    await user.see('Save Mira again?');
+    user.expect(await user.phone.addressBook()).toHaveLength(1);
   },
 
   async 'Restore purchases says when there is none'(user) {

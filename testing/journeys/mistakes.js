@@ -54,7 +54,7 @@ export const mistakes = {
     await user.see(/Archive Ann here too\?$/);
     await user.phone.tap(bob);
     await user.seeList('confirm');
-    await user.see(/^Bob expires soon/);
+    await user.see(/^Bob expires on /);
   },
 
   async 'a reminder cancels an open question'(user) {
@@ -63,7 +63,7 @@ export const mistakes = {
     await user.press('Delete');
     await user.see('Delete Ann?');
     await user.phone.tap(bob);
-    await user.see(/^Bob expires soon/);
+    await user.see(/^Bob expires on /);
     await user.seeList('confirm');
     await seeStatuses(user, 'active', 'active');
   },
@@ -73,7 +73,7 @@ export const mistakes = {
     await user.tap('add-contact');
     await user.see('New contact');
     await user.phone.tap(ann);
-    await user.see(/^Ann expires soon/);
+    await user.see(/^Ann expires on /);
     await user.seeList('save-contact');
   },
 
@@ -122,6 +122,33 @@ export const mistakes = {
     await user.tap('detail-extend');
     await user.tap('timer-1h');
     await user.see('Ann shortened to 1 hour');
+    await user.seeTimeline('Shortened to 1 hour');
+  },
+
+  async 'a reminder that waited for a form still comes after Open existing'(
+    user,
+  ) {
+    const [, bob] = await withAnnAndBob(user);
+    await user.fillIn('Pat', '5550101');
+    await user.phone.tap(bob);
+    await user.press('Open existing');
+    await user.see(/^Bob expires on /);
+    await user.back();
+    await user.see('Ann');
+    await user.seeFact('Calls0');
+  },
+
+  async 'an Undo that fails can be tried again'(user) {
+    await withAnnAndBob(user);
+    await user.openRow('Ann');
+    await user.press('Archive now');
+    await user.see('Ann archived');
+    await user.phone.set({ writes: false });
+    await user.tap('undo');
+    await user.see('Could not save');
+    await user.phone.set({ writes: true });
+    await user.tap('undo');
+    await seeStatuses(user, 'active', 'active');
   },
 
   async 'an edit is not lost unasked'(user) {

@@ -32,12 +32,21 @@ export const reminders = {
     await user.seeRows('Host');
   },
 
-  async 'Let it go changes nothing'(user) {
+  async 'the banner has the date and the only Extend, and Let it go changes nothing'(
+    user,
+  ) {
     const { reminder } = await addAndRemind(user);
     const before = await user.phone.stored();
     await user.phone.tap(reminder.id);
+    await user.see(/^Host expires on \w{3}, \w{3} \d+.*Keep this contact\?$/);
+    const eachOnce = async () => {
+      await user.seeList('detail-extend', 'Extend');
+      await user.seeList('detail-save-to-phone', 'Save to phone');
+    };
+    await eachOnce();
     await user.press('Let it go');
     await user.seeNo('Let it go');
+    await eachOnce();
     user.expect(await user.phone.stored()).toEqual(before);
   },
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { settle } from '../settle';
+import { passTime, settle } from '../settle';
 import { summarize } from './invariants';
 import { OWNER_STEPS } from './ownerSteps';
 import { createUnreliablePhone } from './unreliablePhone';
@@ -16,22 +16,24 @@ export const createGame = (seen) => {
     seen,
     serial: 0,
     model: {},
-    // The models of changes that were cut off, which storage may hold instead.
-    unsure: [],
+    // The changes that have been asked for and not answered, as their `apply`.
+    unanswered: new Set(),
     // The numbers of contacts lost to corruption, which side keys may hold.
     setAside: new Set(),
     damaged: false,
     paid: false,
+    lapses: 0,
     everScheduled: new Set(),
 
     now: () => START + game.serial + phone.world.getState().clockOffset,
 
-    /** The model that `stored` agrees with. */
+    /** Storage holds what was confirmed, and at most one unanswered change. */
     modelOf(stored) {
       const summary = summarize(stored);
-      const found = [game.model, ...game.unsure].find(
-        (model) => JSON.stringify(model) === summary,
-      );
+      const found = [
+        game.model,
+        ...[...game.unanswered].map((apply) => apply(game.model)),
+      ].find((model) => JSON.stringify(model) === summary);
       assert.ok(found, 'storage differs from what was confirmed');
       return found;
     },
@@ -43,12 +45,13 @@ export const createGame = (seen) => {
       game.run = launch();
       game.stored = await game.run.phone.stored();
       game.model = game.modelOf(game.stored);
-      game.unsure = [];
+      game.unanswered.clear();
     },
 
     async restart() {
       await game.relaunch();
-      await game.run.app.wake();
+      game.run.app.wake();
+      await passTime();
     },
 
     prepare(step) {
@@ -67,12 +70,18 @@ export const createGame = (seen) => {
       );
     },
 
+    /** Starts an owner's step. Its answer may come many steps later, or never. */
     async own(step) {
       const { act, apply } = game.prepare(step);
-      const done = await act();
-      if (done) game.model = apply(game.model);
-      if (done && step.type === 'deleteAll') game.setAside.clear();
-      seen.add(`${step.type} ${done ? 'done' : 'refused'}`);
+      const { serial, unanswered } = game;
+      unanswered.add(apply);
+      const result = await act();
+      unanswered.delete(apply);
+      if (result) game.model = apply(game.model, result);
+      if (result && step.type === 'deleteAll') game.setAside.clear();
+      const outcome = result ? 'done' : 'refused';
+      seen.add(`${step.type} ${outcome}`);
+      if (serial < game.serial) seen.add(`${outcome} late`);
     },
   };
   game.run = launch();

@@ -18,7 +18,7 @@ export const HARMS = {
     ),
   brokenTwin: (values, contact) =>
     rewrite(values, 'contacts', (contacts) => [
-      { ...contact, id: 'twin', expiresAt: null },
+      { ...contact, id: undefined, expiresAt: null },
       ...contacts,
     ]),
   brokenEvent: (values, { id }) =>

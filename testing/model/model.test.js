@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { TIMERS } from '../../src/config/timers';
-import { holdTimers, settle } from '../settle';
+import { holdTimers, passTime, settle } from '../settle';
 import { createGame } from './game';
 import { HARMS } from './harms';
 import {
@@ -21,10 +21,9 @@ const activeIds = ({ contacts }) =>
   contacts.filter(({ status }) => status === 'active').map(({ id }) => id);
 
 const checkData = (game) => {
-  const { stored, model, writes } = game;
+  const { stored, model } = game;
   const { data } = game.run.app.state.getState();
-  if (writes.acknowledged) game.unsure = [];
-  game.modelOf(stored);
+  const inStorage = game.modelOf(stored);
   if (data) {
     assert.equal(
       summarize(data),
@@ -38,12 +37,10 @@ const checkData = (game) => {
     assert.ok(!game.paid || premiumActive, 'a purchase is lost');
     checkTimelines(copy);
   }
-  if (writes.tidy) {
-    checkGone(
-      game.storage.values,
-      (phone) => phone in model || game.setAside.has(phone),
-    );
-  }
+  checkGone(
+    game.storage.values,
+    (phone) => phone in inStorage || game.setAside.has(phone),
+  );
 };
 
 const checkCap = ({ stored, seen }, before) => {
@@ -56,13 +53,19 @@ const checkCap = ({ stored, seen }, before) => {
 };
 
 const checkNotifications = (game, mustMatch) => {
-  const { data, now: sweptAt, schedulerSilent } = game.run.app.state.getState();
+  const {
+    data,
+    now: sweptAt,
+    schedulerFailing,
+  } = game.run.app.state.getState();
   const { scheduler: works, tray } = game.world.getState();
   const pending = game.run.phone.pending();
   const now = game.now();
   // Each step takes a millisecond, and a jump at least a minute.
   const passRan = Math.abs(now - sweptAt) <= (mustMatch ? STEPS_PER_RUN : 0);
-  if (data && passRan && works && !schedulerSilent) {
+  // Behind a slow write, a tap starts no pass, but the clock still does.
+  const passWaits = game.run.waitsForStorage() && !mustMatch;
+  if (data && passRan && !passWaits && works && !schedulerFailing) {
     checkPending(data, pending, now);
     checkTray(data, tray, now);
   }
@@ -76,7 +79,8 @@ const play = async ({ guests, steps }, seen) => {
   setTimeZone('UTC');
   jest.clearAllTimers();
   const game = createGame(seen);
-  await WORLD_STEPS.premium(game, { paid: guests > 25 });
+  WORLD_STEPS.premium(game, { paid: guests > 25 });
+  await settle();
   for (; game.serial < guests; game.serial += 1) {
     await game.own({ type: 'add', timer: TIMERS[2 + (game.serial % 2)] });
   }
@@ -85,12 +89,12 @@ const play = async ({ guests, steps }, seen) => {
 
   for (const step of steps) {
     game.serial += 1;
-    // Until a write is acknowledged, storage may not be what the app went by.
-    const before = game.writes.acknowledged && game.stored;
+    // Behind a slow write, storage may not be what the app went by.
+    const before = !game.run.waitsForStorage() && game.stored;
     const mustMatch = await (step.type in WORLD_STEPS
       ? WORLD_STEPS[step.type](game, step)
-      : game.own(step));
-    await settle();
+      : void game.own(step));
+    await passTime();
     game.stored = await game.run.phone.stored();
     checkData(game);
     if (before) checkCap(game, before);
@@ -100,7 +104,7 @@ const play = async ({ guests, steps }, seen) => {
 
 holdTimers();
 
-test('nothing confirmed is lost, and notifications match the plan', async () => {
+test('nothing confirmed is lost, nothing refused lands, and notifications match', async () => {
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(scenario, (drawn) => play(drawn, seen)),
@@ -118,13 +122,18 @@ test('nothing confirmed is lost, and notifications match the plan', async () => 
     ...Object.keys(HARMS),
     'crash before write',
     'crash after write',
-    'read hung',
-    'scheduler silent',
+    'slow read',
+    'slow storage',
+    'slow addressBook',
+    'done late',
+    'refused late',
+    'scheduler failing',
     'late storage, then answer',
     'late storage, then silence',
     'late storage, then crash',
     'late scheduler, then answer',
     'late billing, then answer',
+    'late deviceContacts, then answer',
     'cap reached',
     'refill',
   ];

@@ -1,15 +1,24 @@
-// Each returns `act`, which does the step to the app and resolves to whether it
-// was confirmed, and `apply`, which does it to the model's contacts. The model
+// Each returns `act`, which does the step to the app and resolves to its result
+// if it was confirmed, and `apply`, which does it to the model's contacts.
+// The model
 // keys contacts by phone, which is unique here and never edited.
 import { timerById } from '../../src/config/timers';
 import { expiryFrom } from '../../src/rules/expiry';
 
-const confirmed = async (result) => !(await result).refused;
+const confirmed = async (action) => {
+  const result = await action;
+  if (result.refused || result.joined) return false;
+  return result.logging ? confirmed(result.logging) : result;
+};
 
-const amended = (model, { phone }, type, fields) => ({
-  ...model,
-  [phone]: { ...model[phone], ...fields, log: [...model[phone].log, type] },
-});
+/** A change to a contact that was deleted before its turn records nothing. */
+const updated = (model, { phone }, fieldsOf) =>
+  phone in model
+    ? { ...model, [phone]: { ...model[phone], ...fieldsOf(model[phone]) } }
+    : model;
+
+const amended = (model, contact, type, fields) =>
+  updated(model, contact, ({ log }) => ({ ...fields, log: [...log, type] }));
 
 const renewed = (model, contact, timer, now) =>
   amended(model, contact, 'renewed', {
@@ -29,17 +38,17 @@ const tap = ({ app, run, now, notification, contacts }, { action, twice }) => {
   const week = timerById('1w');
   return {
     async act() {
-      await Promise.all(
-        (twice ? [1, 2] : [1]).map(() => run.phone.tap(notification, action)),
-      );
-      const taken = app.takeTaps();
-      return action === 'extend' && taken.some(({ result }) => !result.refused);
+      (twice ? [1, 2] : [1]).forEach(() => run.phone.tap(notification, action));
+      const [taken] = app.takeTaps();
+      return action === 'extend' && taken && confirmed(taken.result);
     },
     apply(model) {
       if (!contact || action !== 'extend') return model;
+      const { byHand, expiry } = model[contact.phone] ?? {};
       const shortens =
         contact.status === 'active' &&
-        model[contact.phone].expiry > expiryFrom(now, week);
+        !byHand &&
+        expiry > expiryFrom(now, week);
       return shortens ? model : renewed(model, contact, week, now);
     },
   };
@@ -73,13 +82,14 @@ export const OWNER_STEPS = {
   }),
   archive: ({ app, contact, now }) => ({
     act: () => confirmed(app.archiveContact(contact.id)),
-    apply: (model) =>
-      contact.status === 'active' && model[contact.phone].expiry > now
-        ? {
-            ...model,
-            [contact.phone]: { ...model[contact.phone], byHand: true },
-          }
-        : model,
+    // Once the clock has gone back, the model cannot tell who has run out.
+    apply: (model, result) =>
+      updated(
+        model,
+        contact,
+        ({ expiry }) =>
+          expiry > now && result?.was.status !== 'archived' && { byHand: true },
+      ),
   }),
   undo: ({ app, contacts, contact: any, now }) => {
     const contact =
@@ -88,7 +98,7 @@ export const OWNER_STEPS = {
     return {
       act: () => confirmed(app.restoreAsBefore(contact.id)),
       apply: (model) => {
-        const { byHand, expiry } = model[contact.phone];
+        const { byHand, expiry } = model[contact.phone] ?? {};
         return byHand && expiry > now
           ? amended(model, contact, 'renewed', { byHand: false })
           : model;

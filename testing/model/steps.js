@@ -55,30 +55,29 @@ const hang = (services, inner, most) =>
     landsFirst: fc.boolean(),
   });
 
+const jump = step('jump', {
+  ms: fc.constantFrom(
+    MINUTE,
+    HOUR,
+    DAY,
+    3 * DAY,
+    4 * DAY,
+    8 * DAY,
+    -HOUR,
+    -5 * DAY,
+  ),
+  // Android may hold back what is due, and the app may be asleep.
+  deliver: fc.boolean(),
+  wake: mostly,
+});
+
 const anyStep = fc.oneof(
   often(30, ownerStep),
   // The background task runs at the same time.
   often(6, step('race', { inner: ownerStep, backgroundFirst: fc.boolean() })),
   // The process dies after this many calls and replies.
   often(6, step('crash', { inner: ownerStep, after: fc.nat(10) })),
-  often(
-    10,
-    step('jump', {
-      ms: fc.constantFrom(
-        MINUTE,
-        HOUR,
-        DAY,
-        3 * DAY,
-        4 * DAY,
-        8 * DAY,
-        -HOUR,
-        -5 * DAY,
-      ),
-      // Android may hold back what is due, and the app may be asleep.
-      deliver: fc.boolean(),
-      wake: mostly,
-    }),
-  ),
+  often(10, jump),
   often(
     8,
     step('flip', {
@@ -95,6 +94,7 @@ const anyStep = fc.oneof(
     }),
   ),
   often(4, step('restart')),
+  step('readAgain'),
   often(
     2,
     step('zone', {
@@ -106,12 +106,13 @@ const anyStep = fc.oneof(
   often(
     10,
     hang(
-      ['storage', 'storage', 'scheduler', 'scheduler', 'deviceContacts'],
+      ['storage', 'storage', 'scheduler', 'scheduler'],
       fc.oneof(often(15, ownerStep), deleteAll),
       [1, 2, 2, 3, 4],
     ),
   ),
   often(3, hang(['storage', 'scheduler', 'billing'], step('restart'), [1, 2])),
+  often(2, hang(['deviceContacts'], step('saveToPhone', { pick }), [])),
   often(2, hang(['billing'], step('wake'), [])),
   // A held call goes through, whatever has happened since.
   often(
@@ -154,6 +155,22 @@ const plot = fc.oneof(
     { type: 'premium', paid: true },
     lastAnswers,
   ]),
+  // Changes and the clock go on behind a slow write, which then works or fails.
+  fc
+    .tuple(
+      ownerStep,
+      fc.array(fc.oneof(often(4, ownerStep), jump), {
+        minLength: 2,
+        maxLength: 5,
+      }),
+      mostly,
+    )
+    .map(([first, behind, on]) => [
+      heldOnce('storage', 0, false, first),
+      ...behind,
+      { type: 'flip', name: 'writes', on },
+      lastAnswers,
+    ]),
   // The clock is wrong while the app sleeps, and then corrected.
   fc.constant([
     { type: 'jump', ms: 8 * DAY, deliver: true, wake: false },
@@ -167,7 +184,7 @@ export const scenario = fc.record({
   // Near the cap of 25, and past the limit of 50 notifications.
   guests: fc.constantFrom(0, 3, 24, 25, 28),
   steps: fc
-    .array(fc.oneof(often(25, anyStep), plot), {
+    .array(fc.oneof(often(20, anyStep), often(2, plot)), {
       minLength: STEPS_PER_RUN,
       maxLength: STEPS_PER_RUN,
     })

@@ -1,4 +1,4 @@
-import { aroundTimedCalls } from '../../src/services/deadlines';
+import { aroundCalls } from '../../src/services/standIns/hangs';
 import { createTestPhone } from '../testPhone';
 
 const never = () => new Promise(() => {});
@@ -10,14 +10,12 @@ const never = () => new Promise(() => {});
 export const createUnreliablePhone = (now) => {
   const { world, storage, launch } = createTestPhone({ now });
   world.setState({ scheduler: true });
-  // `acknowledged`: the app has heard that its last write worked. `tidy`: and
-  // no overdue write has landed since.
-  const writes = { acknowledged: true, tidy: true };
 
   const launchUnreliably = () => {
     let life = Infinity;
     let hang;
     const held = [];
+    const unanswered = new Set();
 
     const orDie = () => ((life -= 1) < 0 ? never() : undefined);
 
@@ -30,46 +28,46 @@ export const createUnreliablePhone = (now) => {
       const early = hang.landsFirst && call();
       Promise.allSettled([early]);
       return new Promise((resolve) => {
-        held.push({
+        const entry = {
           service,
           land(answers) {
-            if (service === 'storage') writes.tidy = false;
             const answer = early || call();
             Promise.allSettled([answer]);
-            if (answers) resolve(answer);
+            if (!answers) return;
+            unanswered.delete(entry);
+            resolve(answer);
           },
-        });
+        };
+        held.push(entry);
+        unanswered.add(entry);
       });
     };
 
-    const unreliably = async (call, service, name) => {
+    const unreliably = async (call, service) => {
       const make = async () => {
         if (service === 'scheduler' && !world.getState().scheduler) {
           throw new Error('Scheduler failed');
         }
         return call();
       };
-      const noteWrite = (done) =>
-        name === 'setMany' &&
-        Object.assign(writes, { acknowledged: done, tidy: done });
       await orDie();
-      noteWrite(false);
       if (hangsNow(service)) return hold(service, make);
       const reply = await make();
       await orDie();
-      noteWrite(true);
       return reply;
     };
 
-    const run = launch((services) => aroundTimedCalls(services, unreliably));
+    const run = launch((services) => aroundCalls(services, unreliably));
     return {
       ...run,
       held,
+      waitsForStorage: () =>
+        [...unanswered].some(({ service }) => service === 'storage'),
       dieAfter: (calls) => (life = calls),
       /** Once `after` calls to `service` have passed, `count` are `held`. */
       hang: (plan) => (hang = { ...plan }),
     };
   };
 
-  return { world, storage, writes, launch: launchUnreliably };
+  return { world, storage, launch: launchUnreliably };
 };

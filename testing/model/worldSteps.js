@@ -7,47 +7,35 @@ import { HARMS } from './harms';
 import { OWNER_STEPS } from './ownerSteps';
 
 export const WORLD_STEPS = {
-  async race(game, { inner, backgroundFirst }) {
+  race(game, { inner, backgroundFirst }) {
     const both = [() => game.own(inner), game.run.scheduler.runBackgroundTask];
-    await Promise.all(
-      (backgroundFirst ? both.reverse() : both).map((start) => start()),
-    );
+    (backgroundFirst ? both.reverse() : both).forEach((start) => start());
   },
 
   async crash(game, { inner, after }) {
-    const { act, apply } = game.prepare(inner);
     game.run.dieAfter(after);
-    const done = await Promise.race([act(), settle()]);
-    const changed = apply(game.model);
-    if (done) game.model = changed;
-    // Cut off before it answered, the change is there whole or not at all.
-    if (done === undefined) game.unsure.push(changed);
+    game.own(inner);
+    await settle();
+    const { model } = game;
+    const cutOff = game.unanswered.size > 0;
     await game.restart();
-    if (done === undefined) {
-      game.seen.add(
-        `crash ${game.model === changed ? 'after' : 'before'} write`,
-      );
-    }
+    if (cutOff)
+      game.seen.add(`crash ${game.model === model ? 'before' : 'after'} write`);
   },
 
   async hang(game, { inner, ...plan }) {
     if (inner.type === 'restart') await game.relaunch();
     const { run } = game;
-    const { act, apply } =
-      inner.type in OWNER_STEPS
-        ? game.prepare(inner)
-        : { act: run.app.wake, apply: (same) => same };
     run.hang(plan);
-    const done = await passTime(act());
+    if (inner.type in OWNER_STEPS) game.own(inner);
+    else run.app.wake();
+    await passTime();
     run.hang();
-    // If the old data cannot be written back either, a restart may find the new.
-    const stuck = plan.count > 1 || !game.world.getState().writes;
-    if (done) game.model = apply(game.model);
-    else if (stuck) game.unsure.push(apply(game.model));
 
-    const { schedulerSilent, openFailure } = run.app.state.getState();
-    if (schedulerSilent) game.seen.add('scheduler silent');
-    if (openFailure && game.world.getState().reads) game.seen.add('read hung');
+    const { schedulerFailing, data, slowCalls } = run.app.state.getState();
+    if (schedulerFailing) game.seen.add('scheduler failing');
+    for (const { part } of slowCalls)
+      game.seen.add(data ? `slow ${part}` : 'slow read');
   },
 
   async land(game, { pick, next }) {
@@ -57,10 +45,10 @@ export const WORLD_STEPS = {
     call.land(next === 'answer');
     game.seen.add(`late ${call.service}, then ${next}`);
     if (next === 'crash') await game.restart();
-    if (next !== 'answer') return false;
-    await settle();
-    return call.service === 'scheduler';
+    return next === 'answer' && call.service === 'scheduler';
   },
+
+  readAgain: ({ run }) => void run.app.readAgain(),
 
   async corrupt(game, { pick, harm }) {
     await game.relaunch();
@@ -87,30 +75,37 @@ export const WORLD_STEPS = {
     game.seen.add(harm);
   },
 
-  async jump({ world, run }, { ms, deliver, wake }) {
+  jump({ world, run }, { ms, deliver, wake }) {
     world.setState(({ clockOffset }) => ({ clockOffset: clockOffset + ms }));
     if (deliver) run.scheduler.deliverDue();
-    if (wake) await run.app.wake();
+    if (wake) run.app.wake();
+    return wake;
   },
 
   flip: ({ world }, { name, on }) => world.setState({ [name]: on }),
 
   restart: (game) => game.restart(),
 
-  async zone({ world, run }, { zone }) {
+  zone({ world, run }, { zone }) {
+    // A queued change would count its days in the new zone, and the model in the old.
+    if (run.waitsForStorage()) return;
     setTimeZone(zone);
     world.setState({ timeZone: zone });
-    await run.app.wake();
+    run.app.wake();
   },
 
-  async premium(game, { paid }) {
-    const { app } = game.run;
+  premium(game, { paid }) {
+    const { world, run, lapses } = game;
     if (paid) {
-      if ((await app.buyPremium()).active) game.paid = true;
+      run.app.buyPremium().then(({ active }) => {
+        // It may have lapsed while the write waited.
+        if (active && game.lapses === lapses) game.paid = true;
+      });
       return;
     }
     game.paid = false;
-    game.world.setState({ subscribed: false });
-    await app.wake();
+    game.lapses += 1;
+    world.setState({ subscribed: false });
+    run.app.wake();
   },
 };

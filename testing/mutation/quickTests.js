@@ -11,11 +11,9 @@ jest.mock('fast-check', () => {
 });
 
 const { FOLDER } = process.env;
-const ACTION_TESTS = ['actions', 'services/deadlines'];
-const prefixes = {
-  db: ['db', ...ACTION_TESTS],
-  actions: ACTION_TESTS,
-}[FOLDER] ?? [FOLDER];
+// The Store and the actions are tested through each other.
+const SHARED = ['db', 'actions'];
+const prefixes = SHARED.includes(FOLDER) ? SHARED : [FOLDER];
 
 const files = readdirSync('src', { recursive: true })
   .filter((file) => file.endsWith('.test.js'))

@@ -1,5 +1,14 @@
 import { Pressable } from 'react-native';
+import { useBusy } from '../../hooks/useBusy';
 import { useGuardedPress } from '../../hooks/useGuardedPress';
+import { BusyMark } from '../Notices/BusyMark';
+
+const UNLISTED = {
+  role: 'none',
+  'aria-hidden': true,
+  accessible: false,
+  tabIndex: -1,
+};
 
 const opacityOf = (pressed, disabled) => {
   if (disabled) return 0.45;
@@ -7,13 +16,37 @@ const opacityOf = (pressed, disabled) => {
 };
 
 /**
- * Anything that can be tapped: it has a role, shows that it is pressed, and
- * ignores the second half of a double tap, unless it `toggles`. A control that is
- * reused for another contact names its `subject`, and ignores a touch that
- * began on the one before.
+ * Anything that can be tapped. It has a role, shows that it is pressed, and
+ * ignores the second half of a double tap. While a promise from `onPress` is
+ * pending, it takes no other press, and soon shows that it is busy.
+ *
+ * - `toggles`: it may be tapped again at once.
+ * - `dials`: it ignores a slower second tap too, if another control got the first.
+ * - `contactId`: it ignores a touch that began while it showed another contact.
+ * - `justMoved`: it ignores touches, which were aimed at what was there before.
+ * - `unlisted`: screen readers and keyboards skip it.
  */
-export const Touchable = ({ style, onPress, subject, toggles, ...props }) => {
+export const Touchable = ({
+  style,
+  onPress,
+  toggles,
+  dials,
+  contactId,
+  justMoved,
+  unlisted,
+  children,
+  ...props
+}) => {
   const { disabled } = props;
+  const { run, busy } = useBusy();
+  const handlers = useGuardedPress({
+    onPress: () => run(onPress),
+    disabled,
+    toggles,
+    dials,
+    contactId,
+    justMoved,
+  });
   return (
     <Pressable
       role="button"
@@ -21,8 +54,13 @@ export const Touchable = ({ style, onPress, subject, toggles, ...props }) => {
         { opacity: opacityOf(pressed, disabled) },
         style,
       ]}
-      {...useGuardedPress({ onPress, disabled, subject, toggles })}
+      aria-busy={busy || undefined}
+      {...handlers}
+      {...(unlisted && UNLISTED)}
       {...props}
-    />
+    >
+      {children}
+      {busy && <BusyMark />}
+    </Pressable>
   );
 };

@@ -1,10 +1,14 @@
-import { TextInput } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { FIELD_CAPACITY } from '../../config/limits';
 import { Column } from '../Layout/Column';
 import { LiveRegion } from '../Notices/LiveRegion';
 import { Caption } from '../Texts/Caption';
 import { Text } from '../Texts/Text';
+import { GuardedInput } from './GuardedInput';
+
+const Below = styled.View`
+  padding-top: 2px;
+`;
 
 /**
  * An underlined input. In a sheet, pass the sheet's own `Input`. `children` take
@@ -15,15 +19,14 @@ export const Field = ({
   error,
   hint,
   hintTone = 'muted',
-  Input = TextInput,
   children,
   ...props
 }) => {
   const { colors, touch, textSizes } = useTheme();
   return (
-    <Column $gap={2}>
+    <Column $gap={0}>
       <Caption>{label}</Caption>
-      <Input
+      <GuardedInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         maxLength={FIELD_CAPACITY}
@@ -41,17 +44,20 @@ export const Field = ({
         {...props}
       />
       {/* Always there, so an error does not move the controls under a thumb. */}
-      {children ?? (
-        <LiveRegion text={error || hint}>
-          <Text
-            $size="caption"
-            $tone={error ? 'danger' : hintTone}
-            aria-hidden={!(error || hint)}
-          >
-            {error || hint || '\u00A0'}
-          </Text>
-        </LiveRegion>
-      )}
+      <Below>
+        {' '}
+        {children ?? (
+          <LiveRegion text={error || hint}>
+            <Text
+              $size="caption"
+              $tone={error ? 'danger' : hintTone}
+              aria-hidden={!(error || hint)}
+            >
+              {error || hint || '\u00A0'}
+            </Text>
+          </LiveRegion>
+        )}
+      </Below>
     </Column>
   );
 };

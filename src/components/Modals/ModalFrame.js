@@ -42,11 +42,8 @@ export const ModalFrame = ({ onLeave, children }) => {
     >
       <Touchable
         testID="backdrop"
-        role="none"
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        style={[styles.backdrop, leaving && styles.untouchable]}
+        unlisted
+        style={styles.backdrop}
         onPress={onLeave}
       >
         <Animated.View style={{ ...SHADE, opacity: leaving ? 0 : 0.6 }} />
@@ -59,5 +56,4 @@ export const ModalFrame = ({ onLeave, children }) => {
 const styles = StyleSheet.create({
   frame: { flex: 1, pointerEvents: 'box-none' },
   backdrop: { position: 'absolute', inset: 0, opacity: 1 },
-  untouchable: { pointerEvents: 'none' },
 });

@@ -1,19 +1,22 @@
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { useKeyboardGone } from '../../hooks/useKeyboardGone';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
-import { hideToast } from '../../providers/toasts';
+import { hideAllToasts } from '../../providers/toasts';
 import { IconButton } from '../Buttons/IconButton';
 import { Column } from '../Layout/Column';
 import { Row } from '../Layout/Row';
+import { BusyMark } from '../Notices/BusyMark';
+import { LiveRegion } from '../Notices/LiveRegion';
 import { ModalFrame } from './ModalFrame';
 import { ModalTitle } from './ModalTitle';
 import { SheetPanel } from './SheetPanel';
 
+const SAVING = 'Saving…';
+
 const TitleRow = styled(Row)`
-  padding: 12px 16px 6px;
-  background-color: ${({ theme }) => theme.colors.page};
+  padding: 8px 16px 4px;
 `;
 
 const Title = styled(ModalTitle)`
@@ -23,19 +26,29 @@ const Title = styled(ModalTitle)`
 
 const Body = styled(Column)`
   padding: 0px 16px 16px;
+  opacity: ${({ $dimmed }) => ($dimmed ? 0.4 : 1)};
 `;
 
 /**
  * `onLeave` decides in place of closing on Cancel, a tap outside or Android's
- * Back, and turns off swiping down.
+ * Back, and turns off swiping down. Its body is locked while it is `saving`,
+ * and says so once it is `busy`.
  */
-export const Sheet = ({ title, action, onLeave, endsInField, children }) => {
+export const Sheet = ({
+  title,
+  action,
+  onLeave,
+  saving,
+  busy,
+  endsInField,
+  children,
+}) => {
   const { close, leaving } = useOwnOverlay();
   const leave = () => leaving || (onLeave ?? close)();
   // The library hears only of a keyboard that rises after it has mounted.
   const ready = useKeyboardGone();
-  // An earlier toast would cover the last row.
-  useLayoutEffect(() => hideToast(), []);
+  // An earlier toast would take room from it.
+  useLayoutEffect(() => hideAllToasts(), []);
   return (
     <ModalFrame onLeave={leave}>
       {ready && (
@@ -43,15 +56,35 @@ export const Sheet = ({ title, action, onLeave, endsInField, children }) => {
           title={title}
           swipesAway={!onLeave}
           endsInField={endsInField}
-        >
-          <View>
+          header={
             <TitleRow $wrap $gap={4} $justify="flex-end">
               <Title numberOfLines={3}>{title}</Title>
-              <IconButton icon="close" label="Cancel" onPress={leave} />
+              <IconButton
+                icon="close"
+                label="Cancel"
+                size={44}
+                onPress={leave}
+              />
               {action}
             </TitleRow>
-          </View>
-          <Body $gap={12}>{children}</Body>
+          }
+        >
+          <Body
+            collapsable={false}
+            $gap={10}
+            $dimmed={busy}
+            inert={saving}
+            pointerEvents={saving ? 'none' : 'auto'}
+          >
+            {children}
+          </Body>
+          <LiveRegion
+            text={busy && SAVING}
+            pointerEvents="none"
+            style={StyleSheet.absoluteFill}
+          >
+            {busy && <BusyMark text={SAVING} />}
+          </LiveRegion>
         </SheetPanel>
       )}
     </ModalFrame>

@@ -1,19 +1,31 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
+import { useTopRoom } from '../../providers/toasts';
 
 const ANIMATION = { duration: 200 };
 const OPENS_WITHIN_MS = 1500;
 const LIFTED_AFTER_MS = 350;
 
-/** The part of a Sheet that slides. Its first child sticks to the top. */
-export const SheetPanel = ({ title, swipesAway, endsInField, children }) => {
+// The library takes its handle as a component, and would mount a new one afresh.
+const HeaderContext = createContext();
+const Header = () => useContext(HeaderContext);
+
+/** The part of a Sheet that slides. `header` stays put while the rest scrolls. */
+export const SheetPanel = ({
+  title,
+  header,
+  swipesAway,
+  endsInField,
+  children,
+}) => {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { close, leaving } = useOwnOverlay();
+  const topRoom = useTopRoom();
   const sheet = useRef();
   const scroll = useRef();
   const [opened, setOpened] = useState(false);
@@ -45,42 +57,46 @@ export const SheetPanel = ({ title, swipesAway, endsInField, children }) => {
   }, [endsInField]);
 
   return (
-    <BottomSheet
-      key={attempt}
-      ref={sheet}
-      onAnimate={() => setOpened(true)}
-      onChange={() => setOpened(true)}
-      onClose={() => close()}
-      animationConfigs={ANIMATION}
-      topInset={top}
-      enablePanDownToClose={swipesAway}
-      keyboardBlurBehavior="restore"
-      backgroundComponent={null}
-      handleComponent={null}
-      // Otherwise a screen reader treats the whole sheet as one slider.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      style={{
-        overflow: 'hidden',
-        borderTopLeftRadius: 16,
-        borderTopRightRadius: 16,
-        borderTopWidth: 1,
-        borderColor: colors.line,
-        backgroundColor: colors.page,
-      }}
-    >
-      <BottomSheetScrollView
-        ref={scroll}
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        keyboardShouldPersistTaps="always"
-        stickyHeaderIndices={[0]}
-        contentContainerStyle={{ paddingBottom: bottom }}
-      >
-        {children}
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
+      <HeaderContext.Provider value={header}>
+        <BottomSheet
+          key={attempt}
+          ref={sheet}
+          onAnimate={() => setOpened(true)}
+          onChange={() => setOpened(true)}
+          onClose={() => close()}
+          animationConfigs={ANIMATION}
+          topInset={top + topRoom}
+          enablePanDownToClose={swipesAway}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={null}
+          handleComponent={Header}
+          // Otherwise a screen reader treats the whole sheet as one slider.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          style={{
+            overflow: 'hidden',
+            borderTopLeftRadius: 16,
+            borderTopRightRadius: 16,
+            borderTopWidth: 1,
+            borderColor: colors.line,
+            backgroundColor: colors.page,
+          }}
+        >
+          <BottomSheetScrollView
+            ref={scroll}
+            keyboardShouldPersistTaps="always"
+            contentContainerStyle={{ paddingBottom: bottom }}
+          >
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </HeaderContext.Provider>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -8,7 +8,7 @@ import { Row } from '../Layout/Row';
 import { Text } from '../Texts/Text';
 
 const Surface = styled(Row)`
-  margin: 0px 10px 16px;
+  margin: 8px 10px;
   padding-right: 10px;
   border-radius: ${({ theme }) => theme.radius}px;
   background-color: ${({ theme, $failed }) =>
@@ -41,12 +41,12 @@ export const ToastCard = ({
         <Icon name={failed ? 'alert-circle' : 'check-circle'} tone="onToast" />
       )}
       <Column $fill $gap={0}>
-        {about && (
-          <Text $size="small" $tone="onToast">
+        {failed && about && (
+          <Text $size="small" $tone="onToast" numberOfLines={1}>
             {about}
           </Text>
         )}
-        <Text $bold $tone="onToast">
+        <Text $size={failed ? 'small' : 'body'} $bold $tone="onToast">
           {message}
         </Text>
       </Column>
@@ -56,7 +56,7 @@ export const ToastCard = ({
         testID="undo"
         kind="plain"
         icon="undo"
-        tone="toastAction"
+        tone={failed ? 'onToast' : 'toastAction'}
         label="Undo"
         onPress={undo}
       />

@@ -54,6 +54,8 @@ const ACTIVE_ROWS = [
   [EXTEND, SAVE],
   [EDIT, ARCHIVE, DELETE],
 ];
+// The reminder's banner has the two that are left out.
+const REMINDED_ROWS = [ACTIVE_ROWS[0], [], ACTIVE_ROWS[2]];
 const ARCHIVED_ROWS = [[RESTORE], [SAVE, DELETE]];
 const KIND_BY_ROW = ['filled', 'outlined', 'plain'];
 
@@ -62,19 +64,25 @@ const Wide = styled(Button)`
   min-width: ${({ kind }) => (kind === 'plain' ? 25 : 48)}%;
 `;
 
-export const DetailActions = ({ contact, commands }) => (
-  <Column>
-    {(isActive(contact) ? ACTIVE_ROWS : ARCHIVED_ROWS).map((actions, row) => (
-      <Row key={row} $wrap>
-        {actions.map(({ command, ...button }) => (
-          <Wide
-            key={command}
-            kind={KIND_BY_ROW[row]}
-            onPress={() => commands[command](contact)}
-            {...button}
-          />
-        ))}
-      </Row>
-    ))}
-  </Column>
-);
+export const DetailActions = ({ contact, commands, reminded }) => {
+  const activeRows = reminded ? REMINDED_ROWS : ACTIVE_ROWS;
+  return (
+    <Column>
+      {(isActive(contact) ? activeRows : ARCHIVED_ROWS).map(
+        (actions, row) =>
+          actions.length > 0 && (
+            <Row key={row} $wrap>
+              {actions.map(({ command, ...button }) => (
+                <Wide
+                  key={command}
+                  kind={KIND_BY_ROW[row]}
+                  onPress={() => commands[command](contact)}
+                  {...button}
+                />
+              ))}
+            </Row>
+          ),
+      )}
+    </Column>
+  );
+};

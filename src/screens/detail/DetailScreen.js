@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,10 +16,10 @@ import { ReminderBanner } from './ReminderBanner';
 import { TimelineEntry } from './TimelineEntry';
 
 export const DetailScreen = ({ route, navigation }) => {
-  // `remindedOf` is the expiry that a tapped reminder spoke of, and `visit`
+  // `remindedOf` is the expiry that a tapped reminder spoke of, and `tapNumber`
   // tells that tap from any other.
-  const { contactId, remindedOf, visit } = route.params;
-  const commands = useContactCommands(navigation);
+  const { contactId, remindedOf, tapNumber } = route.params;
+  const commands = useContactCommands();
   const events = useAppState(({ data }) => data.events);
   const now = useAppState((state) => state.now);
   const { bottom } = useSafeAreaInsets();
@@ -33,19 +34,20 @@ export const DetailScreen = ({ route, navigation }) => {
     [events, contactId],
   );
 
+  const focused = useIsFocused();
   useEffect(() => {
-    if (!contact) navigation.goBack();
-  }, [contact, navigation]);
+    if (!contact && focused) navigation.goBack();
+  }, [contact, focused, navigation]);
   if (!contact) return null;
 
   const reminded =
-    visit !== dismissed &&
+    tapNumber !== dismissed &&
     isActive(contact) &&
     remindedOf === expiryOf(contact);
   return (
     <FlatList
       // Another contact or notification starts at the top, with new buttons.
-      key={`${contactId} ${visit}`}
+      key={`${contactId} ${tapNumber}`}
       testID="contact-detail"
       data={timeline}
       renderItem={({ item }) => <TimelineEntry event={item} />}
@@ -57,11 +59,15 @@ export const DetailScreen = ({ route, navigation }) => {
             <ReminderBanner
               contact={contact}
               commands={commands}
-              onDismiss={() => setDismissed(visit)}
+              onDismiss={() => setDismissed(tapNumber)}
             />
           )}
           <Identity contact={contact} now={now} />
-          <DetailActions contact={contact} commands={commands} />
+          <DetailActions
+            contact={contact}
+            commands={commands}
+            reminded={reminded}
+          />
           <Facts contact={contact} inAddressBook={inAddressBook} />
           <Caption role="heading">Activity</Caption>
         </Column>

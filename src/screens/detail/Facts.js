@@ -12,7 +12,7 @@ const Fact = styled(Row)`
 
 const factsOf = (contact, inAddressBook, dates) => {
   const expiry = dates.moment(contact.expiresAt);
-  const pastTense = ranOut(contact) ? 'Expired' : 'Was to expire';
+  const pastTense = ranOut(contact) ? 'Expired' : 'Would have expired';
   return [
     [isActive(contact) ? 'Expires' : pastTense, expiry],
     ['Created', dates.moment(contact.createdAt)],

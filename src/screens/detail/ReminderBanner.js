@@ -1,18 +1,21 @@
 import { Button } from '../../components/Buttons/Button';
 import { Banner } from '../../components/Notices/Banner';
+import { useDates } from '../../hooks/useDates';
 
 export const ReminderBanner = ({ contact, commands, onDismiss }) => (
   <Banner
     testID="reminder-banner"
     icon="bell-ring-outline"
-    text={`${contact.name} expires soon. Keep this contact?`}
+    text={`${contact.name} expires on ${useDates().moment(contact.expiresAt)}. Keep this contact?`}
   >
     <Button
+      testID="detail-extend"
       label="Extend"
       tone="warning"
       onPress={() => commands.renew(contact)}
     />
     <Button
+      testID="detail-save-to-phone"
       label="Save to phone"
       tone="warning"
       kind="outlined"

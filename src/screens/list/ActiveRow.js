@@ -1,7 +1,6 @@
 import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { IconButton } from '../../components/Buttons/IconButton';
 import { ContactCard } from '../../components/Cards/ContactCard';
-import { closeOpenRow, noteRowClosed, noteRowOpening } from './openRow';
 import { ROW_ACTIONS, SwipeActions } from './SwipeActions';
 import { SwipeFrame } from './SwipeFrame';
 
@@ -10,39 +9,47 @@ const ACCESSIBILITY_ACTIONS = ROW_ACTIONS.map(({ name, label }) => ({
   label,
 }));
 
-export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
+export const ActiveRow = memo(function ActiveRow({
+  commands,
+  openRow,
+  justMoved,
+  ...card
+}) {
   const { contact } = card;
   const swipeable = useRef();
   const [swiped, setSwiped] = useState(false);
   const onOpening = useCallback(() => {
     setSwiped(true);
-    noteRowOpening(swipeable);
-  }, []);
+    openRow.noteOpening(swipeable);
+  }, [openRow]);
   const onClosed = useCallback(() => {
     setSwiped(false);
-    noteRowClosed(swipeable);
-  }, []);
+    openRow.noteClosed(swipeable);
+  }, [openRow]);
 
   // A row that goes, or is reused for another contact, is no longer open.
   useLayoutEffect(() => {
     if (!swiped) return undefined;
     const frame = swipeable.current;
     return () => {
+      // The first is instant; only the second turns tap-to-close off.
       frame.reset();
+      frame.close();
       onClosed();
     };
   }, [swiped, contact.id, onClosed]);
 
-  const runAction = (name) => {
-    swipeable.current.close();
-    commands[name](contact);
+  // The row stays open meanwhile, so that its button can show that it is busy.
+  const runAction = async (name) => {
+    await commands[name](contact);
+    swipeable.current?.close();
   };
 
   // Letting go of a swipe also presses whatever is under the finger.
   const press = (command) => () => {
-    if (swiped) return;
-    closeOpenRow();
-    command(contact);
+    if (swiped) return undefined;
+    openRow.close();
+    return command(contact);
   };
 
   return (
@@ -51,12 +58,16 @@ export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
       onOpening={onOpening}
       onClosed={onClosed}
       actions={
-        <SwipeActions contact={swiped && contact} onAction={runAction} />
+        <SwipeActions
+          contact={swiped && contact}
+          justMoved={justMoved}
+          onAction={runAction}
+        />
       }
     >
       <ContactCard
         {...card}
-        subject={contact.id}
+        contactId={contact.id}
         onPress={press(commands.show)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -67,8 +78,10 @@ export const ActiveRow = memo(function ActiveRow({ commands, ...card }) {
           icon="phone"
           label={`Call ${contact.name}`}
           tone="success"
+          dials
           ground="page"
-          subject={contact.id}
+          contactId={contact.id}
+          justMoved={justMoved}
           onPress={press(commands.call)}
         />
       </ContactCard>

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
+import { useStore as useSelected } from 'zustand';
 import { IconButton } from '../../components/Buttons/IconButton';
-import { useAnyRowOpen } from './openRow';
 
 const SIZE = 60;
 const MARGIN = 16;
@@ -16,8 +16,8 @@ const Floating = styled(IconButton)`
 `;
 
 /** Steps aside for a swiped row, whose actions it could cover. */
-export const AddButton = ({ onPress }) =>
-  !useAnyRowOpen() && (
+export const AddButton = ({ openRow, onPress }) =>
+  useSelected(openRow.state, ({ row }) => !row) && (
     <Floating
       testID="add-contact"
       icon="plus"

@@ -2,19 +2,24 @@ import { memo } from 'react';
 import { IconButton } from '../../components/Buttons/IconButton';
 import { ContactCard } from '../../components/Cards/ContactCard';
 
-export const ArchivedRow = memo(function ArchivedRow({ commands, ...card }) {
+export const ArchivedRow = memo(function ArchivedRow({
+  commands,
+  justMoved,
+  ...card
+}) {
   const { contact } = card;
   return (
     <ContactCard
       {...card}
-      subject={contact.id}
+      contactId={contact.id}
       onPress={() => commands.show(contact)}
     >
       <IconButton
         icon="restore"
         label={`Restore ${contact.name}`}
         ground="card"
-        subject={contact.id}
+        contactId={contact.id}
+        justMoved={justMoved}
         onPress={() => commands.renew(contact)}
       />
     </ContactCard>

@@ -1,9 +1,9 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { SCREENFUL } from '../../rules/search/search';
 import { ADD_BUTTON_REACH } from './AddButton';
-import { closeOpenRow } from './openRow';
 import { createRowLayout } from './rowLayout';
+import { createRowKeys } from './rows';
 import { useReveal } from './useReveal';
 
 // With room for headings.
@@ -28,15 +28,18 @@ const Cell = memo(
 
 export const ContactList = ({
   search,
+  openRow,
   renderRow,
   onRevealed,
   header,
   footer,
   whenEmpty,
 }) => {
-  const { rows, justFiltered, showAll } = search;
+  const { rows, filterKey, justFiltered, showAll } = search;
   const list = useRef();
   const [layout] = useState(createRowLayout);
+  // While a filter changes, the focus is in the search box or on a chip.
+  const keyOf = useMemo(createRowKeys, [filterKey]);
   const scrolling = useReveal(list, layout, search, onRevealed);
 
   return (
@@ -44,6 +47,7 @@ export const ContactList = ({
       ref={list}
       testID="contact-list"
       data={rows}
+      keyExtractor={keyOf}
       getItemLayout={layout.of}
       // A new filter redraws what is in view at once, and the rest right after.
       renderItem={({ item, index }) => (
@@ -69,7 +73,7 @@ export const ContactList = ({
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => {
         Keyboard.dismiss();
-        closeOpenRow();
+        openRow.close();
         if (search.revealId) onRevealed();
       }}
       contentContainerStyle={styles.rows}

@@ -21,7 +21,12 @@ const Heading = styled(Caption)`
 `;
 
 /** A card or a heading, from a row of rows.js. */
-export const ListRow = ({ row: { contact, group, month }, tab, ...card }) => {
+export const ListRow = ({
+  row: { contact, group, month },
+  tab,
+  openRow,
+  ...rest
+}) => {
   const now = useAppState((state) => state.now);
   const dates = useDates();
   const { heading = TABS[tab].otherHeading, testID = 'contact-row' } =
@@ -34,13 +39,15 @@ export const ListRow = ({ row: { contact, group, month }, tab, ...card }) => {
       </Heading>
     );
   }
-  const Card = isActive(contact) ? ActiveRow : ArchivedRow;
-  return (
-    <Card
-      testID={testID}
-      contact={contact}
-      {...describeStatus(contact, now, dates)}
-      {...card}
-    />
+  const card = {
+    testID,
+    contact,
+    ...describeStatus(contact, now, dates),
+    ...rest,
+  };
+  return isActive(contact) ? (
+    <ActiveRow {...card} openRow={openRow} />
+  ) : (
+    <ArchivedRow {...card} />
   );
 };

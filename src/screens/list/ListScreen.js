@@ -1,7 +1,10 @@
 import { useHeaderHeight } from '@react-navigation/elements';
+import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useContactCommands } from '../../commands/useContactCommands';
 import { SearchBox } from '../../components/Inputs/SearchBox';
+import { useSettled } from '../../hooks/useSettled';
+import { useAppState } from '../../providers/AppProvider';
 import { NO_FILTER, useFilters } from '../../providers/FilterProvider';
 import { AddButton } from './AddButton';
 import { AddFromQuery } from './AddFromQuery';
@@ -10,7 +13,8 @@ import { DamageNotice } from './DamageNotice';
 import { EmptyList } from './EmptyList';
 import { FilterChips } from './FilterChips';
 import { ListRow } from './ListRow';
-import { RemindersOff } from './RemindersOff';
+import { createOpenRow } from './openRow';
+import { ReminderWarning, useReminderWarning } from './ReminderWarning';
 import { ResultLine } from './ResultLine';
 import { TABS } from './tabs';
 import { useListSearch } from './useListSearch';
@@ -19,9 +23,14 @@ import { useListSearch } from './useListSearch';
 export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const { other } = TABS[tab];
   const isHome = tab === 'Active';
-  const commands = useContactCommands(navigation);
+  const commands = useContactCommands();
   const filters = useFilters();
   const search = useListSearch(tab);
+  const [openRow] = useState(createOpenRow);
+  const warning = useReminderWarning();
+  // These move the cards without the owner's doing.
+  const reorders = useAppState((state) => state.reorders);
+  const [steady] = useSettled(`${reorders} ${Boolean(warning)}`);
   const { query, chip, words, rows, counts, totals } = search;
   const onlyOthersShown =
     words.length > 0 && counts[chip] === 0 && rows.length > 0;
@@ -38,7 +47,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
       keyboardVerticalOffset={useHeaderHeight()}
       style={styles.screen}
     >
-      {isHome && <RemindersOff />}
+      {isHome && <ReminderWarning warning={warning} />}
       {search.anyContacts && (
         <>
           <SearchBox
@@ -57,8 +66,16 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
       />
       <ContactList
         search={search}
+        openRow={openRow}
         renderRow={(row) => (
-          <ListRow row={row} tab={tab} words={words} commands={commands} />
+          <ListRow
+            row={row}
+            tab={tab}
+            words={words}
+            commands={commands}
+            justMoved={!steady}
+            openRow={openRow}
+          />
         )}
         onRevealed={() => filters.noteRevealed(tab)}
         header={isHome && <DamageNotice />}
@@ -76,7 +93,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
           />
         }
       />
-      {isHome && <AddButton onPress={commands.add} />}
+      {isHome && <AddButton openRow={openRow} onPress={commands.add} />}
     </KeyboardAvoidingView>
   );
 };

@@ -20,9 +20,11 @@ const Tray = styled.View`
   width: ${ROW_ACTIONS.length * (ACTION_WIDTH + GAP)}px;
 `;
 
+// Call is at the right, as on the card. If Archive now were, a repeated tap
+// would call whoever moves up.
 const Actions = styled.View`
   flex: 1;
-  flex-direction: row;
+  flex-direction: row-reverse;
   gap: ${GAP}px;
 `;
 
@@ -36,7 +38,7 @@ const Action = styled(Touchable)`
 `;
 
 /** Empty without a `contact`. It repeats the name, which the swipe hides. */
-export const SwipeActions = ({ contact, onAction }) => (
+export const SwipeActions = ({ contact, justMoved, onAction }) => (
   <Tray>
     {contact && (
       <>
@@ -45,7 +47,12 @@ export const SwipeActions = ({ contact, onAction }) => (
         </Text>
         <Actions>
           {ROW_ACTIONS.map(({ name, label, icon, tone }) => (
-            <Action key={name} $tone={tone} onPress={() => onAction(name)}>
+            <Action
+              key={name}
+              $tone={tone}
+              justMoved={justMoved}
+              onPress={() => onAction(name)}
+            >
               <Icon name={icon} tone="page" />
               <Text
                 $size="caption"

@@ -1,18 +1,18 @@
-// The one row that is swiped open, as the ref of its Swipeable.
-import { createStore as createState, useStore as useSelected } from 'zustand';
+import { createStore as createState } from 'zustand';
 
-const state = createState(() => ({ row: undefined }));
-
-export const useAnyRowOpen = () =>
-  useSelected(state, ({ row }) => row !== undefined);
-
-export const closeOpenRow = () => state.getState().row?.current?.close();
-
-export const noteRowOpening = (row) => {
-  if (state.getState().row !== row) closeOpenRow();
-  state.setState({ row });
-};
-
-export const noteRowClosed = (row) => {
-  if (state.getState().row === row) state.setState({ row: undefined });
+/** A list's one row that is swiped open. `state.row` is the ref of its Swipeable. */
+export const createOpenRow = () => {
+  const state = createState(() => ({ row: undefined }));
+  const close = () => state.getState().row?.current?.close();
+  return {
+    state,
+    close,
+    noteOpening(row) {
+      if (state.getState().row !== row) close();
+      state.setState({ row });
+    },
+    noteClosed(row) {
+      if (state.getState().row === row) state.setState({ row: undefined });
+    },
+  };
 };

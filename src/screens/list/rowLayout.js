@@ -12,7 +12,7 @@ export const createRowLayout = () => {
   let known;
 
   const heightOf = (row) =>
-    measured.get(row.key) ??
+    measured.get(row.id) ??
     lowest[kindOf(row)] ??
     HEIGHT_BEFORE_ANY[kindOf(row)];
 
@@ -25,7 +25,7 @@ export const createRowLayout = () => {
       // A hidden tab measures as 0 in a browser.
       if (height === 0) return;
       if (height !== heightOf(row)) known = undefined;
-      measured.set(row.key, height);
+      measured.set(row.id, height);
       lowest[kindOf(row)] = Math.min(height, lowest[kindOf(row)] ?? height);
     },
 

@@ -1,33 +1,20 @@
-// Lays contacts out as a list's rows: { key, group, contact } for a card, and
-// { key, group } or { key, month } for a heading.
+// Lays contacts out as a list's rows: { id, group, contact } for a card, and
+// { id, group } or { id, month } for a heading.
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { archiveTimeOf } from '../../rules/lists';
 
-// A card's key is its place among the cards of its kind. A keystroke replaces
-// most of them, and refilling a card is cheaper than making one.
-const cardMaker = () => {
-  const made = { active: 0, archived: 0 };
-  return (contact, group) => ({
-    key: `${contact.status} ${made[contact.status]++}`,
-    group,
-    contact,
-  });
-};
+const card = (contact, group) => ({ id: contact.id, group, contact });
 
-export const plainRows = (contacts) => {
-  const card = cardMaker();
-  return contacts.map((contact) => card(contact));
-};
+export const plainRows = (contacts) => contacts.map((contact) => card(contact));
 
 /** `archived` is newest first. */
 export const rowsByMonth = (archived) => {
-  const card = cardMaker();
   const rows = [];
   let month = Infinity;
   for (const contact of archived) {
     if (archiveTimeOf(contact) < month) {
       month = startOfMonth(archiveTimeOf(contact)).getTime();
-      rows.push({ key: String(month), month });
+      rows.push({ id: String(month), month });
     }
     rows.push(card(contact));
   }
@@ -36,11 +23,25 @@ export const rowsByMonth = (archived) => {
 
 /** `groups` holds the contacts of each group, by its name. */
 export const groupedRows = (groups) => {
-  const card = cardMaker();
   const rows = [];
   for (const [group, contacts] of Object.entries(groups)) {
-    if (contacts.length > 0) rows.push({ key: group, group });
+    if (contacts.length > 0) rows.push({ id: group, group });
     contacts.forEach((contact) => rows.push(card(contact, group)));
   }
   return rows;
+};
+
+/**
+ * Gives each row its React key. A card keeps its key however the list changes,
+ * so focus and an open swipe stay with the person. Keys are counted out from
+ * zero, so a new set of them refills the cards, which is cheaper than mounting.
+ */
+export const createRowKeys = () => {
+  const places = { active: new Map(), archived: new Map() };
+  return ({ id, contact }) => {
+    if (!contact) return id;
+    const known = places[contact.status];
+    if (!known.has(id)) known.set(id, known.size);
+    return `${contact.status} ${known.get(id)}`;
+  };
 };

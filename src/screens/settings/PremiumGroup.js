@@ -19,7 +19,7 @@ const describePlan = ({ data, billingUnreachable }) => {
 export const PremiumGroup = () => {
   const { premiumOnSale } = useApp();
   const { upgrade } = useSettingsCommands();
-  const { restore, busy, unrecorded } = usePremium();
+  const { restore, unrecorded } = usePremium();
   const active = useAppState(({ data }) => data.settings.premiumActive);
   return (
     <Group title="Premium">
@@ -40,12 +40,7 @@ export const PremiumGroup = () => {
         <GroupRow icon="cart-outline" title="Buy Premium" onPress={upgrade} />
       )}
       {premiumOnSale && (
-        <GroupRow
-          icon="restore"
-          title="Restore purchases"
-          disabled={busy}
-          onPress={restore}
-        />
+        <GroupRow icon="restore" title="Restore purchases" onPress={restore} />
       )}
     </Group>
   );

@@ -15,7 +15,7 @@ export const RemindersGroup = () => {
   const { setReminders } = useSettingsCommands();
   const enabled = useAppState(({ data }) => data.settings.remindersEnabled);
   const permission = useAppState((state) => state.notificationPermission);
-  const silent = useAppState((state) => state.schedulerSilent);
+  const failing = useAppState((state) => state.schedulerFailing);
   return (
     <Group title="Notifications">
       <SwitchRow
@@ -26,12 +26,12 @@ export const RemindersGroup = () => {
         value={enabled}
         onChange={setReminders}
       />
-      {silent && (
+      {failing && permission !== 'denied' && (
         <GroupRow
           icon="alert-outline"
           tone="warning"
-          title="Notifications are not answering"
-          caption="Reminders may be out of date. The app keeps trying."
+          title="Reminders could not be set"
+          caption="Some may not come. The app keeps trying."
         />
       )}
       <GroupRow

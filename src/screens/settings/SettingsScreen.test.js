@@ -47,6 +47,6 @@ test('with nothing on sale, nothing offers premium', async () => {
   await user.startWith({ contacts: contactRecords(25) });
   await user.fillIn('Host', '5550100');
   await user.tap('save-contact');
-  await user.see('Premium is not on sale in this build.');
-  await user.seeNo(/Buy|Upgrade|go Premium/);
+  await user.see(/Archive one to make room\.$/);
+  await user.seeNo(/Buy|Upgrade|Premium/);
 });

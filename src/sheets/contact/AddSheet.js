@@ -1,75 +1,78 @@
-import { useEffect, useState } from 'react';
-import { useDiscard } from '../../components/Modals/useDiscard';
+import { useState } from 'react';
 import { Banner } from '../../components/Notices/Banner';
-import { FREE_ACTIVE_CONTACTS } from '../../config/limits';
 import { timerById } from '../../config/timers';
-import { useSheet } from '../../hooks/useSheet';
 import { useAppState } from '../../providers/AppProvider';
-import { useKeptDraft } from '../../providers/DraftProvider';
+import { useDrafts, useResumedDraft } from '../../providers/DraftProvider';
 import { isAtCap } from '../../rules/lifecycle';
+import { describeCap } from '../../rules/wording';
+import { useSheet } from '../useSheet';
 import { ContactForm } from './ContactForm';
 import { TimerControl } from './TimerControl';
 import { useContactForm } from './useContactForm';
 
-const AT_CAP = `You have the ${FREE_ACTIVE_CONTACTS} active contacts of free use. Close this to archive someone: what you type is kept.`;
+const FORM = 'add';
 
-/** Quick add. Answers with the id of a contact that the owner chose to open. */
-export const AddSheet = ({ draft, onSave, onRestore }) => {
-  const kept = useKeptDraft();
+/** What keeps the owner from saving, if anything did when the sheet opened. */
+const useCapNotice = () => {
+  const notice = useAppState(
+    ({ data }) => isAtCap(data) && describeCap(data.contacts),
+  );
+  // Saving the last free contact must not raise the notice as the sheet leaves.
+  const [openedAtCap] = useState(Boolean(notice));
+  return openedAtCap && notice;
+};
+
+/**
+ * Quick add, starting with `prefill` or else with a kept draft. It answers with
+ * the id of a contact that the owner chose to open.
+ */
+export const AddSheet = ({ prefill, onSave, onRestore }) => {
+  const drafts = useDrafts();
+  const resumed = useResumedDraft(prefill ? undefined : FORM);
   const lastTimer = useAppState(({ data }) => data.settings.lastTimerChoice);
-  const blank = {
+  const start = {
     name: '',
     phone: '',
     labelId: null,
     timer: timerById(lastTimer),
+    ...prefill,
   };
-  const [resumed] = useState(!draft && kept.current);
-  const form = useContactForm(
-    resumed
-      ? { start: resumed, saved: blank }
-      : { start: { ...blank, ...draft, labelId: draft?.labelId ?? null } },
-  );
-  const { submit, close, leaving } = useSheet(form.changed);
-  const discard = useDiscard();
-  const { values, name, phone } = form;
-  const { labelId, timer } = values;
+  const form = useContactForm({ start, resumed });
+  const { values } = form;
+  const { name, labelId, timer } = form.entry;
 
-  // Saving the last free contact must not raise the notice as the sheet leaves.
-  const atCapNow = useAppState(({ data }) => isAtCap(data));
-  const [openedAtCap] = useState(atCapNow);
-  const atCap = openedAtCap && atCapNow;
+  const draft = { form: FORM, values };
+  const sheet = useSheet({ draft, changed: form.changed });
+  const capNotice = useCapNotice();
 
-  const keeps = atCap && (values.name !== '' || values.phone !== '');
-  useEffect(() => {
-    if (atCap && !leaving) kept.current = keeps ? values : undefined;
-  }, [atCap, leaving, keeps, kept, values]);
-  const forgetIf = (done) => {
-    if (done && (resumed || openedAtCap)) kept.current = undefined;
-    return done;
+  const leaveAtCap = () => {
+    if (values.name || values.phone) drafts.add(draft);
+    sheet.close();
   };
-  const finish = (task) => submit(() => task().then(forgetIf));
 
-  const restore = (twin) => {
+  const restore = (duplicate) => {
     // A name that cannot be applied shows its error; a blank one keeps the old.
     if (!name && values.name.trim() !== '') return;
-    finish(() =>
-      onRestore(twin, timer, {
-        ...(name && { name }),
-        ...(labelId && { labelId }),
-      }),
-    );
+    const edits = { ...(name && { name }), ...(labelId && { labelId }) };
+    sheet.submit(() => onRestore(duplicate, timer, edits));
   };
 
   return (
     <ContactForm
       title="New contact"
       form={form}
-      notice={atCap && <Banner icon="information-outline" text={AT_CAP} />}
-      onLeave={
-        form.changed && !atCap ? () => discard().then(forgetIf) : undefined
+      sheet={sheet}
+      notice={
+        capNotice && (
+          <Banner
+            icon="information-outline"
+            text={`${capNotice}. If you close this, what you type is kept.`}
+          />
+        )
       }
-      onSave={() => finish(() => onSave({ name, phone, labelId, timer }))}
-      onOpen={(id) => close(forgetIf(id))}
+      {...(capNotice && !sheet.saving && { onLeave: leaveAtCap })}
+      onSave={() => sheet.submit(() => onSave(form.entry))}
+      onOpen={sheet.close}
       onRestore={restore}
     >
       <TimerControl

@@ -6,7 +6,7 @@ import { Column } from '../../components/Layout/Column';
 import { NumberHints } from './NumberHints';
 
 /** Name and number. `on` holds what the hints' buttons and the Enter key do. */
-export const ContactFields = ({ form, advice, insist, on }) => {
+export const ContactFields = ({ form, readOnly, advice, mustChoose, on }) => {
   const nameInput = useRef();
   const phoneInput = useRef();
   const accept = (offer) => {
@@ -14,9 +14,10 @@ export const ContactFields = ({ form, advice, insist, on }) => {
   };
 
   return (
-    <Column $gap={0}>
+    <Column $gap={6}>
       <Field
         Input={BottomSheetTextInput}
+        readOnly={readOnly}
         ref={nameInput}
         testID="name-input"
         label="Name"
@@ -35,6 +36,7 @@ export const ContactFields = ({ form, advice, insist, on }) => {
       />
       <Field
         Input={BottomSheetTextInput}
+        readOnly={readOnly}
         ref={phoneInput}
         testID="phone-input"
         label="Phone number"
@@ -50,7 +52,7 @@ export const ContactFields = ({ form, advice, insist, on }) => {
         <NumberHints
           form={form}
           advice={advice}
-          insist={insist}
+          mustChoose={mustChoose}
           on={{ ...on, accept }}
         />
       </Field>

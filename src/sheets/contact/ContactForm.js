@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/Buttons/Button';
+import { Column } from '../../components/Layout/Column';
 import { Sheet } from '../../components/Modals/Sheet';
 import { ContactFields } from './ContactFields';
 import { LabelPicker } from './LabelPicker';
@@ -8,52 +9,58 @@ import { useNumberAdvice } from './useNumberAdvice';
 /** The sheet that Quick add and Edit share. `children` go above the labels. */
 export const ContactForm = ({
   form,
+  sheet,
   contact,
   notice,
   onSave,
   onOpen,
   onRestore,
   children,
-  ...sheet
+  ...props
 }) => {
   const advice = useNumberAdvice(form.newPhone, contact);
-  const { activeTwin, archivedTwin } = advice;
-  const [askedTwin, setAskedTwin] = useState();
+  const { activeDuplicate, archivedDuplicate } = advice;
+  const [askedDuplicate, setAskedDuplicate] = useState();
 
   const save = () => {
     form.touch('name');
     form.touch('phone');
     form.leavePhone();
-    if (activeTwin) setAskedTwin(activeTwin);
+    if (activeDuplicate) setAskedDuplicate(activeDuplicate);
     else if (form.valid) onSave();
   };
 
   return (
     <Sheet
-      {...sheet}
+      {...sheet.sheetProps}
+      {...props}
       // In the title row, where no keyboard can cover it.
       action={
         <Button
           testID="save-contact"
           label="Save"
-          disabled={!form.valid}
+          disabled={!form.valid || sheet.sheetProps.busy}
           onPress={save}
         />
       }
     >
       {notice}
-      <ContactFields
-        form={form}
-        advice={advice}
-        insist={askedTwin === activeTwin}
-        on={{
-          save,
-          saveAnyway: onSave,
-          openExisting: () => onOpen(activeTwin.id),
-          restore: () => onRestore(archivedTwin),
-        }}
-      />
-      {children}
+      <Column $gap={0}>
+        {' '}
+        <ContactFields
+          form={form}
+          readOnly={sheet.saving}
+          advice={advice}
+          mustChoose={askedDuplicate === activeDuplicate}
+          on={{
+            save,
+            saveAnyway: onSave,
+            openExisting: () => onOpen(activeDuplicate.id),
+            restore: () => onRestore(archivedDuplicate),
+          }}
+        />
+        {children}
+      </Column>
       <LabelPicker
         value={form.values.labelId}
         onChange={(id) => form.set('labelId', id)}

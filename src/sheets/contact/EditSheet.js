@@ -1,31 +1,35 @@
-import { useDiscard } from '../../components/Modals/useDiscard';
-import { useSheet } from '../../hooks/useSheet';
+import { useResumedDraft } from '../../providers/DraftProvider';
+import { editableOf } from '../../rules/lifecycle';
+import { useSheet } from '../useSheet';
 import { ContactForm } from './ContactForm';
 import { useContactForm } from './useContactForm';
 
 /** Answers with the id of another contact, if the owner chose to open that. */
 export const EditSheet = ({ contact, onSave }) => {
-  const { name, phone, labelId } = contact;
+  const formId = `edit ${contact.id}`;
   const form = useContactForm({
-    start: { name, phone, labelId },
-    storedPhone: phone,
+    start: editableOf(contact),
+    resumed: useResumedDraft(formId),
+    storedPhone: contact.phone,
   });
-  const { submit } = useSheet(form.changed);
-  const discard = useDiscard(name);
-  const edits = {
-    name: form.name,
-    labelId: form.values.labelId,
-    ...(form.newPhone && { phone: form.newPhone }),
-  };
+  const sheet = useSheet({
+    changed: form.changed,
+    draft: { form: formId, values: form.values },
+    name: contact.name,
+  });
+  // A stored number is not judged again, so it is left out unless it is new.
+  const { phone, ...edits } = form.entry;
 
   return (
     <ContactForm
-      title={`Edit ${name}`}
+      title={`Edit ${contact.name}`}
       form={form}
+      sheet={sheet}
       contact={contact}
-      onLeave={form.changed ? discard : undefined}
-      onSave={() => submit(() => onSave(edits))}
-      onOpen={discard}
+      onSave={() =>
+        sheet.submit(() => onSave(form.newPhone ? { ...edits, phone } : edits))
+      }
+      onOpen={sheet.leave}
     />
   );
 };

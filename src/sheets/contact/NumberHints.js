@@ -1,16 +1,21 @@
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Buttons/Button';
 import { Column } from '../../components/Layout/Column';
 import { Row } from '../../components/Layout/Row';
 import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useRegion } from '../../providers/AppProvider';
 import { formatPhone } from '../../rules/numbers/format';
 
 const PASTE_TIP = 'You can paste a whole message into either field.';
 
-const hintsFor = ({ form, advice, insist, show, on }) => {
-  const { activeTwin, archivedTwin, plusForm } = advice;
+// A line and a row of buttons, or either where the timer would leave the screen.
+const ROOM = { usual: 72, cramped: 44 };
+const CRAMPED_BELOW = 420;
+
+const hintsFor = ({ form, advice, mustChoose, show, on }) => {
+  const { activeDuplicate, archivedDuplicate, plusForm } = advice;
   const offers = form.offers.map((offer) => ({
     testID: 'number-offer',
     // Without the verb, two fit side by side.
@@ -24,16 +29,16 @@ const hintsFor = ({ form, advice, insist, show, on }) => {
   if (offers.length > 0)
     return { text: 'The name holds a number.', buttons: offers };
 
-  if (activeTwin) {
+  if (activeDuplicate) {
     const warning = { tone: 'warning', kind: 'outlined' };
     return {
-      text: `${insist ? 'Choose one to go on. ' : ''}This number is already saved as ${activeTwin.name}`,
+      text: `${mustChoose ? 'Choose one to go on. ' : ''}Number already saved as ${activeDuplicate.name}`,
       tone: 'warning',
       buttons: [
         { ...warning, label: 'Open existing', onPress: on.openExisting },
         {
           ...warning,
-          ...(insist && { kind: 'filled' }),
+          ...(mustChoose && { kind: 'filled' }),
           label: 'Save anyway',
           disabled: !form.valid,
           onPress: on.saveAnyway,
@@ -43,16 +48,20 @@ const hintsFor = ({ form, advice, insist, show, on }) => {
   }
 
   const buttons = [
-    archivedTwin && { icon: 'restore', label: 'Restore', onPress: on.restore },
+    archivedDuplicate && {
+      icon: 'restore',
+      label: 'Restore',
+      onPress: on.restore,
+    },
     plusForm && {
       icon: 'earth',
       label: `Use ${show(plusForm)}`,
       onPress: () => form.setPhone(plusForm),
     },
   ].filter(Boolean);
-  if (archivedTwin)
+  if (archivedDuplicate)
     return {
-      text: `This number is in the Archive as ${archivedTwin.name}`,
+      text: `In the Archive as ${archivedDuplicate.name}`,
       buttons,
     };
   if (form.phoneHint) return { text: form.phoneHint, tone: 'warning', buttons };
@@ -62,10 +71,15 @@ const hintsFor = ({ form, advice, insist, show, on }) => {
 /** All that is said under the number. Its room is kept, so nothing moves. */
 export const NumberHints = (props) => {
   const region = useRegion();
+  const cramped =
+    useWindowDimensions().height - useKeyboardHeight() < CRAMPED_BELOW;
   const show = (phone) => formatPhone(phone, region);
   const { text, tip, tone = 'muted', buttons } = hintsFor({ ...props, show });
   return (
-    <Column $gap={4} style={styles.room}>
+    <Column
+      $gap={cramped ? 0 : 4}
+      style={{ minHeight: cramped ? ROOM.cramped : ROOM.usual }}
+    >
       <LiveRegion text={text}>
         {text && (
           <Text $size="caption" $bold={tone === 'warning'} $tone={tone}>
@@ -86,8 +100,3 @@ export const NumberHints = (props) => {
     </Column>
   );
 };
-
-const styles = StyleSheet.create({
-  // Two lines and a row of buttons.
-  room: { minHeight: 84, paddingTop: 2 },
-});

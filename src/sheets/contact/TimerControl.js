@@ -49,7 +49,7 @@ const Outcome = ({ timer }) => {
 };
 
 export const TimerControl = ({ value, onChange }) => (
-  <Column $gap={6}>
+  <Column $gap={4}>
     <Caption>Keep for</Caption>
     <Track $gap={0} $wrap role="radiogroup" aria-label="Keep for">
       {TIMERS.map((timer) => (

@@ -1,26 +1,26 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useState } from 'react';
+import { useSettled } from '../../hooks/useSettled';
 import { useRegion } from '../../providers/AppProvider';
 import { readName } from '../../rules/names';
 import { entriesIn } from '../../rules/numbers/draft';
 import { doubtAbout, formatPhone } from '../../rules/numbers/format';
 import { readPhone } from '../../rules/numbers/readPhone';
-import { usePause } from './usePause';
 
 const useEntriesIn = (text, region) =>
   useMemo(() => entriesIn(text, region), [text, region]);
 
 /**
- * The values and checks of the form behind Quick add and Edit. It starts with
- * `start`, and is `changed` while it differs from `saved`.
+ * The values and checks of the form behind Quick add and Edit. It is
+ * `changed` while it differs from `start`, as a `resumed` draft does at once.
  */
-export const useContactForm = ({ start, saved = start, storedPhone }) => {
+export const useContactForm = ({ start, resumed, storedPhone }) => {
   const region = useRegion();
-  const [unchanged] = useState(saved);
-  const [values, setValues] = useState(start);
+  const [unchanged] = useState(start);
+  const [values, setValues] = useState(resumed ?? start);
   const [touched, setTouched] = useState({
-    name: start.name !== '',
-    phone: start.phone !== '',
+    name: values.name !== '',
+    phone: values.phone !== '',
   });
   const touch = (field) => setTouched((all) => ({ ...all, [field]: true }));
   const set = (field, value) => {
@@ -37,7 +37,7 @@ export const useContactForm = ({ start, saved = start, storedPhone }) => {
   );
   const { phone } = read;
   const remark = phone ? doubtAbout(phone) : read;
-  const [paused, leavePhone] = usePause(values.phone);
+  const [paused, leavePhone] = useSettled(values.phone);
   const speaks = touched.phone && (paused || !remark?.unfinished);
 
   const inName = useEntriesIn(phone && name ? '' : values.name, region);
@@ -51,8 +51,8 @@ export const useContactForm = ({ start, saved = start, storedPhone }) => {
     touch,
     setPhone,
     leavePhone,
-    name,
-    phone,
+    /** The values as they would be saved. */
+    entry: { ...values, name, phone },
     newPhone: phone === storedPhone ? undefined : phone,
     valid: Boolean(name && phone),
     changed: !isEqual(values, unchanged),

@@ -16,12 +16,14 @@ export const useNumberAdvice = (phone, contact) => {
 
   return useMemo(() => {
     if (!phone) return {};
-    const twins = contactsWithNumber(contacts, phone, region).filter(
+    const duplicates = contactsWithNumber(contacts, phone, region).filter(
       ({ id }) => id !== ownId && contactById(known, id),
     );
     return {
-      activeTwin: twins.find(isActive),
-      archivedTwin: ownId ? undefined : twins.findLast((t) => !isActive(t)),
+      activeDuplicate: duplicates.find(isActive),
+      archivedDuplicate: ownId
+        ? undefined
+        : duplicates.findLast((t) => !isActive(t)),
       plusForm: suggestedPlusForm(phone, region),
     };
   }, [contacts, known, phone, region, ownId]);

@@ -3,18 +3,17 @@ import { Button } from '../../components/Buttons/Button';
 import { Dialog } from '../../components/Modals/Dialog';
 import { Text } from '../../components/Texts/Text';
 import { CUSTOM_MAX_DAYS } from '../../config/limits';
-import { REFUSAL_MESSAGES } from '../../config/messages';
 import { useApp, useAppState } from '../../providers/AppProvider';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
+import { describeCap } from '../../rules/wording';
 import { PremiumOffer } from './PremiumOffer';
-
-const AT_CAP = `${REFUSAL_MESSAGES.cap}. Archive one to make room`;
 
 /** Answers true once premium is active, false if the owner leaves. */
 export const PremiumModal = ({ atCap }) => {
   const { premiumOnSale } = useApp();
   const { close } = useOwnOverlay();
   const active = useAppState(({ data }) => data.settings.premiumActive);
+  const cap = useAppState(({ data }) => describeCap(data.contacts));
   useEffect(() => {
     if (active) close(true);
   }, [active, close]);
@@ -23,15 +22,14 @@ export const PremiumModal = ({ atCap }) => {
   if (!premiumOnSale) {
     return (
       <Dialog title="Limit reached">
-        {atCap && <Text>{AT_CAP}.</Text>}
-        <Text $tone="muted">Premium is not on sale in this build.</Text>
+        <Text>{cap}.</Text>
         <Button label="Close" kind="outlined" onPress={leave} />
       </Dialog>
     );
   }
   return (
     <Dialog title="Upgrade to Premium">
-      {atCap && <Text $bold>{AT_CAP}, or go Premium.</Text>}
+      {atCap && <Text $bold>{cap}, or go Premium.</Text>}
       <Text>
         Premium gives you unlimited active contacts, and custom extends of 1 to{' '}
         {CUSTOM_MAX_DAYS} days.

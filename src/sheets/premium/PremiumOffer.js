@@ -29,14 +29,9 @@ const useOffer = () => {
 export const PremiumOffer = () => {
   const { openLink } = useApp().device;
   const { offer, failed, load } = useOffer();
-  const { buy, restore, busy, unrecorded } = usePremium();
+  const { buy, restore, unrecorded } = usePremium();
   const restoreButton = (kind) => (
-    <Button
-      kind={kind}
-      label="Restore purchases"
-      disabled={busy}
-      onPress={restore}
-    />
+    <Button kind={kind} label="Restore purchases" onPress={restore} />
   );
 
   if (unrecorded) {
@@ -85,12 +80,7 @@ export const PremiumOffer = () => {
         {link('Terms of use', offer.termsUrl)}
         {link('Privacy policy', offer.privacyUrl)}
       </Row>
-      <Button
-        testID="buy-premium"
-        label="Buy Premium"
-        disabled={busy}
-        onPress={buy}
-      />
+      <Button testID="buy-premium" label="Buy Premium" onPress={buy} />
       {restoreButton('outlined')}
     </>
   );

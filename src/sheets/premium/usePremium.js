@@ -1,4 +1,3 @@
-import { useBusy } from '../../hooks/useBusy';
 import { useApp, useAppState } from '../../providers/AppProvider';
 import { showRefusal, showToast } from '../../providers/toasts';
 
@@ -12,16 +11,13 @@ const report = ({ refused, active, outcome }) => {
 
 export const usePremium = () => {
   const app = useApp();
-  const [busy, run] = useBusy();
   const unrecorded = useAppState(
     ({ purchaseUnrecorded, data }) =>
       purchaseUnrecorded && !data.settings.premiumActive,
   );
-  const askBilling = (request) => run(() => request().then(report));
   return {
-    busy,
     unrecorded,
-    buy: () => askBilling(app.buyPremium),
-    restore: () => askBilling(app.restorePremium),
+    buy: () => app.buyPremium().then(report),
+    restore: () => app.restorePremium().then(report),
   };
 };

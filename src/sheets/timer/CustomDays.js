@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { Platform } from 'react-native';
 import { Button } from '../../components/Buttons/Button';
 import { Field } from '../../components/Inputs/Field';
 import { Column } from '../../components/Layout/Column';
@@ -11,6 +12,7 @@ import { readCustomTimer } from '../../rules/expiry';
 
 export const CustomDays = ({
   value,
+  readOnly,
   onChange,
   outcomeOf,
   onApply,
@@ -43,12 +45,17 @@ export const CustomDays = ({
           testID="custom-days"
           label="Custom number of days"
           value={value}
+          readOnly={readOnly}
           error={value !== '' && error}
           hint={caption}
           hintTone={tone}
           onChangeText={onChange}
           inputMode="numeric"
-          onSubmitEditing={() => timer && onApply(timer)}
+          enterKeyHint="done"
+          // On iOS this is the bar above the pad, which only puts the pad away.
+          onSubmitEditing={() =>
+            Platform.OS !== 'ios' && timer && onApply(timer)
+          }
         />
       </Column>
       <Button

@@ -4,11 +4,11 @@ import { Text } from '../../components/Texts/Text';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
 
 /** Before a restore. Answers 'open' or 'restore'. */
-export const DuplicateQuestion = ({ contact, twin }) => {
+export const DuplicateQuestion = ({ contact, duplicate }) => {
   const { close } = useOwnOverlay();
   return (
     <Dialog title={`Restore ${contact.name}?`}>
-      <Text>This number is already saved as {twin.name}</Text>
+      <Text>This number is already saved as {duplicate.name}</Text>
       <Button label="Open existing" onPress={() => close('open')} />
       <Button
         testID="confirm"

@@ -2,22 +2,27 @@ import { useState } from 'react';
 import { Group } from '../../components/Layout/Group';
 import { GroupRow } from '../../components/Layout/GroupRow';
 import { Sheet } from '../../components/Modals/Sheet';
-import { useDiscard } from '../../components/Modals/useDiscard';
 import { Text } from '../../components/Texts/Text';
 import { TIMERS } from '../../config/timers';
 import { useDates } from '../../hooks/useDates';
-import { useSheet } from '../../hooks/useSheet';
 import { useAppState } from '../../providers/AppProvider';
+import { useResumedDraft } from '../../providers/DraftProvider';
 import { expiryFrom, expiryOf } from '../../rules/expiry';
 import { canRestoreAsBefore } from '../../rules/lifecycle';
 import { isActive } from '../../rules/lists';
+import { useSheet } from '../useSheet';
 import { CustomDays } from './CustomDays';
 
 /** Extend or Restore. A tap on a timer applies it. */
 export const TimerSheet = ({ contact, onTimer, onAsBefore, onUpgrade }) => {
-  const [days, setDays] = useState('');
-  const { submit } = useSheet(days !== '');
-  const discard = useDiscard(contact.name);
+  const form = `days ${contact.id}`;
+  const [days, setDays] = useState(useResumedDraft(form) ?? '');
+  const changed = days !== '';
+  const { submit, saving, sheetProps } = useSheet({
+    changed,
+    draft: changed && { form, values: days },
+    name: contact.name,
+  });
   const now = useAppState((state) => state.now);
   const dates = useDates();
   // Decided once, so that no row moves under a thumb as the contact expires.
@@ -40,7 +45,7 @@ export const TimerSheet = ({ contact, onTimer, onAsBefore, onUpgrade }) => {
   return (
     <Sheet
       title={`${extending ? 'Extend' : 'Restore'} ${contact.name}`}
-      onLeave={days === '' ? undefined : discard}
+      {...sheetProps}
       endsInField={offersCustom}
     >
       {canRestoreAsBefore(contact, now) && (
@@ -68,6 +73,7 @@ export const TimerSheet = ({ contact, onTimer, onAsBefore, onUpgrade }) => {
       {offersCustom && (
         <CustomDays
           value={days}
+          readOnly={saving}
           onChange={setDays}
           outcomeOf={outcomeOf}
           onApply={apply}

@@ -1,5 +1,5 @@
 // What React Native's Linking calls: IntentModule.kt and RCTLinkingManager.mm.
-export const createLinks = ({ isAndroid }) => {
+export const createLinks = ({ isAndroid, setAppState }) => {
   /** `opened` holds each URL, and 'settings' for the app's system settings. */
   const self = { schemes: ['tel', 'sms', 'https'], opened: [] };
   const canOpen = (url) => self.schemes.includes(url.split(':')[0]);
@@ -12,6 +12,7 @@ export const createLinks = ({ isAndroid }) => {
     async openURL(url) {
       if (!canOpen(url)) throw new Error(`Unable to open URL: ${url}`);
       self.opened.push(url);
+      setAppState('background');
       return true;
     },
     openSettings: async () => void self.opened.push('settings'),

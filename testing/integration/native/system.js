@@ -5,6 +5,7 @@ import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { name as appName } from '../../../app.json';
 import { step } from '../../jestDriver';
+import { installPausableTimers } from './timers';
 
 // The preset mocks these, though they are React Native's own JavaScript.
 jest.unmock('react-native/Libraries/AppState/AppState');
@@ -22,12 +23,17 @@ export const createSystem = ({ prepare, onProcessEnd }) => {
   const settings = { uses24HourClock: false };
   let appState = 'background';
   let running;
+  let headlessTasks = 0;
+  const timers = installPausableTimers(
+    () => isAndroid && appState === 'background' && headlessTasks === 0,
+  );
 
   const emit = (...event) => running.DeviceEventEmitter.emit(...event);
 
   const setAppState = (next) => {
     appState = next;
     emit('appStateDidChange', { app_state: next });
+    if (next === 'active') timers.resume();
   };
 
   const coreModules = {
@@ -39,6 +45,7 @@ export const createSystem = ({ prepare, onProcessEnd }) => {
     DeviceEventManager: {
       invokeDefaultBackPressHandler: () => setAppState('background'),
     },
+    HeadlessJsTaskSupport: { notifyTaskFinished: () => (headlessTasks -= 1) },
     RNGetRandomValues: {
       getRandomBase64: (length) => randomBytes(length).toString('base64'),
     },
@@ -86,6 +93,8 @@ export const createSystem = ({ prepare, onProcessEnd }) => {
   const stop = async () => {
     await step(() => running?.view?.unmount());
     jest.clearAllTimers();
+    timers.clearAll();
+    headlessTasks = 0;
     running = undefined;
   };
 
@@ -104,8 +113,10 @@ export const createSystem = ({ prepare, onProcessEnd }) => {
     wake,
     isRunning: () => Boolean(running),
     isActive: () => appState === 'active',
-    runHeadless: (key, data) =>
-      running.AppRegistry.startHeadlessTask(1, key, data),
+    runHeadless(key, data) {
+      headlessTasks += 1;
+      running.AppRegistry.startHeadlessTask(1, key, data);
+    },
 
     open,
     leave: () => step(() => setAppState('background')),

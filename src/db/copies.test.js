@@ -1,0 +1,73 @@
+import { createMemoryStorage } from '../services/standIns/storage';
+import { newestCopy } from './copies';
+import released from './samples/format-1-copies.json';
+import { createStore } from './store';
+
+const expectNewestCopy = async (storage) => {
+  const { contacts, events, settings } = await createStore(storage).load();
+  const { formatVersion, ...stored } = JSON.parse(released['copy.2.settings']);
+  expect(contacts.map(({ name }) => name)).toEqual([
+    '🔧 O’Dell',
+    'Inés',
+    'Kit',
+    'Noor',
+  ]);
+  expect({ contacts, events, settings }).toEqual({
+    contacts: JSON.parse(released['copy.2.contacts']),
+    events: JSON.parse(released['copy.2.events']),
+    settings: stored,
+  });
+};
+
+const launch = async (storage) => {
+  const store = createStore(storage);
+  await store.save(await store.load());
+};
+
+test('what version 1.1.0 confirmed only in a copy opens whole', async () => {
+  const storage = createMemoryStorage({
+    ...released,
+    'damaged.contacts.old': 'deleted since',
+  });
+  await expectNewestCopy(storage);
+  await launch(storage);
+  await expectNewestCopy(storage);
+  expect(Object.fromEntries(storage.values)).toEqual(newestCopy(released));
+  expect(storage.values.has('damaged.events.Qp9')).toBe(true);
+});
+
+test.each(['setMany', 'removeMany'])(
+  'and still does if %s fails',
+  async (name) => {
+    const storage = createMemoryStorage(released);
+    jest.spyOn(storage, name).mockRejectedValueOnce(new Error('failed'));
+    await Promise.allSettled([launch(storage)]);
+    await expectNewestCopy(storage);
+    await launch(storage);
+    expect([...storage.values.keys()].join()).not.toContain('copy');
+  },
+);
+
+test('one write replaces the plain keys and blanks every copy', async () => {
+  const storage = createMemoryStorage(released);
+  const write = jest.spyOn(storage, 'setMany');
+  await launch(storage);
+  const [[entries], ...later] = write.mock.calls;
+  expect(later).toEqual([]);
+  for (const key of Object.keys(released).filter((each) =>
+    /^copy/.test(each),
+  )) {
+    expect(entries[key]).toBe('[]');
+  }
+});
+
+test.each([
+  [
+    { 'copy.10.settings': 'new', 'copy.9.settings': 'old' },
+    { settings: 'new' },
+  ],
+  [{ 'copy.2.settings': '[]', 'copy.1.settings': 'old' }, { settings: 'old' }],
+  [{ 'copy.1.contacts': 'alone', settings: 'plain' }, undefined],
+])('the newest live copy in %j is %j', (stored, copy) =>
+  expect(newestCopy(stored)).toEqual(copy),
+);

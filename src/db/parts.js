@@ -1,0 +1,64 @@
+// Lays a list out over its keys, so that a change rewrites as little as it can.
+import { chunk } from 'es-toolkit/array/chunk';
+import { weakMapMemoize } from 'reselect';
+import { MAX_VALUE_BYTES, partKey, RECORDS_PER_PART } from './format';
+
+// Encoding a megabyte costs more than writing it, so ASCII is only counted.
+const byteLength = (text) => {
+  const wide = text.replace(/[ -~]+/g, '');
+  return text.length - wide.length + new TextEncoder().encode(wide).length;
+};
+
+const bytesOf = weakMapMemoize((part) => byteLength(JSON.stringify(part)));
+
+const fitsOneKey = (parts) => {
+  // Joined, two parts have one comma in place of two brackets.
+  let bytes = 1;
+  return parts.every((part) => (bytes += bytesOf(part) - 1) <= MAX_VALUE_BYTES);
+};
+
+/**
+ * Each record stays in the part that it was in, so deleting one shifts no other.
+ * A part whose records are unchanged is the same array as before.
+ */
+const divide = (list, earlierParts) => {
+  let next = 0;
+  const update = (part) => {
+    const start = next;
+    let changed = false;
+    for (let at = 0; at < part.length; at += 1) {
+      const isSame = list[next] === part[at];
+      if (isSame || list[next]?.id === part[at].id) next += 1;
+      changed ||= !isSame;
+    }
+    return changed ? list.slice(start, next) : part;
+  };
+  const parts = earlierParts.map(update).filter(({ length }) => length > 0);
+  const added = list.slice(next);
+  if (added.length === 0) return parts;
+  const last = parts.at(-1)?.length < RECORDS_PER_PART ? parts.pop() : [];
+  return parts.concat(chunk(last.concat(added), RECORDS_PER_PART));
+};
+
+/** A layout: the `list`, its `parts`, and the `values` that its keys hold. */
+export const inOneKey = (key, list, parts = []) => ({
+  list,
+  parts,
+  values: { [key]: list },
+});
+
+export const inParts = (key, list, parts) => ({
+  list,
+  parts,
+  values: Object.fromEntries([
+    [key, JSON.stringify({ parts: parts.length })],
+    ...parts.map((part, index) => [partKey(key, index), part]),
+  ]),
+});
+
+/** The layout for `list`, as near to the `earlier` one as it can be. */
+export const layOut = (key, list, earlier) => {
+  if (earlier?.list === list) return earlier;
+  const parts = divide(list, earlier?.parts ?? []);
+  return (fitsOneKey(parts) ? inOneKey : inParts)(key, list, parts);
+};
