@@ -200,7 +200,20 @@ test('the Xcode project ships the icons and a privacy manifest with no tracking'
     [privacy.NSPrivacyTracking, privacy.NSPrivacyCollectedDataTypes],
     [false, []],
   );
+  // The SQLite inside async-storage calls statfs, and declares no reason itself.
+  assert.match(
+    JSON.stringify(privacy.NSPrivacyAccessedAPITypes),
+    /CategoryDiskSpace[^}]+E174\.1/,
+  );
 });
+
+test('the iOS app is for iPhone only', () =>
+  assert.deepEqual(
+    read('ios/TempContacts.xcodeproj/project.pbxproj').match(
+      /(?<=TARGETED_DEVICE_FAMILY = ).+;/g,
+    ),
+    ['1;', '1;'],
+  ));
 
 for (const [language, ending] of [
   ['kotlin', /\.kt$/],

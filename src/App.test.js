@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { launchJestUser } from '../testing/jestUser';
 import { JOURNEYS } from '../testing/journeys';
-import { HOUR } from '../testing/records';
+import { contactRecord, HOUR } from '../testing/records';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -30,6 +30,31 @@ test('Save and Cancel are in no scroll view, where a press could be cancelled', 
   expect(scrolls(screen.getByTestId('name-input'))).toBe(true);
   expect(scrolls(screen.getByTestId('save-contact'))).toBe(false);
   expect(scrolls(screen.getByLabelText('Cancel'))).toBe(false);
+});
+
+test('a screen reader hears that a tab is one', async () => {
+  await launchJestUser();
+  const [role, name] =
+    Platform.OS === 'ios'
+      ? ['button', 'Archive, tab, 2 of 3']
+      : ['tab', 'Archive'];
+  expect(screen.getByRole(role, { name }).props.testID).toBe('tab-archive');
+});
+
+test('the pad for custom days has a Done key, which on iOS only puts it away', async () => {
+  const user = await launchJestUser();
+  await user.startWith({
+    contacts: [contactRecord('Host')],
+    settings: { premiumActive: true },
+  });
+  await user.openRow('Host');
+  await user.tap('detail-extend');
+  await user.type('custom-days', '45');
+  expect(screen.getByTestId('custom-days').props.enterKeyHint).toBe('done');
+  await user.submit('custom-days');
+  expect((await user.phone.stored()).events).toHaveLength(
+    Platform.OS === 'ios' ? 0 : 1,
+  );
 });
 
 test('a row offers its swipe actions to screen readers', async () => {

@@ -49,7 +49,6 @@ const SCREENS = [
   component,
   options: {
     tabBarButtonTestID: `tab-${name.toLowerCase()}`,
-    tabBarAccessibilityLabel: name,
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? filled : outlined}

@@ -9,7 +9,7 @@ const PUBLISHER = {
 const inSettings = async (publisher) => {
   const phone = await installApp(publisher);
   await user.tap('tab-settings');
-  await user.see('Free plan');
+  await user.see(/^0 of 25 active/);
   return phone;
 };
 

@@ -2,22 +2,34 @@ import { useSettingsCommands } from '../../commands/useSettingsCommands';
 import { Group } from '../../components/Layout/Group';
 import { GroupRow } from '../../components/Layout/GroupRow';
 import { FREE_ACTIVE_CONTACTS } from '../../config/limits';
-import { useApp, useAppState } from '../../providers/AppProvider';
+import { useAppState } from '../../providers/AppProvider';
 import { activeContacts } from '../../rules/lists';
 import { usePremium } from '../../sheets/premium/usePremium';
 
-const describePlan = ({ data, billingUnreachable }) => {
-  const count = activeContacts(data.contacts).length;
-  const plan = data.settings.premiumActive
+const describeUse = ({ data }) =>
+  `${activeContacts(data.contacts).length} of ${FREE_ACTIVE_CONTACTS} active contacts`;
+
+const describePlan = (state) => {
+  const plan = state.data.settings.premiumActive
     ? 'Unlimited active contacts and custom extends.'
-    : `${count} of ${FREE_ACTIVE_CONTACTS} active contacts.`;
-  return billingUnreachable
-    ? `${plan} This is the last known status: the store could not be reached.`
+    : `${describeUse(state)}.`;
+  return state.billingUnreachable
+    ? `${plan} The store could not be reached to check this.`
     : plan;
 };
 
+/** Takes the place of the Premium group in a build that sells nothing. */
+export const LimitGroup = () => (
+  <Group title="Contacts">
+    <GroupRow
+      icon="account-clock-outline"
+      title={useAppState(describeUse)}
+      caption="The Archive has no limit."
+    />
+  </Group>
+);
+
 export const PremiumGroup = () => {
-  const { premiumOnSale } = useApp();
   const { upgrade } = useSettingsCommands();
   const { restore, unrecorded } = usePremium();
   const active = useAppState(({ data }) => data.settings.premiumActive);
@@ -36,12 +48,10 @@ export const PremiumGroup = () => {
           caption="It is not recorded on this phone yet. Restore purchases to finish."
         />
       )}
-      {premiumOnSale && !active && !unrecorded && (
+      {!active && !unrecorded && (
         <GroupRow icon="cart-outline" title="Buy Premium" onPress={upgrade} />
       )}
-      {premiumOnSale && (
-        <GroupRow icon="restore" title="Restore purchases" onPress={restore} />
-      )}
+      <GroupRow icon="restore" title="Restore purchases" onPress={restore} />
     </Group>
   );
 };

@@ -2,15 +2,16 @@ import { ScrollView } from 'react-native';
 import { version } from '../../../package.json';
 import { Column } from '../../components/Layout/Column';
 import { Text } from '../../components/Texts/Text';
+import { useApp } from '../../providers/AppProvider';
 import { DataGroup } from './DataGroup';
-import { PremiumGroup } from './PremiumGroup';
+import { LimitGroup, PremiumGroup } from './PremiumGroup';
 import { RemindersGroup } from './RemindersGroup';
 
 export const SettingsScreen = () => (
   <ScrollView>
     <Column $padding={12} $gap={20}>
       <RemindersGroup />
-      <PremiumGroup />
+      {useApp().premiumOnSale ? <PremiumGroup /> : <LimitGroup />}
       <DataGroup />
       <Text $size="tab" $tone="muted" $center>
         v{version}

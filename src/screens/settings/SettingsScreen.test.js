@@ -42,8 +42,8 @@ test('with no privacy policy there is no link', async () => {
 
 test('with nothing on sale, nothing offers premium', async () => {
   const user = await openSettings(notOnSale);
-  await user.see('Free plan');
-  await user.seeNo(/Buy|Restore purchases/);
+  await user.see('0 of 25 active contacts');
+  await user.seeNo(/Buy|Restore purchases|Premium|Free/);
   await user.startWith({ contacts: contactRecords(25) });
   await user.fillIn('Host', '5550100');
   await user.tap('save-contact');
