@@ -1,4 +1,5 @@
 // What only real layout shows: what is in view, and how it looks.
+import { LABELS } from '../src/config/labels';
 import { contactRecord, contactRecords, DAY, HOUR } from '../testing/records';
 import { test } from './browserUser';
 
@@ -75,7 +76,7 @@ test('scrolling reaches every match, and then the other tab', async ({
   const marek = contactRecord('Guest Marek', { left: -DAY });
   await user.startWith({ contacts: [...crowd(300), marek] });
   await user.type('search-input', 'guest');
-  await user.see('300 results');
+  await user.see('300 results · 1 in Archive');
   await user.until(async () => {
     await user.byId('contact-list').evaluate((list) => list.scrollBy(0, 1e6));
     await user
@@ -87,8 +88,10 @@ test('scrolling reaches every match, and then the other tab', async ({
 });
 
 test('the chosen chip is in view, however it was chosen', async ({ user }) => {
-  const contacts = [HOUR, -HOUR].map((left) =>
-    contactRecord(`Studio ${left}`, { left, labelId: 'gig' }),
+  const contacts = [HOUR, -HOUR].flatMap((left) =>
+    LABELS.map(({ id }) =>
+      contactRecord(`${id} ${left}`, { left, labelId: id }),
+    ),
   );
   await user.startWith({ contacts });
   await user.expect(user.byId('filter-gig')).not.toBeInViewport();

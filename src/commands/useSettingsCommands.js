@@ -36,7 +36,7 @@ export const useSettingsCommands = () => {
       if (!(await open(ConfirmModal, DELETE_ALL))) return;
       if (!worked(await app.deleteAllData())) return;
       showToast('All data deleted');
-      filters.clearAll();
+      filters.clear();
       drafts.clear();
     },
   };

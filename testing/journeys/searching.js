@@ -45,6 +45,7 @@ const onTab = (tab, sign, otherTab, otherHeading) => {
       await user.type('search-input', 'mira');
       await user.seeList('filter-all', /^All2$/);
       await user.seeList('filter-services', /^Services0$/);
+      await user.see('1 result · 1 under other labels');
       await user.see('More under other labels');
       await user.seeRows('Mira Vale');
       await user.seeList('elsewhere-row', 'Miran Host');
@@ -77,7 +78,7 @@ const onTab = (tab, sign, otherTab, otherHeading) => {
         otherHeading,
         'Close matches',
       );
-      await user.see('2 results');
+      await user.see(`2 results · 1 in ${otherTab}`);
       await user.seeNo('Add as a new contact');
     },
 
@@ -86,7 +87,7 @@ const onTab = (tab, sign, otherTab, otherHeading) => {
     ) {
       await start(user, people(-sign, 'Other '));
       await user.type('search-input', 'other jorg');
-      await user.see('Nothing matches');
+      await user.see(new RegExp(`^None in ${tab} · 1 in ${otherTab}$`, 'i'));
       await user.seeList('elsewhere-row', 'Other Jörg Weiß');
       await user.type('search-input', 'ohter joerg');
       await user.seeList('suggestion-row', 'Other Jörg Weiß');
@@ -100,10 +101,11 @@ const onTab = (tab, sign, otherTab, otherHeading) => {
     async [`${tab}: with no match, suggests, adds and clears`](user) {
       await start(user);
       await user.type('search-input', 'vael');
-      await user.see('Nothing matches');
+      await user.see('No exact match · 1 similar');
       await user.seeList('suggestion-row', 'Mira Vale');
       await user.see('Add as a new contact');
       await user.type('search-input', 'Sam Reed 555 0177');
+      await user.see('Nothing matches');
       await user.seeList('suggestion-row');
       await user.press('Add as a new contact');
       user.expect(await user.value('name-input')).toBe('Sam Reed');
@@ -155,6 +157,31 @@ export const searching = {
     );
   },
 
+  async 'both tabs share the query and the chip'(user) {
+    await user.startWith({ contacts: [...people(1), ...people(-1, 'Old ')] });
+    await user.type('search-input', 'mira');
+    await user.tap('filter-dating');
+    await user.tap('tab-archive');
+    await user.seeRows('Old Mira Vale');
+    user.expect(await user.value('search-input')).toBe('mira');
+    await user.press('Clear search');
+    await user.tap('tab-active');
+    await user.seeRows('Mira Vale');
+    user.expect(await user.value('search-input')).toBe('');
+  },
+
+  async 'the round + starts from a query that found nobody'(user) {
+    await user.startWith({ contacts: people(1) });
+    const startsWith = async (query, name) => {
+      await user.type('search-input', query);
+      await user.tap('add-contact');
+      user.expect(await user.value('name-input')).toBe(name);
+      await user.press('Cancel');
+    };
+    await startsWith('mira', '');
+    await startsWith('Zed Quill', 'Zed Quill');
+  },
+
   async 'with nobody there is nothing to search'(user) {
     await user.see('No temporary contacts yet');
     await user.seeList('search-input');
@@ -163,14 +190,26 @@ export const searching = {
 
   async 'an empty Active list points to the Archive, which has months'(user) {
     const contacts = [-1, -70].map((days) =>
-      contactRecord(`Guest ${-days}`, { left: days * DAY }),
+      contactRecord(`Guest ${-days}`, {
+        left: days * DAY,
+        labelId: days < -1 ? 'gig' : null,
+      }),
     );
     await user.startWith({ contacts });
     await user.press('2 contacts in the Archive');
     await user.seeRows('Guest 1', 'Guest 70');
     await user.seeList('list-heading', /^\D+ \d{4}$/, /^\D+ \d{4}$/);
+    await user.tap('filter-gig');
+    await user.seeRows('Guest 70');
+    await user.seeList('list-heading', /^\D+ \d{4}$/);
     await user.type('search-input', 'guest');
-    await user.seeList('list-heading', 'Best matches');
+    await user.seeList(
+      'list-heading',
+      'Best matches',
+      'More under other labels',
+    );
+    await user.tap('filter-travel');
+    await user.see('None in Travel · 2 under other labels');
   },
 
   async 'No label is offered only while labels are mixed'(user) {
@@ -186,7 +225,7 @@ export const searching = {
     await user.seeList('filter-none');
   },
 
-  async 'saving or restoring lifts the filters that would hide it'(user) {
+  async 'saving lifts the filters that would hide it'(user) {
     await user.startWith({ contacts: people(-1) });
     await user.seeList('filter-none');
     await user.tap('filter-travel');
@@ -194,10 +233,8 @@ export const searching = {
     await user.add('Sam', '5550177', '1h');
     await user.seeRows('Sam');
     user.expect(await user.value('search-input')).toBe('sam');
-    await user.tap('tab-archive');
-    await user.press('Restore Mira Vale');
-    await user.tap('timer-1d');
-    await user.tap('tab-active');
-    await user.seeRows('Sam', 'Mira Vale');
+    await user.add('Kit', '5550178', '1d');
+    await user.seeRows('Sam', 'Kit');
+    user.expect(await user.value('search-input')).toBe('');
   },
 };

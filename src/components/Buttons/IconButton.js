@@ -5,19 +5,19 @@ import { Touchable } from './Touchable';
 
 const Circle = styled(Touchable)`
   ${circle}
-  background-color: ${({ theme, $ground }) =>
-    theme.colors[$ground] ?? 'transparent'};
+  background-color: ${({ theme, $fill }) =>
+    theme.colors[$fill] ?? 'transparent'};
 `;
 
 export const IconButton = ({
   icon,
   label,
   tone,
-  ground,
+  fill,
   size = 46,
   ...props
 }) => (
-  <Circle aria-label={label} $size={size} $ground={ground} {...props}>
+  <Circle aria-label={label} $size={size} $fill={fill} {...props}>
     <Icon name={icon} size={Math.round(size * 0.54)} tone={tone} />
   </Circle>
 );

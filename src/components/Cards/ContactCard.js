@@ -16,8 +16,8 @@ const Surface = styled(Row)`
   padding-right: 9px;
   border-radius: ${({ theme }) => theme.radius}px;
   border: 1px solid
-    ${({ theme, $ground }) => theme.colors[$ground === 'page' ? 'line' : $ground]};
-  background-color: ${({ theme, $ground }) => theme.colors[$ground]};
+    ${({ theme, $fill }) => theme.colors[$fill === 'page' ? 'line' : $fill]};
+  background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;
 
 const Main = styled(Touchable)`
@@ -49,13 +49,13 @@ export const ContactCard = ({
 }) => {
   const { name, phone, labelId } = contact;
   const quiet = !isActive(contact);
-  const liveGround = soon ? 'warningCard' : 'card';
+  const activeFill = soon ? 'warningCard' : 'card';
   const region = useRegion();
   const shown = shownPhone(contact, region);
   const byNumber = words.some(({ groups }) => groups);
   const spoken = [name, shown, labelById(labelId)?.name, status];
   return (
-    <Surface testID={testID} $ground={quiet ? 'page' : liveGround} $gap={0}>
+    <Surface testID={testID} $fill={quiet ? 'page' : activeFill} $gap={0}>
       <Main aria-label={spoken.filter(Boolean).join(', ')} {...press}>
         <Text $bold $tone={quiet ? 'muted' : 'text'}>
           {words.length > 0 ? (

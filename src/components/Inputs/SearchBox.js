@@ -1,5 +1,5 @@
 import styled, { useTheme } from 'styled-components/native';
-import { QUERY_MAX_LENGTH } from '../../config/limits';
+import { FIELD_CAPACITY } from '../../config/limits';
 import { IconButton } from '../Buttons/IconButton';
 import { Icon } from '../Icons/Icon';
 import { Column } from '../Layout/Column';
@@ -36,7 +36,7 @@ export const SearchBox = ({ value, onChange, onFocus }) => (
         value={value}
         onChangeText={onChange}
         onFocus={onFocus}
-        maxLength={QUERY_MAX_LENGTH}
+        maxLength={FIELD_CAPACITY}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -79,7 +79,7 @@ export const ActiveRow = memo(function ActiveRow({
           label={`Call ${contact.name}`}
           tone="success"
           dials
-          ground="page"
+          fill="page"
           contactId={contact.id}
           justMoved={justMoved}
           onPress={press(commands.call)}

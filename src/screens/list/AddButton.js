@@ -24,7 +24,7 @@ export const AddButton = ({ openRow, onPress }) =>
       label="Add contact"
       size={SIZE}
       tone="page"
-      ground="accent"
+      fill="accent"
       onPress={onPress}
     />
   );

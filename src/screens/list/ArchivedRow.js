@@ -17,7 +17,7 @@ export const ArchivedRow = memo(function ArchivedRow({
       <IconButton
         icon="restore"
         label={`Restore ${contact.name}`}
-        ground="card"
+        fill="card"
         contactId={contact.id}
         justMoved={justMoved}
         onPress={() => commands.renew(contact)}

@@ -18,10 +18,10 @@ export const EmptyList = ({ tab, search, onAdd, onOpenOther }) => {
       <Column $padding={16} $gap={16}>
         <Text $center $tone="muted">
           {words.length > 0
-            ? 'Nobody like that in Active or the Archive.'
-            : 'Nobody here is under this label.'}
+            ? 'No active or archived contact has that name or number.'
+            : TABS[tab].noneUnderChip}
         </Text>
-        {words.length > 0 && <AddFromQuery search={search} onAdd={onAdd} />}
+        {words.length > 0 && <AddFromQuery onPress={onAdd} />}
       </Column>
     );
   }
@@ -30,7 +30,7 @@ export const EmptyList = ({ tab, search, onAdd, onOpenOther }) => {
   const archived = isHome ? otherTotals[ALL_LABELS] : 0;
   return (
     <EmptyState {...TABS[tab].empty}>
-      {isHome && <Button icon="plus" label="Add" onPress={() => onAdd()} />}
+      {isHome && <Button icon="plus" label="Add" onPress={onAdd} />}
       {archived > 0 && (
         <Button
           kind="plain"

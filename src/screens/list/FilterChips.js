@@ -1,25 +1,32 @@
+import { partition } from 'es-toolkit/array/partition';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Buttons/Chip';
 import { LABELS } from '../../config/labels';
 import { useFilters } from '../../providers/FilterProvider';
 import { ALL_LABELS, NO_LABEL } from '../../rules/search/search';
 
-const CHIPS = [{ id: ALL_LABELS, name: 'All' }, ...LABELS];
-const WITH_NO_LABEL = [...CHIPS, { id: NO_LABEL, name: 'No label' }];
+const ALL = { id: ALL_LABELS, name: 'All' };
+const UNLABELLED = { id: NO_LABEL, name: 'No label' };
 const GAP = 6;
 const MARGIN = 10;
 
-export const FilterChips = memo(function FilterChips({
-  tab,
-  chip,
-  counts,
-  totals,
-}) {
+/** Labels that the tab's contacts use come first, whatever is typed. */
+const chipsFor = (totals, chosen) => {
+  const [used, unused] = partition(LABELS, ({ id }) => totals[id] > 0);
+  const mixed = totals[NO_LABEL] > 0 && used.length > 0;
+  return [
+    ALL,
+    ...used,
+    ...(mixed || chosen === NO_LABEL ? [UNLABELLED] : []),
+    ...unused,
+  ];
+};
+
+export const FilterChips = memo(function FilterChips({ chip, counts, totals }) {
   const filters = useFilters();
-  const mixed = totals[NO_LABEL] > 0 && totals[NO_LABEL] < totals[ALL_LABELS];
-  const chips = mixed || chip === NO_LABEL ? WITH_NO_LABEL : CHIPS;
+  const chips = useMemo(() => chipsFor(totals, chip), [totals, chip]);
 
   const row = useRef();
   const offset = useRef(0);
@@ -66,9 +73,7 @@ export const FilterChips = memo(function FilterChips({
           count={counts[id]}
           chosen={id === chip}
           onLayout={measure(id)}
-          onPress={() =>
-            filters.set(tab, { chip: id === chip ? ALL_LABELS : id })
-          }
+          onPress={() => filters.set({ chip: id === chip ? ALL_LABELS : id })}
         />
       ))}
     </ScrollView>

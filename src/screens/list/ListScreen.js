@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useContactCommands } from '../../commands/useContactCommands';
 import { SearchBox } from '../../components/Inputs/SearchBox';
+import { labelById } from '../../config/labels';
 import { useSettled } from '../../hooks/useSettled';
-import { useAppState } from '../../providers/AppProvider';
-import { NO_FILTER, useFilters } from '../../providers/FilterProvider';
+import { useAppState, useRegion } from '../../providers/AppProvider';
+import { useFilters } from '../../providers/FilterProvider';
+import { draftFrom } from '../../rules/numbers/draft';
 import { AddButton } from './AddButton';
 import { AddFromQuery } from './AddFromQuery';
 import { ContactList } from './ContactList';
@@ -35,10 +37,14 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const onlyOthersShown =
     words.length > 0 && counts[chip] === 0 && rows.length > 0;
 
-  const openOther = () => {
-    filters.set(other, { query, chip });
-    navigation.navigate(other);
-  };
+  const region = useRegion();
+  const addFromQuery = () =>
+    commands.add({
+      ...draftFrom(query, region),
+      labelId: labelById(chip)?.id ?? null,
+    });
+  const add = () => (search.foundNobody ? addFromQuery() : commands.add());
+  const openOther = () => navigation.navigate(other);
 
   return (
     // Android is edge-to-edge, so there too the keyboard resizes nothing.
@@ -52,16 +58,16 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
         <>
           <SearchBox
             value={query}
-            onChange={(text) => filters.set(tab, { query: text })}
+            onChange={(text) => filters.set({ query: text })}
             onFocus={search.prepare}
           />
-          <FilterChips tab={tab} chip={chip} counts={counts} totals={totals} />
+          <FilterChips chip={chip} counts={counts} totals={totals} />
         </>
       )}
       <ResultLine
+        tab={tab}
         search={search}
-        otherTab={other}
-        onClear={() => filters.set(tab, NO_FILTER)}
+        onClear={filters.clear}
         onOpenOther={openOther}
       />
       <ContactList
@@ -80,20 +86,18 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
         onRevealed={() => filters.noteRevealed(tab)}
         header={isHome && <DamageNotice />}
         footer={
-          onlyOthersShown ? (
-            <AddFromQuery search={search} onAdd={commands.add} />
-          ) : null
+          onlyOthersShown ? <AddFromQuery quiet onPress={addFromQuery} /> : null
         }
         whenEmpty={
           <EmptyList
             tab={tab}
             search={search}
-            onAdd={commands.add}
+            onAdd={add}
             onOpenOther={openOther}
           />
         }
       />
-      {isHome && <AddButton openRow={openRow} onPress={commands.add} />}
+      {isHome && <AddButton openRow={openRow} onPress={add} />}
     </KeyboardAvoidingView>
   );
 };

@@ -5,7 +5,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { launchJestUser } from '../../../testing/jestUser';
-import { contactRecord } from '../../../testing/records';
+import { contactRecord, DAY } from '../../../testing/records';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -28,6 +28,50 @@ test('the list ends where the keyboard starts', async () => {
   const { paddingBottom } = StyleSheet.flatten(view.props.style);
   expect(header).toBeGreaterThan(0);
   expect(header + layout.height - paddingBottom).toBe(500);
+});
+
+test('labels in use come first, and typing does not reorder them', async () => {
+  const user = await launchJestUser();
+  await user.startWith({
+    contacts: [
+      contactRecord('Ann', { labelId: 'gig' }),
+      contactRecord('Bob', { labelId: 'events' }),
+      contactRecord('Cy'),
+      contactRecord('Old', { labelId: 'travel', left: -DAY }),
+    ],
+  });
+  const order = () =>
+    screen
+      .getAllByTestId(/^filter-/)
+      .map(({ props }) => props.testID.slice(7))
+      .join(' ');
+  expect(order()).toBe('all events gig none dating services travel');
+  await user.type('search-input', 'ann');
+  expect(order()).toBe('all events gig none dating services travel');
+  await user.tap('tab-archive');
+  expect(order()).toBe('all travel dating services events gig');
+});
+
+test('after a flight west, a card is under its new month', async () => {
+  const user = await launchJestUser();
+  const now = Date.UTC(2026, 2, 2, 1);
+  await user.startWith({
+    contacts: [
+      contactRecord('Host', { now, left: -DAY }),
+      contactRecord('Kit', { now, left: -1 }),
+    ],
+  });
+  await user.tap('tab-archive');
+  await user.seeList('list-heading', 'March 2026');
+  const flyTo = async (timeZone) => {
+    setTimeZone(timeZone);
+    await user.phone.set({ timeZone });
+    await user.phone.skip(0);
+  };
+  await flyTo('America/New_York');
+  await user.seeList('list-heading', 'March 2026', 'February 2026');
+  await flyTo('UTC');
+  await user.seeList('list-heading', 'March 2026');
 });
 
 test('matches are drawn before close matches', async () => {

@@ -3,7 +3,8 @@ import { Button } from '../../components/Buttons/Button';
 import { Row } from '../../components/Layout/Row';
 import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
-import { counted } from '../../rules/wording';
+import { describeResults } from './describeResults';
+import { TABS } from './tabs';
 
 const Line = styled(Row)`
   min-height: ${({ theme, $open }) => ($open ? theme.touch : 0)}px;
@@ -13,52 +14,40 @@ const Line = styled(Row)`
 `;
 
 const Counts = styled(LiveRegion)`
-  flex-direction: row;
-  flex-wrap: wrap;
-  flex-shrink: 1;
-  align-items: baseline;
-  column-gap: 4px;
+  flex: 1 1 140px;
 `;
 
-/** How many match here and elsewhere, which screen readers say as it changes. */
-export const ResultLine = ({ search, otherTab, onClear, onOpenOther }) => {
-  const { filtering, chip, words, counts, elsewhereCount, closeCount } = search;
-  const nothing = filtering && counts[chip] === 0;
-  const summary = nothing ? 'Nothing matches' : counted(counts[chip], 'result');
-  const rest = [
-    elsewhereCount > 0 && `${elsewhereCount} elsewhere`,
-    closeCount > 0 && `${closeCount} close`,
-  ].filter(Boolean);
+/** How many match and where, which screen readers say as it changes. */
+export const ResultLine = ({ tab, search, onClear, onOpenOther }) => {
+  const { filtering, chip, words, counts } = search;
+  const parts = filtering ? describeResults(tab, search) : [];
+  const noneHere = filtering && counts[chip] === 0;
+  const nothing = noneHere && search.rows.length === 0;
   // With a query, the other tab's matches are cards in the list.
   const inOtherTab =
     filtering && words.length === 0 ? search.otherTotals[chip] : 0;
 
   return (
-    <Line $wrap $justify="space-between" $open={filtering}>
-      <Counts role="status" text={filtering && [summary, ...rest].join(', ')}>
-        {filtering && (
+    <Line $wrap $open={filtering}>
+      <Counts role="status" text={parts.join(', ')}>
+        {parts.length > 0 && (
           <Text
             $size="small"
             $bold={nothing}
             $tone={nothing ? 'text' : 'muted'}
           >
-            {summary}
-          </Text>
-        )}
-        {rest.length > 0 && (
-          <Text $size="small" $tone="muted">
-            · {rest.join(' · ')}
+            {parts.join(' · ')}
           </Text>
         )}
       </Counts>
-      {nothing && (
+      {noneHere && (
         <Button kind="plain" label="Clear filters" onPress={onClear} />
       )}
       {inOtherTab > 0 && (
         <Button
           kind="plain"
           icon="arrow-right"
-          label={`${inOtherTab} more in ${otherTab}`}
+          label={`${inOtherTab} ${noneHere ? '' : 'more '}in ${TABS[tab].other}`}
           onPress={onOpenOther}
         />
       )}

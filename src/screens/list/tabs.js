@@ -6,8 +6,9 @@ export const TABS = {
   Active: {
     other: 'Archive',
     select: activeContacts,
-    unfilteredRows: plainRows,
+    layOut: plainRows,
     otherHeading: 'In the Archive',
+    noneUnderChip: 'No active contacts match this filter.',
     empty: {
       icon: 'account-clock-outline',
       title: 'No temporary contacts yet',
@@ -17,8 +18,9 @@ export const TABS = {
   Archive: {
     other: 'Active',
     select: archivedContacts,
-    unfilteredRows: rowsByMonth,
+    layOut: rowsByMonth,
     otherHeading: 'In Active',
+    noneUnderChip: 'No archived contacts match this filter.',
     empty: {
       icon: 'archive-outline',
       title: 'Archive is empty',

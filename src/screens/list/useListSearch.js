@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { weakMapMemoize } from 'reselect';
 import { useAppState, useRegion } from '../../providers/AppProvider';
 import { NO_FILTER, useFilter } from '../../providers/FilterProvider';
 import { contactById } from '../../rules/lists';
@@ -11,11 +13,17 @@ import {
   searchOf,
   underChip,
 } from '../../rules/search/search';
-import { groupedRows, plainRows } from './rows';
+import { groupedRows } from './rows';
 import { TABS } from './tabs';
 import { useAfterPaint } from './useAfterPaint';
 
 const NONE = [];
+
+// Kept, so that clearing a query does not lay thousands of rows out again. Months
+// begin at local midnight, so callers add the time zone to the cache's key.
+const rowsUnder = weakMapMemoize((layOut, list, chip) =>
+  layOut(list.filter((contact) => underChip(contact, chip))),
+);
 
 // Close matches are worked out once the matches are painted. Until then the last
 // ones stay, so that cards do not blink with each keystroke.
@@ -31,11 +39,12 @@ const closeMatchesOf = (found, earlier, contacts) => {
 
 /** What a tab shows for its query and chip. */
 export const useListSearch = (tab) => {
-  const { select, unfilteredRows, other } = TABS[tab];
+  const { select, layOut, other } = TABS[tab];
   const region = useRegion();
   const contacts = useAppState(({ data }) => data.contacts);
-  const filter = useFilter(tab);
-  const { query, chip, revealId } = contacts.length > 0 ? filter : NO_FILTER;
+  const filter = useFilter(useIsFocused());
+  const { query, chip, toReveal } = contacts.length > 0 ? filter : NO_FILTER;
+  const revealId = toReveal[tab];
   const list = select(contacts);
 
   const words = useMemo(() => parseQuery(query), [query]);
@@ -58,13 +67,14 @@ export const useListSearch = (tab) => {
   if (revealId && wholeFor !== filterKey) setWholeFor(filterKey);
   const limit = wholeFor === filterKey ? Infinity : FIRST_PAGE;
 
-  const everyRow = useMemo(() => unfilteredRows(list), [unfilteredRows, list]);
-  const rows = useMemo(() => {
-    if (found) return groupedRows({ ...found.groups(limit), close });
-    return chip === ALL_LABELS
-      ? everyRow
-      : plainRows(list.filter((contact) => underChip(contact, chip)));
-  }, [found, limit, close, chip, everyRow, list]);
+  const timeZone = useAppState(({ locale }) => locale.timeZone);
+  const rows = useMemo(
+    () =>
+      found
+        ? groupedRows({ ...found.groups(limit), close })
+        : rowsUnder(layOut, list, chip, timeZone),
+    [found, limit, close, layOut, list, chip, timeZone],
+  );
 
   const totals = countByChip(list);
   const counts = found ? found.counts : totals;
@@ -81,7 +91,8 @@ export const useListSearch = (tab) => {
     otherTotals: countByChip(TABS[other].select(contacts)),
     anyContacts: contacts.length > 0,
     filtering: Boolean(found) || chip !== ALL_LABELS,
-    elsewhereCount: found ? found.total - counts[chip] : 0,
+    otherTabCount: found ? found.total - counts[ALL_LABELS] : 0,
+    foundNobody: Boolean(found) && found.total === 0,
     closeCount: close.length,
     // The matches have just run out, and close ones may be about to come.
     awaitsClose: Boolean(found) && earlier !== found && earlier.total !== 0,

@@ -38,7 +38,7 @@ export const useContactForm = ({ start, resumed, storedPhone }) => {
   const { phone } = read;
   const remark = phone ? doubtAbout(phone) : read;
   const [paused, leavePhone] = useSettled(values.phone);
-  const speaks = touched.phone && (paused || !remark?.unfinished);
+  const showsRemark = touched.phone && (paused || !remark?.unfinished);
 
   const inName = useEntriesIn(phone && name ? '' : values.name, region);
   const inPhone = useEntriesIn(phone ? '' : values.phone, region);
@@ -58,8 +58,8 @@ export const useContactForm = ({ start, resumed, storedPhone }) => {
     changed: !isEqual(values, unchanged),
     // Once there is a number, a missing name is what keeps Save disabled.
     nameError: (touched.name || phone) && nameError,
-    phoneError: speaks && remark?.error,
-    phoneHint: speaks && remark?.hint,
+    phoneError: showsRemark && remark?.error,
+    phoneHint: showsRemark && remark?.hint,
     offers,
 
     /** Moves an offered number into its field. Returns whether there is a name. */
