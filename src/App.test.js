@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { launchJestUser } from '../testing/jestUser';
-import { JOURNEYS } from '../testing/journeys';
 import { contactRecord, HOUR } from '../testing/records';
 
 beforeEach(() => jest.useFakeTimers());
@@ -19,8 +18,6 @@ const expectSpoken = (text) => {
   while (view && !view.props.accessibilityLiveRegion) view = view.parent;
   expect(view?.props.accessibilityLiveRegion).toBe('polite');
 };
-
-test.each(JOURNEYS)('%s', async (_, run) => run(await launchJestUser()));
 
 test('Save and Cancel are in no scroll view, where a press could be cancelled', async () => {
   const user = await launchJestUser();

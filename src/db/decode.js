@@ -11,7 +11,7 @@ import {
   partKey,
   SHAPES,
 } from './format';
-import { inOneKey, inParts } from './parts';
+import { inOneKey, inParts, noteText } from './parts';
 
 const parse = (text) => {
   try {
@@ -49,6 +49,7 @@ const decodeRecords = (key, text, list, shape, damage) => {
     return { records: [] };
   }
   if (list.every((record) => fits(record, shape))) {
+    noteText(list, text);
     return { records: list, intact: true };
   }
   const mended = list.map((record) => mend(record, shape));
@@ -83,7 +84,7 @@ const decodeList = (key, values, damage) => {
       SHAPES[key],
       damage,
     );
-    return intact ? inOneKey(key, records) : { list: records };
+    return intact ? inOneKey(key, records, text) : { list: records };
   }
 
   const complete =

@@ -1,6 +1,6 @@
 // Lays a list out over its keys, so that a change rewrites as little as it can.
 import { chunk } from 'es-toolkit/array/chunk';
-import { weakMapMemoize } from 'reselect';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { MAX_VALUE_BYTES, partKey, RECORDS_PER_PART } from './format';
 
 // Encoding a megabyte costs more than writing it, so ASCII is only counted.
@@ -9,12 +9,20 @@ const byteLength = (text) => {
   return text.length - wide.length + new TextEncoder().encode(wide).length;
 };
 
-const bytesOf = weakMapMemoize((part) => byteLength(JSON.stringify(part)));
+// Of each part that was read or written, so that a long list is known to be
+// long without being turned into text.
+const textLengths = new WeakMap();
 
-const fitsOneKey = (parts) => {
-  // Joined, two parts have one comma in place of two brackets.
-  let bytes = 1;
-  return parts.every((part) => (bytes += bytesOf(part) - 1) <= MAX_VALUE_BYTES);
+export const noteText = (part, text) => {
+  textLengths.set(part, text.length);
+  return text;
+};
+
+/** The list as one text, if one key can hold that. */
+const wholeText = (list, parts) => {
+  const atLeast = sumBy(parts, (part) => (textLengths.get(part) ?? 1) - 1);
+  const text = atLeast < MAX_VALUE_BYTES && JSON.stringify(list);
+  return text && byteLength(text) <= MAX_VALUE_BYTES ? text : undefined;
 };
 
 /**
@@ -41,10 +49,10 @@ const divide = (list, earlierParts) => {
 };
 
 /** A layout: the `list`, its `parts`, and the `values` that its keys hold. */
-export const inOneKey = (key, list, parts = []) => ({
+export const inOneKey = (key, list, text) => ({
   list,
-  parts,
-  values: { [key]: list },
+  parts: [],
+  values: { [key]: text },
 });
 
 export const inParts = (key, list, parts) => ({
@@ -60,5 +68,6 @@ export const inParts = (key, list, parts) => ({
 export const layOut = (key, list, earlier) => {
   if (earlier?.list === list) return earlier;
   const parts = divide(list, earlier?.parts ?? []);
-  return (fitsOneKey(parts) ? inOneKey : inParts)(key, list, parts);
+  const text = wholeText(list, parts);
+  return text ? inOneKey(key, list, text) : inParts(key, list, parts);
 };

@@ -13,11 +13,11 @@ import {
   KEYS,
   sideKey,
 } from './format';
-import { layOut } from './parts';
+import { layOut, noteText } from './parts';
 import { withoutDeleted } from './setAside';
 
 const toText = (value) =>
-  typeof value === 'string' ? value : JSON.stringify(value);
+  typeof value === 'string' ? value : noteText(value, JSON.stringify(value));
 
 const isNoSideKey = (_, key) =>
   KEYS.includes(key) || isPartKey(key) || COPY_KEY.test(key);
@@ -32,7 +32,7 @@ const valuesOf = ({ contacts, events }) => ({
  * Calls must not overlap, and the first must be a `load` that succeeds.
  */
 export const createStore = (storage) => {
-  // What each key holds, or undefined if that is unknown. A list is held as its
+  // What each key holds, or undefined if that is unknown. A part is held as its
   // records, since its text would double the memory.
   let held;
   // These three are as of the load, or of the last write that succeeded.
@@ -87,8 +87,11 @@ export const createStore = (storage) => {
     await replaceAll({
       ...sideTexts,
       ...valuesOf(next),
-      settings: toText({ ...data.settings, formatVersion: FORMAT_VERSION }),
-      labels: toText(data.labels),
+      settings: JSON.stringify({
+        ...data.settings,
+        formatVersion: FORMAT_VERSION,
+      }),
+      labels: JSON.stringify(data.labels),
     });
     layouts = next;
     contacts = data.contacts;

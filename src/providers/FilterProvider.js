@@ -1,5 +1,5 @@
-import { createContext, useContext, useRef, useState } from 'react';
-import { createStore as createState, useStore as useSelected } from 'zustand';
+import { createContext, useContext, useState } from 'react';
+import { createStore as createState } from 'zustand';
 import { parseQuery } from '../rules/search/query';
 import { ALL_LABELS, searchOf, underChip } from '../rules/search/search';
 import { useApp } from './AppProvider';
@@ -48,15 +48,6 @@ const createFilters = (app) => {
 const FilterContext = createContext();
 
 export const useFilters = () => useContext(FilterContext);
-
-/** A list that is not `inFront` keeps the filter it had, and costs no keystroke. */
-export const useFilter = (inFront) => {
-  const last = useRef(NO_FILTER);
-  return useSelected(useFilters().state, (filter) => {
-    if (inFront) last.current = filter;
-    return last.current;
-  });
-};
 
 export const FilterProvider = ({ children }) => {
   const app = useApp();

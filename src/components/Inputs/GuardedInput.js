@@ -10,7 +10,7 @@ import { Touchable } from '../Buttons/Touchable';
 export const GuardedInput = ({ ref, Input = TextInput, ...props }) => {
   const input = useRef();
   useImperativeHandle(ref, () => input.current);
-  const pointerEvents = useJustTapped() ? 'auto' : 'none';
+  const pointerEvents = useJustTapped() ? undefined : 'none';
   return (
     <View>
       <Input ref={input} {...props} />

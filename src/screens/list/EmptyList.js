@@ -2,13 +2,12 @@ import { Button } from '../../components/Buttons/Button';
 import { Column } from '../../components/Layout/Column';
 import { EmptyState } from '../../components/Notices/EmptyState';
 import { Text } from '../../components/Texts/Text';
-import { ALL_LABELS } from '../../rules/search/search';
 import { counted } from '../../rules/wording';
 import { AddFromQuery } from './AddFromQuery';
 import { TABS } from './tabs';
 
 export const EmptyList = ({ tab, search, onAdd, onOpenOther }) => {
-  const { filtering, words, otherTotals } = search;
+  const { filtering, words } = search;
 
   if (search.awaitsClose) return null;
 
@@ -27,7 +26,7 @@ export const EmptyList = ({ tab, search, onAdd, onOpenOther }) => {
   }
 
   const isHome = tab === 'Active';
-  const archived = isHome ? otherTotals[ALL_LABELS] : 0;
+  const archived = isHome ? search.countOtherTab() : 0;
   return (
     <EmptyState {...TABS[tab].empty}>
       {isHome && <Button icon="plus" label="Add" onPress={onAdd} />}

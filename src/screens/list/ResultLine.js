@@ -25,7 +25,7 @@ export const ResultLine = ({ tab, search, onClear, onOpenOther }) => {
   const nothing = noneHere && search.rows.length === 0;
   // With a query, the other tab's matches are cards in the list.
   const inOtherTab =
-    filtering && words.length === 0 ? search.otherTotals[chip] : 0;
+    filtering && words.length === 0 ? search.countOtherTab() : 0;
 
   return (
     <Line $wrap $open={filtering}>

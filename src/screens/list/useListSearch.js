@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { weakMapMemoize } from 'reselect';
 import { useAppState, useRegion } from '../../providers/AppProvider';
-import { NO_FILTER, useFilter } from '../../providers/FilterProvider';
+import { NO_FILTER } from '../../providers/FilterProvider';
 import { contactById } from '../../rules/lists';
 import { parseQuery } from '../../rules/search/query';
 import {
@@ -16,6 +15,7 @@ import {
 import { groupedRows } from './rows';
 import { TABS } from './tabs';
 import { useAfterPaint } from './useAfterPaint';
+import { useListInputs } from './useListInputs';
 
 const NONE = [];
 
@@ -41,8 +41,7 @@ const closeMatchesOf = (found, earlier, contacts) => {
 export const useListSearch = (tab) => {
   const { select, layOut, other } = TABS[tab];
   const region = useRegion();
-  const contacts = useAppState(({ data }) => data.contacts);
-  const filter = useFilter(useIsFocused());
+  const { contacts, filter } = useListInputs();
   const { query, chip, toReveal } = contacts.length > 0 ? filter : NO_FILTER;
   const revealId = toReveal[tab];
   const list = select(contacts);
@@ -88,7 +87,7 @@ export const useListSearch = (tab) => {
     rows,
     counts,
     totals,
-    otherTotals: countByChip(TABS[other].select(contacts)),
+    countOtherTab: () => countByChip(TABS[other].select(contacts))[chip],
     anyContacts: contacts.length > 0,
     filtering: Boolean(found) || chip !== ALL_LABELS,
     otherTabCount: found ? found.total - counts[ALL_LABELS] : 0,
