@@ -26,10 +26,13 @@ module.exports = {
     project('ios', ['<rootDir>/{src,testing}/**/*.test.js']),
     project('android', [
       '<rootDir>/src/App.test.js',
+      '<rootDir>/testing/journeys/*.test.js',
       '<rootDir>/testing/screenReader.test.js',
       '<rootDir>/testing/integration/*.test.js',
     ]),
   ],
+  maxWorkers: '100%',
+  testSequencer: './testing/slowFirst.js',
   testTimeout: 120_000,
   // Each boot of index.js leaves a copy of the libraries behind.
   workerIdleMemoryLimit: '400MB',

@@ -10,6 +10,8 @@ module.exports = defineConfig({
   outputDir: 'out/browser',
   reporter: 'list',
   fullyParallel: true,
+  // Most of a test's time is spent waiting for animations.
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   projects: [

@@ -156,9 +156,11 @@ for (const [name, setting] of Object.entries(SETTINGS)) {
       test.slow();
       await tour(user, setting.people, async (screen) => {
         // Contrast is measured on pixels, so fades have to end first.
-        await page.waitForTimeout(600);
-        await page.evaluate(scaleText, textScale);
-        await page.waitForTimeout(textScale > 1 ? 500 : 0);
+        await user.atRest();
+        if (textScale > 1) {
+          await page.evaluate(scaleText, textScale);
+          await user.atRest();
+        }
         await page.screenshot({
           path: `out/screens/${name}-${screen}.png`,
           style: '#panel { display: none }',

@@ -8,6 +8,7 @@ import {
 } from '../src/providers/doubleTap';
 import { withShortcuts } from '../testing/journeys/shortcuts';
 import { aimAt, createFinger } from './finger';
+import { atRest } from './rest';
 
 const PHONE_CALLS = [
   'skip',
@@ -47,6 +48,7 @@ export const createBrowserUser = (page) => {
   return withShortcuts({
     page,
     click,
+    atRest: () => atRest(page),
     byId,
     button,
     opened,

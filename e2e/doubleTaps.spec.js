@@ -34,11 +34,12 @@ const overlap = (a, b) => {
 const stackUp = async (user, answer, under) => {
   const { page } = user;
   const beneath = await user.button(under).boundingBox();
-  await user.press('Delete');
+  // By keyboard, so that the double tap that follows has no tap before it.
+  await user.button('Delete').press('Enter');
   await user.see('Delete Ann?');
   for (let height = 560; height < 900; height += 20) {
     await page.setViewportSize({ width: 375, height });
-    await page.waitForTimeout(50);
+    await user.atRest();
     const spot = overlap(beneath, await user.button(answer).boundingBox());
     if (spot) return spot;
   }
@@ -47,19 +48,14 @@ const stackUp = async (user, answer, under) => {
 
 for (const gap of [120, 350]) {
   test.describe(`${gap} ms apart`, () => {
-    test('Delete leaves its question waiting', async ({
-      user,
-      finger,
-      page,
-    }) => {
+    test('Delete leaves its question waiting', async ({ user, finger }) => {
       await openAnn(user);
       await finger.aim(user.button('Delete'));
       const spot = await stackUp(user, 'Delete', 'Delete');
-      await user.press('Cancel');
-      await finger.aim(user.button('Delete'));
-      await page.waitForTimeout(600);
+      await user.button('Cancel').press('Enter');
+      await user.atRest();
       await finger.doubleTapAt(spot, gap);
-      await page.waitForTimeout(700);
+      await user.atRest();
       await user.see('Delete Ann?');
       user.expect((await user.phone.stored()).contacts).toHaveLength(2);
     });
@@ -67,14 +63,12 @@ for (const gap of [120, 350]) {
     test('a question’s Cancel presses nothing beneath it', async ({
       user,
       finger,
-      page,
     }) => {
       await openAnn(user);
       await finger.aim(user.button('Delete'));
       const spot = await stackUp(user, 'Cancel', 'Archive now');
-      await page.waitForTimeout(600);
       await finger.doubleTapAt(spot, gap);
-      await page.waitForTimeout(700);
+      await user.atRest();
       await user.seeNo('Delete Ann?');
       user.expect(await loggedTypes(user)).toEqual([]);
     });
@@ -155,14 +149,13 @@ test('a quick tap somewhere else works, and so does toggling a chip', async ({
 test('a second tap focuses no field that has just appeared', async ({
   user,
   finger,
-  page,
 }) => {
   await user.startWith({ contacts: [ANN] });
   const search = await finger.aim(user.byId('search-input'));
   await user.tap('add-contact');
   await finger.aim(user.byId('name-input'));
   await finger.doubleTapAt(search);
-  await page.waitForTimeout(700);
+  await user.atRest();
   await user.seeRows('Ann');
   await user.expect(user.byId('search-input')).not.toBeFocused();
 });

@@ -1,6 +1,8 @@
 // Real touches. Unlike a locator's click, they wait for nothing, and land on
 // whatever is there.
 import { setTimeout as sleep } from 'node:timers/promises';
+import { DOUBLE_TAP_MS } from '../src/providers/doubleTap';
+import { atRest } from './rest';
 
 const PRESS_MS = 30;
 const SWIPE_STEPS = 8;
@@ -21,9 +23,14 @@ export const createFinger = async (page) => {
       timestamp: time / 1000,
     });
 
+  let lastTapTime = 0;
+  const outlastLastTap = () =>
+    sleep(lastTapTime + PRESS_MS + DOUBLE_TAP_MS + 10 - Date.now());
+
   /** Each is stamped with its time, as on a phone, however busy the page is. */
   const tapAt = async (point, time = Date.now()) => {
     await sleep(time - Date.now());
+    lastTapTime = time;
     await Promise.all([
       send('touchStart', point, time),
       sleep(PRESS_MS).then(() => send('touchEnd', undefined, time + PRESS_MS)),
@@ -53,6 +60,7 @@ export const createFinger = async (page) => {
 
   return {
     aim: aimAt,
+    outlastLastTap,
     tapAt,
     doubleTapAt,
     swipeAt,
@@ -61,8 +69,10 @@ export const createFinger = async (page) => {
     tap: async (locator) => tapAt(await aimAt(locator)),
     /** Also waits for whatever the second tap might have set off. */
     async doubleTap(locator, gap) {
-      await doubleTapAt(await aimAt(locator), gap);
-      await sleep(700);
+      const spot = await aimAt(locator);
+      await outlastLastTap();
+      await doubleTapAt(spot, gap);
+      await atRest(page);
     },
     async swipeLeft(locator) {
       const { x, y } = await aimAt(locator);

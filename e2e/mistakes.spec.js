@@ -136,7 +136,7 @@ test('a toast raised while the last one fades is shown', async ({
     }
     document.querySelector('[aria-label="Call Ann"]').click();
   });
-  await page.waitForTimeout(800);
+  await user.atRest();
   await user.seeList('toast', 'AnnCould not save');
 });
 

@@ -124,7 +124,9 @@ for (const [width, height] of [
       '555,01,x',
     ]) {
       await user.type('phone-input', typed);
-      await page.waitForTimeout(700);
+      // Leaving the field shows at once what would wait for a pause.
+      await user.byId('phone-input').blur();
+      await user.atRest();
       user.expect(await places(), typed).toEqual(atFirst);
     }
   });

@@ -16,7 +16,6 @@ const SIZES = [
 const STEPS = Number(process.env.STEPS ?? 140);
 const SEED = Number(process.env.SEED ?? 2027);
 const STEPS_PER_RUN = Math.min(125, STEPS / SIZES.length);
-const AT_REST_MS = 300;
 
 const people = () =>
   [HOUR, 2 * DAY, 5 * DAY, 9 * DAY, 30 * DAY, -DAY, -2 * DAY, -3 * DAY].map(
@@ -63,7 +62,7 @@ for (let run = 0; run < STEPS / STEPS_PER_RUN; run += 1) {
 
       const ledger = createLedger(await page.evaluate(readWorld));
       const look = async ({ atRest } = {}) => {
-        if (atRest) await page.waitForTimeout(AT_REST_MS);
+        if (atRest) await user.atRest();
         const { meant, ...world } = await page.evaluate(readWorld);
         meant.forEach(ledger.press);
         ledger.check(world);

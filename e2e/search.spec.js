@@ -8,7 +8,7 @@ const card = (user, id, name) => user.byId(id).filter({ hasText: name });
 const seeWhole = async (user, locator) => {
   await user.expect(locator).toBeInViewport({ ratio: 0.99 });
   // Still, once the rows around it have been drawn and measured.
-  await user.page.waitForTimeout(1200);
+  await user.atRest();
   await user.expect(locator).toBeInViewport({ ratio: 0.99 });
 };
 
@@ -53,7 +53,7 @@ test('a card restored in the Archive is in view in Active', async ({
   await user.press('Restore Marek');
   await user.tap('timer-1m');
   await user.see('Archive is empty');
-  await user.page.waitForTimeout(1200);
+  await user.atRest();
   await user.tap('tab-active');
   await seeWhole(user, card(user, 'contact-row', 'Marek'));
 });

@@ -46,7 +46,7 @@ test('a swipe offers actions and does not open the contact', async ({
   const swipe = async () => {
     await user.seeNo('Archive now');
     await user.byId('contact-row').hover();
-    await page.waitForTimeout(500);
+    await user.atRest();
     const { y } = await user.byId('contact-row').boundingBox();
     await page.mouse.move(300, y + 30);
     await page.mouse.down();

@@ -19,6 +19,11 @@ jest.unmock('react-native/Libraries/Components/View/View');
 jest.unmock('react-native/Libraries/Components/View/ViewNativeComponent');
 jest.unmock('react-native/Libraries/Text/Text');
 
+// In development React takes a stack trace for each element and reads the clock
+// all the time. Jest's long traces, and a clock that records its calls, make that slow.
+Error.stackTraceLimit = 10;
+global.performance.now = () => Date.now();
+
 // Seeded, so that a failure repeats.
 require('fast-check').configureGlobal({
   seed: Number(process.env.SEED ?? 2027),

@@ -21,12 +21,11 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
   let serial = 100;
 
   const controls = async () => {
-    for (let tries = 0; tries < 200; tries += 1) {
-      const still = await page.evaluate(() => window.eyes.controls());
-      if (still.length > 0) return still;
-      await sleep(40);
-    }
-    throw new Error('Nothing can be touched');
+    const found = await page.waitForFunction(() => {
+      const still = window.eyes.controls();
+      return still.length > 0 && still;
+    });
+    return found.jsonValue();
   };
 
   const aim = async () => {
@@ -188,7 +187,7 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
 
     /** Finds the way back to Quick add, whatever is open. */
     async proveAlive() {
-      const WAYS = [
+      const EXITS = [
         /^Discard$/,
         /^backdrop$/,
         /back$/i,
@@ -196,23 +195,28 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
         /^tab-active$/,
       ];
       for (let tries = 0; tries < 20; tries += 1) {
-        await sleep(550);
-        const still = await controls();
-        const way = WAYS.map((pattern) =>
-          still.find(
-            ({ words, testID }) => pattern.test(words) || pattern.test(testID),
-          ),
-        ).find(Boolean);
-        if (!way) continue;
+        // Each is a new tap, and not the second half of the last.
+        await finger.outlastLastTap();
+        let still;
+        let exit;
+        await user.until(async () => {
+          still = await controls();
+          exit = EXITS.map((pattern) =>
+            still.find(
+              ({ words, testID }) =>
+                pattern.test(words) || pattern.test(testID),
+            ),
+          ).find(Boolean);
+          user.expect(exit, 'a way out').toBeDefined();
+        });
         // A row that is swiped open hides the add button.
-        const row =
-          way.testID === 'tab-active' &&
-          tries > 10 &&
-          still.find(({ words }) => words === 'Call');
-        await finger.tapAt(
-          row ? { x: row.x, y: row.y } : { x: way.x, y: way.y },
-        );
-        if (way.testID === 'add-contact') return user.see('New contact');
+        const { x, y } =
+          (exit.testID === 'tab-active' &&
+            tries > 10 &&
+            still.find(({ words }) => words === 'Call')) ||
+          exit;
+        await finger.tapAt({ x, y });
+        if (exit.testID === 'add-contact') return user.see('New contact');
       }
       throw new Error('There is no way back to Quick add');
     },
