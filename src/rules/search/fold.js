@@ -4,7 +4,10 @@ import { disassemble } from 'es-hangul';
 import { deburr } from 'es-toolkit/string/deburr';
 import { LETTER, MARK, pattern } from '../characters';
 import { toLatinDigits } from '../typedText';
-import { LINE_BREAK } from './lines';
+
+// Keeps apart texts that are folded together. It is a noncharacter, which no
+// stored name or parsed query holds.
+export const TEXT_END = '\uFFFF';
 
 const INVISIBLE = /[\p{Cf}\p{Variation_Selector}ـ]/u;
 const SEPARATOR =
@@ -82,16 +85,16 @@ const foldKnown = (character) => {
 
 // Skips the common characters that fold to themselves.
 const MAY_CHANGE =
-  /[^ a-z0-9а-ик-яα-ρσ-ω\u062A-\u063A\u0641-\u0648\u0904-\u0928\u092A-\u0930\u0935-\u0963ぁ-ゖ\u4E00-\u9FFF\uFFFF][\uDC00-\uDFFF]?/g;
+  /[^ a-z0-9а-ик-яα-ρσ-ω\u0627\u0628\u062A-\u063A\u0641-\u0648\u064A\u0904-\u0928\u092A-\u0930\u0935-\u0963ぁ-ゖ\u4E00-\u9FFF\uFFFF][\uDC00-\uDFFF]?/g;
 
-/** Folds many lines at once, which keeps the work in native code. */
-export const foldLines = (lines) =>
-  lines.normalize('NFKC').toLowerCase().replace(MAY_CHANGE, foldKnown);
+export const fold = (text) =>
+  text.normalize('NFKC').toLowerCase().replace(MAY_CHANGE, foldKnown);
 
-export const foldEach = (texts) =>
-  foldLines(texts.join(LINE_BREAK)).split(LINE_BREAK);
+export const foldEach = (texts) => fold(texts.join(TEXT_END)).split(TEXT_END);
 
 export const withoutSpaces = (text) => text.replaceAll(' ', '');
+
+export const foldWord = (word) => withoutSpaces(fold(word));
 
 /** Where `needle` starts a word of folded text, not counting spaces, or -1. */
 export const wordStartOf = (folded, needle) => {

@@ -1,4 +1,4 @@
-import { foldLines } from './fold';
+import { fold } from './fold';
 
 test.each([
   ['ɓƀɗɖəǝɛƒǥɣɨɩƙɲɔɵʉʊʋƴƶʒ', 'bbddeeefggiiknoouuvyzz'],
@@ -7,4 +7,4 @@ test.each([
   ['ךםןףץ', 'כמנפצ'],
   ['Anne-Marie', 'anne marie'],
   ['a&b', 'a & b'],
-])('%s folds to %s', (text, folded) => expect(foldLines(text)).toBe(folded));
+])('%s folds to %s', (text, folded) => expect(fold(text)).toBe(folded));

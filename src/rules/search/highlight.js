@@ -1,5 +1,5 @@
 import { foldEach, withoutSpaces, wordStartOf } from './fold';
-import { createNumberLines } from './numberLines';
+import { createNumberIndex } from './numberIndex';
 import { divisionsOf } from './query';
 
 // What is drawn as one character: a flag, or a base with its marks, skin tone
@@ -60,7 +60,7 @@ const spanOf = (typed, digits) => {
 };
 
 export const highlightPhone = (shown, phone, words, region) => {
-  const numbers = createNumberLines([phone], region);
+  const numbers = createNumberIndex([phone], region);
   const found = words
     .filter(({ groups }) => groups)
     .flatMap(

@@ -1,26 +1,18 @@
 // A contact matches when each word of the query is in its name or number.
 import { once } from 'es-toolkit/function/once';
-import { foldLines, withoutSpaces, wordStartOf } from './fold';
-import { createLines, joinLines, lineReader, unite } from './lines';
-import { createNumberLines, isAtEitherEnd } from './numberLines';
-import { divisionsOf, longestFirst } from './query';
+import { createNameIndex } from './nameIndex';
+import { createNumberIndex, LAST_DIGITS, startsNumber } from './numberIndex';
+import { unite } from './positions';
+import { divisionsOf } from './query';
 
-const indexNames = (saved) => {
-  const folded = foldLines(saved);
-  return { ...createLines(withoutSpaces(folded)), wordsAt: lineReader(folded) };
-};
+const longestFirst = (words) =>
+  [...words].sort((a, b) => b.text.length - a.text.length);
 
-/** Names are folded at the first word, and numbers at the first digit. */
+/** Names are indexed at the first word, and numbers at the first digit. */
 export const createMatcher = (contacts, region) => {
-  const savedNames = once(() =>
-    joinLines(
-      contacts.map(({ name }) => name),
-      ' ',
-    ),
-  );
-  const names = once(() => indexNames(savedNames()));
+  const names = once(() => createNameIndex(contacts.map(({ name }) => name)));
   const numbers = once(() =>
-    createNumberLines(
+    createNumberIndex(
       contacts.map(({ phone }) => phone),
       region,
     ),
@@ -36,34 +28,48 @@ export const createMatcher = (contacts, region) => {
     return unite([inNames, numbers().find(text, within), ...divided]);
   };
 
-  /** The lines that match one or more words. */
+  /** The positions of the contacts that match all of one or more words. */
   const find = (words) => {
     const done = [];
-    let lines;
+    let found;
     // The longest word leaves the fewest, and implies any word inside it.
     for (const word of longestFirst(words)) {
       if (!word.groups && done.some((text) => text.includes(word.text))) {
         continue;
       }
-      lines = findWord(word, lines);
-      if (lines.length === 0) break;
+      found = findWord(word, found);
+      if (found.length === 0) break;
       done.push(word.text);
     }
-    return lines;
+    return found;
   };
 
-  /** Whether a word that a line has starts a word there, or ends its number. */
-  const isAtEdge = ({ text, groups }, line) => {
-    if (groups) {
-      const { phone } = contacts[line];
-      if (isAtEitherEnd(phone, text)) return true;
-      // Digits that are in neither were found as the number's other form.
-      if (!names().texts[line].includes(text)) return !phone.includes(text);
+  const edgeTest = ({ text, groups }, found) => {
+    const startsWord = names().wordStartTest(text);
+    if (!groups) return startsWord;
+    const endsNumber = (position) => contacts[position].phone.endsWith(text);
+    // Four digits are likeliest an ending, so then a number's start ranks lower.
+    if (text.length === LAST_DIGITS && found.some(endsNumber)) {
+      return (position) => endsNumber(position) || startsWord(position);
     }
-    const words = names().wordsAt(line);
-    if (words.includes(` ${text}`)) return true;
-    return words.includes(` ${text[0]}`) && wordStartOf(words, text) >= 0;
+    return (position) => {
+      const { phone } = contacts[position];
+      if (phone.endsWith(text) || startsNumber(phone, text)) return true;
+      if (names().textAt(position).includes(text)) return startsWord(position);
+      // The contact matched, but holds these digits nowhere. So they start its
+      // number in another form, as 020 starts +44 20.
+      return !phone.includes(text);
+    };
   };
 
-  return { contacts, savedNames, names, numbers, findWord, find, isAtEdge };
+  /**
+   * A test for the positions in `found`: whether every word starts a word of the
+   * name, or is at either end of the number.
+   */
+  const bestMatchTest = (words, found) => {
+    const tests = words.map((word) => edgeTest(word, found));
+    return (position) => tests.every((test) => test(position));
+  };
+
+  return { names, find, bestMatchTest };
 };

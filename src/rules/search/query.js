@@ -1,15 +1,15 @@
 import { disassemble } from 'es-hangul';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { memoize } from 'es-toolkit/function/memoize';
-import { QUERY_MAX_LENGTH } from '../../config/limits';
+import { FIELD_CAPACITY, QUERY_MAX_LENGTH } from '../../config/limits';
 import { LETTER, pattern } from '../characters';
 import { PHONE_WORD } from '../numbers/labels';
 import { cleanTyped } from '../typedText';
-import { foldEach, withoutSpaces } from './fold';
-import { LINE_BREAK } from './lines';
+import { foldEach, TEXT_END, withoutSpaces } from './fold';
 
 const NUMBER = /^\+?\d*$/;
 const DIGITS = /^\d+$/;
+const DIGIT_GROUP = /\+ *\d*|\d+/g;
 // A Japanese keyboard types its long vowel mark for a dash.
 const DASH_IN_NUMBER = /([\d０-９])ー/g;
 
@@ -17,39 +17,71 @@ const DASH_IN_NUMBER = /([\d０-９])ー/g;
 const KOREAN_CONSONANT = /[ㄱ-ㅎ]/g;
 const splitKnown = memoize(disassemble);
 
+// Seven or more digits, with what people put between them.
+const GAP = /[\s()./\p{Pd}−]{0,5}/u;
+const LONG_NUMBER = pattern('g')`(?:\+${GAP})?\d(?:${GAP}\d){6,}`;
+
+// Bookings and banks hide all but the last digits: *0143, (xxx) xxx-0143.
+const HIDDEN_DIGITS = /(?<![^\s\d(+-])(?:[*#]|xx|••)[*#x•\s().-]{0,20}(?=\d)/i;
+
 // A pasted number may come in brackets, or after an emoji or "Phone:".
 const WRAPPING = pattern()`(?:(?!${LETTER})[^\d+])*`;
 const WRAPPED_NUMBER = pattern(
   'i',
 )`^${WRAPPING}(?:${PHONE_WORD}${WRAPPING})?(\+?\d(?:(?!${LETTER})[^]){5,}\d)${WRAPPING}$`;
-const unwrapNumber = (text) =>
-  /\d.{5,}\d/.test(text) ? text.replace(WRAPPED_NUMBER, '$1') : text;
 
-/**
- * The query's distinct words: { typed, text (folded), groups }. Neighbouring
- * digit groups make one word, and only such a word has `groups`.
- */
-export const parseQuery = (query) => {
-  const typed = query
-    .slice(0, QUERY_MAX_LENGTH)
-    .replaceAll(LINE_BREAK, '')
-    .replace(KOREAN_CONSONANT, splitKnown)
-    .replace(DASH_IN_NUMBER, '$1-');
-  const parts = unwrapNumber(cleanTyped(typed)).split(/[\s,]+/);
+/** Leaves a long number alone, or apart from whatever clings to it. */
+const isolateNumbers = (text) =>
+  /\d[^]{5,}\d/.test(text)
+    ? text.replace(WRAPPED_NUMBER, '$1').replace(LONG_NUMBER, ' $& ')
+    : text;
+
+/** The first `length` characters, less any number that may go on after them. */
+const cut = (text, length) =>
+  text.length < length
+    ? text
+    : text.slice(0, length).replace(/[\p{Nd}\s()+./\p{Pd}−]{1,40}$/u, '');
+
+const wordsOf = (passage) => {
+  const parts = passage.split(/[\s,]+/);
   const words = [];
   foldEach(parts).forEach((folded, at) => {
     const text = withoutSpaces(folded);
+    if (!text) return;
+    const groups = NUMBER.test(text)
+      ? folded.match(DIGIT_GROUP).map(withoutSpaces)
+      : undefined;
     const previous = words.at(-1);
     if (previous?.groups && DIGITS.test(text)) {
       previous.typed += ` ${parts[at]}`;
       previous.text += text;
-      previous.groups.push(text);
-    } else if (text) {
-      const groups = NUMBER.test(text) ? [text] : undefined;
+      previous.groups.push(...groups);
+    } else {
       words.push({ typed: parts[at], text, groups });
     }
   });
-  return uniqBy(words, ({ text }) => text);
+  return words;
+};
+
+/**
+ * The query's distinct words: { typed, text (folded), groups }. Neighbouring
+ * digit groups make one word, and only such a word has `groups`. Of a long
+ * message, the start is read, and then only its long numbers.
+ */
+export const parseQuery = (query) => {
+  const text = cleanTyped(
+    cut(query, FIELD_CAPACITY)
+      .replaceAll(TEXT_END, '')
+      .replace(KOREAN_CONSONANT, splitKnown)
+      .replace(DASH_IN_NUMBER, '$1-'),
+  );
+  const isLong = text.length > QUERY_MAX_LENGTH;
+  const start = isLong ? cut(text, QUERY_MAX_LENGTH) : text;
+  const passages = [
+    ...start.split(HIDDEN_DIGITS).map(isolateNumbers),
+    ...((isLong && text.match(LONG_NUMBER)) || []),
+  ];
+  return uniqBy(passages.flatMap(wordsOf), (word) => word.text);
 };
 
 const MOST_GROUPS_IN_NAME = 3;
@@ -67,6 +99,3 @@ export const divisionsOf = (groups) => {
       divide(groups.slice(-at - 1), groups.slice(0, -at - 1)),
     ]);
 };
-
-export const longestFirst = (words) =>
-  [...words].sort((a, b) => b.text.length - a.text.length);

@@ -3,8 +3,9 @@ import { weakMapMemoize } from 'reselect';
 import { LABELS } from '../../config/labels';
 import { activeContacts, archivedContacts } from '../lists';
 import { createCloseMatcher } from './close/closeMatches';
-import { splitAt } from './lines';
+import { createWordIndex } from './close/wordIndex';
 import { createMatcher } from './matches';
+import { splitAt } from './positions';
 
 export const ALL_LABELS = 'all';
 export const NO_LABEL = 'none';
@@ -15,23 +16,25 @@ export const SCREENFUL = 7;
 /** How many matches a list holds until it is scrolled to their end. */
 export const FIRST_PAGE = 30;
 
+const CONTACTS_PER_SLICE = 50;
+
 export const underChip = (contact, chip) =>
   chip === ALL_LABELS || (contact.labelId ?? NO_LABEL) === chip;
 
 const CHIPS = [NO_LABEL, ...LABELS.map(({ id }) => id)];
-const PLACE_OF_CHIP = new Map(CHIPS.map((chip, place) => [chip, place]));
+const INDEX_OF_CHIP = new Map(CHIPS.map((chip, index) => [chip, index]));
 
-/** A function from places in `contacts` to how many of them each chip holds. */
+/** A function from positions in `contacts` to how many of them each chip holds. */
 export const chipCounter = (contacts) => {
-  // By number, since a keystroke can count thousands.
-  const chipAt = contacts.map(({ labelId }) => PLACE_OF_CHIP.get(labelId) ?? 0);
-  return (lines) => {
+  // Chips go by index, since a keystroke can count thousands.
+  const chipAt = contacts.map(({ labelId }) => INDEX_OF_CHIP.get(labelId) ?? 0);
+  return (positions) => {
     const tally = CHIPS.map(() => 0);
-    for (let at = 0, count = lines.length; at < count; at += 1) {
-      tally[chipAt[lines[at]]] += 1;
+    for (let at = 0, count = positions.length; at < count; at += 1) {
+      tally[chipAt[positions[at]]] += 1;
     }
-    const counts = { [ALL_LABELS]: lines.length };
-    CHIPS.forEach((chip, place) => (counts[chip] = tally[place]));
+    const counts = { [ALL_LABELS]: positions.length };
+    CHIPS.forEach((chip, index) => (counts[chip] = tally[index]));
     return counts;
   };
 };
@@ -41,32 +44,37 @@ export const countByChip = weakMapMemoize((contacts) =>
 );
 
 /** Searches both tabs at once. `lists` holds each tab's contacts, in order. */
-export const createSearch = (lists, region) => {
+export const createSearch = (lists, region, wordIndex = createWordIndex()) => {
   const contacts = lists.Active.concat(lists.Archive);
   const matcher = createMatcher(contacts, region);
-  const findClose = createCloseMatcher(matcher);
+  const findClose = createCloseMatcher(
+    contacts,
+    region,
+    matcher.names,
+    wordIndex,
+  );
   const count = chipCounter(contacts);
-  const firstArchived = lists.Active.length;
-  const tabOf = (line) => (line < firstArchived ? 'Active' : 'Archive');
+  const contactAt = (position) => contacts[position];
 
   const find = (words, tab, chip = ALL_LABELS) => {
-    const lines = matcher.find(words);
-    const [active, archived] = splitAt(lines, firstArchived);
+    const found = matcher.find(words);
+    const [active, archived] = splitAt(found, lists.Active.length);
     const [here, there] =
       tab === 'Active' ? [active, archived] : [archived, active];
-    const isBest = (line) =>
-      words.every((word) => matcher.isAtEdge(word, line));
 
     return {
       /** This tab's matches, by chip. */
       counts: count(here),
-      total: lines.length,
+      /** The other tab's matches, under any label. */
+      otherTotal: there.length,
+      total: found.length,
 
       /**
        * The first `limit` matches, in groups that keep their tab's order. `best`
        * are at the start of a word or at either end of a number.
        */
       groups(limit = Infinity) {
+        const isBest = matcher.bestMatchTest(words, here);
         const [best, inside, otherLabels] = [[], [], []];
         for (let at = 0; at < here.length && best.length < limit; at += 1) {
           const contact = contacts[here[at]];
@@ -83,35 +91,44 @@ export const createSearch = (lists, region) => {
           best: take(best),
           inside: take(inside),
           otherLabels: take(otherLabels),
-          otherTab: take(there).map((line) => contacts[line]),
+          otherTab: take(there).map(contactAt),
         };
       },
 
-      /** Close matches, best first. A call of its own, to delay no match. */
-      close: once(() =>
-        lines.length < SCREENFUL
-          ? findClose(words, {
-              except: lines,
-              mayGuess: !lines.some(isBest),
-              isPreferred: (line) => tabOf(line) === tab,
-            })
-          : [],
-      ),
+      /**
+       * Close matches, best first, as { contact, words } with the words to
+       * highlight. A call of its own, to delay no match.
+       */
+      close: once(() => {
+        if (found.length >= SCREENFUL) return [];
+        const thisTabFirst =
+          tab === 'Active' ? contacts : lists.Archive.concat(lists.Active);
+        return findClose(words, found.map(contactAt), thisTabFirst);
+      }),
     };
   };
 
   return {
     /** Does ahead of the first keystroke what that would wait for. */
     prepare: matcher.names,
+    /**
+     * Does a few milliseconds of what the first `close` would wait for, and tells
+     * whether that is all.
+     */
+    prepareClose: () => wordIndex.update(contacts, CONTACTS_PER_SLICE),
     /** What one or more words find from a tab, under a chip. */
     find,
   };
 };
+
+// Outlives each search, so that a change to one contact indexes only that one.
+const storedWords = createWordIndex();
 
 /** The one search of the stored contacts, which both tabs share. */
 export const searchOf = weakMapMemoize((contacts, region) =>
   createSearch(
     { Active: activeContacts(contacts), Archive: archivedContacts(contacts) },
     region,
+    storedWords,
   ),
 );

@@ -7,8 +7,8 @@ import {
   SEARCH_CASES,
 } from '../../../testing/cases/search';
 import { nationalDigits, planOfRegion } from '../numbers/numberForms';
-import { foldLines, withoutSpaces } from './fold';
-import { TRUNK_START } from './numberLines';
+import { fold, withoutSpaces } from './fold';
+import { TRUNK_START } from './numberIndex';
 import { parseQuery } from './query';
 import { ALL_LABELS, createSearch, SCREENFUL, underChip } from './search';
 
@@ -85,12 +85,29 @@ test.each([
   ['0123', '2025550123', '2012345550'],
   ['202', '+12025550143', '4152025550'],
   ['020 7', '+442079460123', '4150207555'],
+  ['0177', '2025550177', '+491775550123'],
+  ['0177', '2025550177', '01775550123'],
+  ['*0177', '2025550177', '2017755501'],
 ])('%s puts %s before %s', (query, ...phones) => {
   const [best, inside] = phones.map((phone) => person('Kit', { phone }));
   expect(find([inside, best], query).groups()).toMatchObject({
     best: [best],
     inside: [inside],
   });
+});
+
+test.each([
+  ['017', ['01775550123', '2025550017']],
+  ['01775', ['01775550123', '2025501775']],
+  ['0177', ['01775550123', '+491775550123']],
+])('%s is at an end of both %j', (query, phones) => {
+  const best = phones.map((phone) => person('Kit', { phone }));
+  expect(find(best, query).groups()).toMatchObject({ best });
+});
+
+test('beside an ending, four digits still start a word of a name', () => {
+  const best = [person('Room 0177'), person('Kit', { phone: '2025550177' })];
+  expect(find(best, '0177').groups()).toMatchObject({ best });
 });
 
 test('numbers are not read for a query with no digit', () => {
@@ -150,18 +167,20 @@ describe('any typing sequence', () => {
       { seed: 11, numRuns: 40 },
     );
 
-  // Plainly for letters. For digits, by a search of that contact alone.
-  const placeOf = (contact, word, region) => {
+  // Plainly for letters. For digits, by a search of that contact alone, or
+  // beside one whose number the digits end.
+  const placeOf = (contact, word, region, others = []) => {
     if (word.groups) {
       const { best, inside } = createSearch(
-        { Active: [contact], Archive: [] },
+        { Active: [contact, ...others], Archive: [] },
         region,
       )
         .find([word], 'Active')
         .groups();
-      return (best.length && 'best') || (inside.length && 'inside');
+      if (best.includes(contact)) return 'best';
+      return inside.includes(contact) && 'inside';
     }
-    const parts = foldLines(contact.name).split(' ');
+    const parts = fold(contact.name).split(' ');
     if (parts.some((_, at) => parts.slice(at).join('').startsWith(word.text))) {
       return 'best';
     }
@@ -171,9 +190,19 @@ describe('any typing sequence', () => {
   test('puts each match in its group, in the tab’s order', () =>
     whileTyping((found, words, { region, tab, chip }) => {
       const groups = { best: [], inside: [], otherLabels: [], otherTab: [] };
-      for (const contact of contacts) {
-        const places = words.map((word) => placeOf(contact, word, region));
-        if (!places.every(Boolean)) continue;
+      const matching = contacts.filter((contact) =>
+        words.every((word) => placeOf(contact, word, region)),
+      );
+      const endedBy = ({ text }) =>
+        matching
+          .filter(
+            (each) => lists[tab].includes(each) && each.phone.endsWith(text),
+          )
+          .slice(0, 1);
+      for (const contact of matching) {
+        const places = words.map((word) =>
+          placeOf(contact, word, region, endedBy(word)),
+        );
         if (!lists[tab].includes(contact)) groups.otherTab.push(contact);
         else if (!underChip(contact, chip)) groups.otherLabels.push(contact);
         else
@@ -183,6 +212,7 @@ describe('any typing sequence', () => {
       expect(found.groups()).toEqual(groups);
       expect(Object.values(found.groups(5)).flat()).toEqual(all.slice(0, 5));
       expect(found.total).toBe(all.length);
+      expect(found.otherTotal).toBe(groups.otherTab.length);
       expect(found.counts[chip]).toBe(
         groups.best.length + groups.inside.length,
       );
@@ -196,7 +226,10 @@ describe('any typing sequence', () => {
       const close = found.close();
       const fresh = createSearch(lists, region).find(words, tab, chip);
       expect(close).toEqual(found.total < SCREENFUL ? fresh.close() : []);
-      const shown = [...Object.values(found.groups()).flat(), ...close];
+      const shown = [
+        ...Object.values(found.groups()).flat(),
+        ...close.map(({ contact }) => contact),
+      ];
       expect(new Set(shown).size).toBe(shown.length);
     }));
 });

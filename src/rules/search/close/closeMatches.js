@@ -1,103 +1,101 @@
-import { memoize } from 'es-toolkit/function/memoize';
-import { NAME_MAX_LENGTH, SHORTEST_FULL_NUMBER } from '../../../config/limits';
-import { divisionsOf, longestFirst } from '../query';
-import { COST, SHORTEST_TYPO } from './likeness';
-import { createWays } from './ways';
+// One telling word brings a contact, and each word that it has adds to its rank.
+import { uniq } from 'es-toolkit/array/uniq';
+import { foldWord } from '../fold';
+import { numbersInText } from '../numbersInText';
+import { cluesFor } from './clues';
+import { LIKENESS } from './likeness';
+import { wordsIn } from './words';
 
 const MOST_SHOWN = 20;
-// More is a pasted sentence, and no half-remembered name.
-const MOST_WORDS = 6;
+// Contacts that score well below the best only fill the list up to a few cards.
+const NEAR_THE_BEST = 0.9;
+const FEW_CARDS = 3;
+// A clue that is further than this below its word's best one does not tell.
+const MARGIN = 0.25;
+// More is a pasted message, whose further words count only as they are spelled.
+const MOST_COMPARED = 5;
+// The part of a word's weight that shrinks as it finds more contacts.
+const RARITY = 0.4;
 
-const WHOLE_NUMBER = new RegExp(`\\+?\\d{${SHORTEST_FULL_NUMBER},}`, 'g');
-
-/** The lines with a whole number that the words hold, whatever else they say. */
-const withWholeNumber = (words, numbers) => {
-  // Read from the joined words, since a bracket or emoji may cling to a number.
-  const joined = words.map(({ text }) => text).join('');
-  // As in "Flat 12 07700 900999". What is left out may also be an area code, so
-  // there only the very same number counts.
-  const divided = words
-    .flatMap(({ groups }) => (groups ? divisionsOf(groups) : []))
-    .filter(({ inName }) => inName[0] !== '+');
-  return [
-    ...(joined.match(WHOLE_NUMBER) ?? []).flatMap((typed) =>
-      numbers().findProbablySame(typed),
-    ),
-    ...divided.flatMap(({ inNumber }) => numbers().findSame(inNumber)),
-  ];
+/** Each contact's best clue, the contacts that are `found`, and the word's weight. */
+const weigh = (clues, isMatched) => {
+  const best = new Map();
+  const found = [];
+  let top = isMatched ? 1 : 0;
+  for (const clue of clues.sort((a, b) => b.likeness - a.likeness)) {
+    for (const contact of clue.contacts) {
+      if (best.has(contact) || clue.likeness === 0) continue;
+      best.set(contact, clue);
+      top ||= Math.min(clue.likeness, 1);
+      if (clue.likeness >= Math.max(LIKENESS.telling, top - MARGIN))
+        found.push(contact);
+    }
+  }
+  return {
+    best,
+    found,
+    weight: 1 - RARITY + RARITY / Math.sqrt(found.length || 1),
+  };
 };
 
-// Only the first word of an order is looked up in the whole list, and if short
-// it can have no typo. So a query of short words gets a second order.
-const ordersOf = (words) => {
-  if (words.length > MOST_WORDS) return [];
-  const order = longestFirst(words);
-  const [first, second, ...rest] = order;
-  if (first.typed.length > NAME_MAX_LENGTH) return [];
-  return first.text.length < SHORTEST_TYPO && second?.text.length > 1
-    ? [order, [second, first, ...rest]]
-    : [order];
+const rate = (contact, evidence) => {
+  const result = { contact, words: [], score: 0, rank: 0 };
+  for (const { best, weight } of evidence) {
+    const { likeness = 0, text, groups } = best.get(contact) ?? {};
+    if (text) result.words.push({ text, groups });
+    result.score += likeness;
+    result.rank += likeness * weight;
+  }
+  return result;
 };
 
-const lower = (costs, line, cost) => {
-  if (cost < (costs.get(line) ?? Infinity)) costs.set(line, cost);
-};
+// A whole number counts as two words.
+const numberClue = ({ contact, digits, isWhole }) => ({
+  contacts: [contact],
+  likeness: isWhole ? 2 : 1,
+  text: digits,
+  groups: [digits],
+});
 
-export const createCloseMatcher = (matcher) => {
-  const ways = createWays(matcher);
-
-  const costsOfWord = (word, within) => {
-    const costs = new Map();
-    ways.forEach((way) =>
-      way(word, within, (line, cost) => lower(costs, line, cost)),
+export const createCloseMatcher = (contacts, region, names, wordIndex) => {
+  const compare = (word) =>
+    weigh(
+      cluesFor(word, contacts, names(), wordIndex),
+      names().find(foldWord(word)).length > 0,
     );
-    return costs;
-  };
+  // While one word is typed, the others stay as they are.
+  let compared = new Map();
 
-  // The first word mostly stays while the next ones are typed.
-  const costsOfFirst = memoize(costsOfWord, {
-    getCacheKey: ({ typed }) => typed,
-  });
+  /** Leaves out `matches`. Contacts that rank alike keep their order in `ordered`. */
+  return (words, matches, ordered) => {
+    wordIndex.update(contacts);
+    const typed = uniq(
+      words.flatMap((word) => (word.groups ? word.text : wordsIn(word.typed))),
+    );
+    compared = new Map(
+      typed
+        .slice(0, MOST_COMPARED)
+        .map((word) => [word, compared.get(word) ?? compare(word)]),
+    );
+    const evidence = [
+      ...compared.values(),
+      ...typed
+        .slice(MOST_COMPARED)
+        .map((word) => weigh(wordIndex.findSame(word))),
+      weigh(numbersInText(words, contacts, region).map(numberClue)),
+    ];
 
-  /** The total cost of each line that is under `limit` for every word. */
-  const costsOf = (order, limit) => {
-    let totals;
-    for (const word of order) {
-      const before = totals;
-      const costs = before
-        ? costsOfWord(
-            word,
-            [...before.keys()].sort((a, b) => a - b),
-          )
-        : costsOfFirst(word);
-      totals = new Map();
-      costs.forEach((cost, line) => {
-        if (cost < limit) totals.set(line, cost + (before?.get(line) ?? 0));
-      });
-      if (totals.size === 0) break;
-    }
-    return totals;
-  };
-
-  /** The contacts that are near `words`. `isPreferred` breaks ties. */
-  return (words, { except, mayGuess, isPreferred }) => {
-    const costs = new Map();
-    for (const order of ordersOf(words)) {
-      costsOf(order, mayGuess ? Infinity : COST.guess).forEach((cost, line) =>
-        lower(costs, line, cost),
-      );
-    }
-    for (const line of withWholeNumber(words, matcher.numbers)) {
-      lower(costs, line, COST.same);
-    }
-    except.forEach((line) => costs.delete(line));
-
-    return [...costs]
-      .sort(
-        ([a, costOfA], [b, costOfB]) =>
-          costOfA - costOfB || isPreferred(b) - isPreferred(a) || a - b,
-      )
+    const found = new Set(evidence.flatMap((each) => each.found));
+    const results = ordered
+      .filter((contact) => found.has(contact))
+      .map((contact) => rate(contact, evidence))
+      .sort((a, b) => b.rank - a.rank);
+    const top = results.reduce((most, { score }) => Math.max(most, score), 0);
+    const room = FEW_CARDS - matches.length;
+    return results
+      .filter(({ contact }) => !matches.includes(contact))
+      .filter(({ score }, at) => at < room || score >= top * NEAR_THE_BEST)
       .slice(0, MOST_SHOWN)
-      .map(([line]) => matcher.contacts[line]);
+      .map((result) => ({ contact: result.contact, words: result.words }));
   };
 };

@@ -1,40 +1,44 @@
-import { createLines, joinLines } from '../lines';
-import { costAgainst, shortlist } from './likeness';
-
-const COSTS = { same: 0, start: 10, typo: 20, stem: 30, typoInStart: 40 };
+import { bySound, bySpelling, LIKENESS } from './likeness';
+import { readingsOf } from './sounds';
 
 test.each([
-  ['mira', 'mira vale', 0],
-  ['mirav', 'mira vale', 10],
-  ['mria', 'mira', 20],
-  ['mia', 'mira', 20],
-  ['kira', 'mira', 20.5],
-  ['plumbing', 'plumber', 30],
-  ['plumtree', 'plumbers', Infinity],
-  ['anna', 'annette', Infinity],
-  ['kitchen', 'kit', Infinity],
-  ['mria', 'mxra', Infinity],
-  ['mrxx', 'mira', Infinity],
-  ['mrix', 'mira', Infinity],
-  ['mrxa', 'mira', Infinity],
-  ['mxra', 'mirabel', 40],
-  ['xira', 'mirabel', Infinity],
-  ['mirx', 'mirabel', Infinity],
-  ['mxr', 'mirabel', Infinity],
-  ['mxrava', 'mira vale', Infinity],
-])('%s against %s costs %d', (typed, name, cost) =>
-  expect(costAgainst(name, typed, COSTS)).toBe(cost),
-);
-
-const lines = createLines(
-  joinLines(['mira', 'vale', 'mild', 'kit', 'plumber']),
+  ['mira', 'mira', 1],
+  ['li', 'li', 1],
+  ['li', 'lu', 0],
+  ['mria', 'mira', 0.8],
+  ['kira', 'mira', 0.75],
+  ['mirra', 'mira', 0.8],
+  ['mia', 'mira', 2 / 3],
+  ['mria', 'mxra', 0],
+  ['rima', 'mira', 0],
+  ['plumbing', 'plumber', LIKENESS.stem],
+  ['drivers', 'driving', LIKENESS.stem],
+  ['alexander', 'alex', LIKENESS.stem],
+  ['elektro', 'elektriker', LIKENESS.stem],
+  ['fontan', 'fontxxxx', 0],
+  ['plumbo', 'plumbixx', LIKENESS.stem],
+  ['plumboy', 'plumbixxx', 0],
+  ['bergman', 'bergstrom', 0],
+  ['kitchen', 'kit', 0],
+  ['mxrab', 'mirabel', LIKENESS.mistypedStart],
+  ['mrab', 'mirabel', LIKENESS.mistypedStart],
+  ['mxra', 'mirabel', 0],
+])('%s is spelled like %s by %d', (typed, text, likeness) =>
+  expect(bySpelling(typed, text)).toBeCloseTo(likeness),
 );
 
 test.each([
-  ['mria', [0]],
-  ['mirra', [0]],
-  ['plumbing', [4]],
-])('the shortlist for %s is %j', (typed, found) => {
-  expect(shortlist(lines, typed)).toStrictEqual(found);
-  expect(shortlist(lines, typed, [0, 1, 2, 3, 4])).toStrictEqual(found);
-});
+  ['steven', 'stephen', true, 1 - 0.5 / 14],
+  ['muhammad', 'mohamed', true, 1 - 2.5 / 13],
+  ['tim', 'tom', true, 0],
+  ['tim', 'том', false, 1 - 1.5 / 7],
+  ['plumber', 'blumber', true, 0],
+  ['plumber', 'блумбер', false, 1 - 1.5 / 15],
+  ['marten', 'мартенс', false, 1 - 3.5 / 15],
+])(
+  '%s sounds like %s, in one script: %s, by %d',
+  (a, b, inOneScript, likeness) =>
+    expect(
+      bySound(readingsOf(a)[0], readingsOf(b)[0], inOneScript),
+    ).toBeCloseTo(likeness),
+);

@@ -1,99 +1,73 @@
-// Brings any script to Latin letters, and Latin spellings of one sound to one.
+// Spells a word of any script by its sounds, in Latin letters. S is the sound of
+// sh, J that of zh, and R an r that English may leave unsaid.
 import anyAscii from 'any-ascii';
-import { CASELESS_LETTER, LETTER, MARK } from '../../characters';
-import { withoutSpaces } from '../fold';
+import { uniq } from 'es-toolkit/array/uniq';
 
-const romaniseCharacter = (character) => {
-  if (/\p{Cf}/u.test(character)) return '';
-  if (!LETTER.test(character) && !MARK.test(character)) return ' ';
-  const latin = anyAscii(character);
-  const letters = latin.replace(/[^a-z]/gi, '').toLowerCase();
-  if (!CASELESS_LETTER.test(character)) return letters;
-  // An Arabic or Hebrew letter that carries a vowel comes as a quote.
-  if (/^['`]$/.test(latin)) return 'a';
-  // A Chinese or Korean syllable comes capitalised, and is a word of its own.
-  return /^[A-Z]/.test(latin) ? ` ${letters} ` : letters;
-};
-
-// By character code, as this runs for every foreign letter in the list.
-const romanised = [];
-const romaniseRun = (run) => {
-  let latin = '';
-  for (let at = 0; at < run.length; at += 1) {
-    const code = run.codePointAt(at);
-    latin += romanised[code] ??= romaniseCharacter(String.fromCodePoint(code));
-    if (code > 0xffff) at += 1;
-  }
-  return latin;
-};
-
-/** Small Latin letters and spaces, line by line. */
-export const romanise = (lines) =>
-  lines
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^ a-z\uFFFF]+/g, romaniseRun);
-
-/** A word of the query, romanised as one word. */
-export const latinOf = ({ typed }) => withoutSpaces(romanise(typed));
-
-export const replacer = (list) => {
-  const pairs = list.split(' ').map((pair) => pair.split('>'));
+/** Takes { replacement: pattern }, and applies them in that order. */
+const rewriter = (rules) => {
+  const steps = Object.entries(rules);
   return (text) =>
-    pairs.reduce((result, [from, to]) => result.replaceAll(from, to), text);
+    steps.reduce((result, step) => result.replace(step[1], step[0]), text);
 };
 
-const respell = replacer(
-  'ph>f th>t c>k q>k kh>k x>ks w>v y>i j>i ee>i oo>u ou>u ae>a oe>o ue>u',
-);
+// Letters that names sound otherwise than any-ascii spells them.
+const respell = rewriter({
+  zh: /[גז]['’׳]/g,
+  sh: /צ['’׳]|ש/g,
+  w: /ו/g,
+  b: /ב/g,
+  a: /[אעاأع]/g,
+  '': /[っッ]/g,
+});
 
-/** From romanised text: dmitriy and dmitry give dmitri, juergen gives jurgen. */
-export const soundsOf = (latin) => respell(latin).replace(/([a-z])\1+/g, '$1');
+// Korean's eu mostly pads a consonant, its eo is one vowel, and its g is hard.
+const respellKorean = rewriter({ '': /eu|e(?=o)/g, gh: /g/g });
 
-// The letters that may stand for a sound, voiced or not.
-const LETTERS_FOR = {
-  a: 'ae',
-  b: 'bp',
-  d: 'dt',
-  f: 'fp',
-  g: 'ckqg',
-  i: 'iyje',
-  k: 'ckqgx',
-  o: 'oe',
-  p: 'bp',
-  s: 'sz',
-  t: 'dt',
-  u: 'uoe',
-  v: 'vw',
-  z: 'sz',
+const romanise = (word) => {
+  if (/^[a-z]+$/.test(word)) return word;
+  const latin = anyAscii(respell(word))
+    .toLowerCase()
+    .replace(/[^a-z]/g, '');
+  return /[가-힣]/.test(word) ? respellKorean(latin) : latin;
 };
-const PATTERN_SOUNDS = 6;
 
-// Repeats are bounded, so that no name or query makes a pattern slow.
-const spelled = (sound, gap) =>
-  [...sound.slice(0, PATTERN_SOUNDS)]
-    .map((letter, at) => {
-      // An x is both the k and the s.
-      const least = letter === 's' && sound[at - 1] === 'k' ? 0 : 1;
-      return `[${LETTERS_FOR[letter] ?? letter}]{${least},3}`;
-    })
-    .join(gap);
+const readAsEnglish = rewriter({
+  s: /c(?=[eiy])/g,
+  J: /d?g(?=[eiy])|j/g,
+  S: /[st]?ch(?![lr])/g,
+  $1: /([aeiouy][^aeiouy]+)e(?=s?$)/,
+  $1R: /([aeiou])r(?![aeiouyr])/g,
+  u: /w/g,
+});
 
-const wordEnd = (sound, gap) =>
-  sound.length > PATTERN_SOUNDS ? '' : `${gap}(?![a-z])`;
+const readAsGerman = rewriter({ i: /j/g, v: /w/g });
 
-/** Finds at least each romanised word that has this sound, or starts with it. */
-export const soundPattern = (sound, { whole }) =>
-  ` ${spelled(sound, '[h ]*')}${whole ? wordEnd(sound, 'h*') : ''}`;
+const simplify = rewriter({
+  J: /d?zh/g,
+  S: /t?sc?h/g,
+  f: /ph|v/g,
+  ks: /x/g,
+  k: /[cq]/g,
+  s: /[dt][sz]|z/g,
+  i: /y|ee/g,
+  u: /o[ou]/g,
+  // A silent h, and the e that spells an umlaut.
+  '': /(?<=[aeiou])h(?![aeiou])|(?<=[dgkrt])h|(?<=[aou])e/g,
+  $1: /(.)\1/g,
+});
 
-export const consonantsOf = (sound) => sound.replace(/[aeiouhv]/g, '');
+export const consonantsOf = (sound) => sound.replace(/[aeiouhR]/g, '');
 
-const VOWELS = 'aeiouyjhvw';
+const ALIKE = { b: 'p', f: 'p', d: 't', g: 'k', J: 's', S: 's', l: 'r' };
 
-/** Finds at least each romanised word that starts with these consonants. */
-export const consonantPattern = (consonants) =>
-  ` [${VOWELS}]*${spelled(consonants, `[${VOWELS} ]*`)}`;
+// What survives any script: the consonants, with those that are alike as one.
+const skeletonOf = (sound) =>
+  consonantsOf(sound).replace(/[bfdgJSl]/g, (letter) => ALIKE[letter]);
 
-/** As `consonantPattern`, where the word has no others. */
-export const onlyConsonantsPattern = (consonants) =>
-  consonantPattern(consonants) + wordEnd(consonants, `[${VOWELS}]*`);
+/** One { sound, skeleton } or two, since Julia may start like jam or like yes. */
+export const readingsOf = (word) => {
+  const latin = romanise(word);
+  return uniq([readAsEnglish(latin), readAsGerman(latin)])
+    .map(simplify)
+    .map((sound) => ({ sound, skeleton: skeletonOf(sound) }));
+};

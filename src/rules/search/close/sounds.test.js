@@ -1,55 +1,43 @@
-import {
-  onlyConsonantsPattern,
-  romanise,
-  soundPattern,
-  soundsOf,
-} from './sounds';
-import { differsInVowels } from './vowels';
+import { readingsOf } from './sounds';
+
+const soundsOf = (word) => readingsOf(word).map(({ sound }) => sound);
 
 test.each([
-  ['Mi\u200Dra', 'mira'],
-  ['Anne-Marie', 'anne marie'],
-  ['Ольга', 'olga'],
-  ['علي', 'aly'],
-  ['王明', ' wang  ming '],
-  ['𠮷a', ' kichi a'],
-])('%s romanises as %j', (text, latin) => expect(romanise(text)).toBe(latin));
-
-test('a run of one letter is one sound', () =>
-  expect(soundsOf('mirrra')).toBe('mira'));
-
-test.each([
-  ['aleks', ' alex ', true, true],
-  ['aleks', ' alexa ', true, false],
-  ['aleks', ' alexa ', false, true],
-  ['aleksandr', ' alexandra ', true, true],
-  ['aleksa', ' alexandra ', true, false],
-  ['sara', ' sarah ', true, true],
-  ['tomas', ' thomas ', true, true],
-  ['sara', ' ara ', true, false],
-  ['kara', ' kra ', true, false],
-  ['bob', ' pop ', true, true],
-  ['tom', ' toem ', true, true],
-  ['tom', ' tm ', true, false],
-])(
-  'the sound %s may be in %j, as a whole word %s: %s',
-  (sound, text, whole, is) =>
-    expect(new RegExp(soundPattern(sound, { whole })).test(text)).toBe(is),
+  ['julia', ['Julia', 'iulia']],
+  ['cecil', ['sesil', 'kekil']],
+  ['ginger', ['JinJeR', 'ginger']],
+  ['badger', ['baJeR', 'badger']],
+  ['mitchell', ['miSel', 'mitkel']],
+  ['schulz', ['Suls']],
+  ['chris', ['kris']],
+  ['james', ['Jams', 'iames']],
+  ['anne', ['an', 'ane']],
+  ['harry', ['hari']],
+  ['will', ['uil', 'fil']],
+  ['xavi', ['ksafi']],
+  ['phoebe', ['fob', 'fobe']],
+  ['quincy', ['kuinsi', 'kuinki']],
+  ['fritz', ['fris']],
+  ['lee', ['li']],
+  ['yousoof', ['iusuf']],
+  ['johanna', ['Johana', 'iohana']],
+  ['sarah', ['sara']],
+  ['thomas', ['tomas']],
+  ['o’dell', ['odel']],
+  ['leung', ['leung']],
+  ['жанна', ['Jana']],
+  ['джим', ['Jim']],
+  ['محمد', ['mhmd']],
+  ['علي', ['ali']],
+  ["ג'ק", ['Jk']],
+  ['צ׳ק', ['Sk']],
+  ['שבו', ['Sbu', 'Sbf']],
+  ['ミック', ['miku']],
+  ['스미스', ['smis']],
+  ['성', ['song']],
+])('%s sounds like %j', (word, sounds) =>
+  expect([...new Set(soundsOf(word))]).toStrictEqual(sounds),
 );
 
-test.each([
-  [' mira ', true],
-  [' amar ', true],
-  [' mirko ', false],
-  [' tamir ', false],
-])('%j has only the consonants m and r: %s', (text, is) =>
-  expect(new RegExp(onlyConsonantsPattern('mr')).test(text)).toBe(is),
-);
-
-test.each([
-  ['sam', 'sm', true],
-  ['sam', 'smr', false],
-  ['semir', 'simr', true],
-])('%s only adds vowels to %s: %s', (name, typed, is) =>
-  expect(differsInVowels(name, typed, true)).toBe(is),
-);
+test('a skeleton has no vowels, and one letter for consonants that are alike', () =>
+  expect(readingsOf('bafadagazhashalahamar')[0].skeleton).toBe('pptkssrm'));

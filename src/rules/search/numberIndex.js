@@ -4,21 +4,27 @@ import { PHONE_MAX_DIGITS, SHORTEST_FULL_NUMBER } from '../../config/limits';
 import {
   endingOf,
   internationalReadings,
-  isProbablySameNumber,
   planOfInternational,
   planOfRegion,
   sameNumberAs,
 } from '../numbers/numberForms';
-import { createLines, joinLines, unite } from './lines';
+import { unite } from './positions';
+import { createTextIndex } from './textIndex';
 
 // Ties a needle to the start of a number. Folding removes it from a query.
 const START = '\t';
+const END = '\n';
 
 const NORTH_AMERICA = '1';
-const LAST_DIGITS = 4;
+
+/** How many of a number's last digits people remember, and bookings print. */
+export const LAST_DIGITS = 4;
 
 /** Every trunk prefix starts with one of these. */
 export const TRUNK_START = /^[018]/;
+
+export const isWholeNumber = (length) =>
+  length >= SHORTEST_FULL_NUMBER && length <= PHONE_MAX_DIGITS + 1;
 
 /** How the digits after a + may start a number that was saved without one. */
 const internationalNeedles = (digits, region) => {
@@ -62,12 +68,13 @@ const needlesOf = (typed, region) => [
   ]),
 ];
 
-// A number saved with 00 or a dial-out prefix has its + form on its line too.
-const numbersText = (phones, region) => {
+// A number saved with 00 or a dial-out prefix is followed by its + form.
+const joinNumbers = (phones, region) => {
   const dialOut = planOfRegion(region)?.dialOutSource ?? '00';
-  return joinLines(phones, START).replace(
+  return (START + phones.join(END + START) + END).replace(
     new RegExp(`${START}(?:00|${dialOut})\\d+`, 'g'),
-    (line) => [line, ...internationalReadings(line.slice(1), region)].join('+'),
+    (saved) =>
+      [saved, ...internationalReadings(saved.slice(1), region)].join('+'),
   );
 };
 
@@ -81,50 +88,48 @@ const codesByTrunk = (text) => {
   return [...codes];
 };
 
-/** `typed`, in each call, is digits with or without a leading +. */
-export const createNumberLines = (phones, region) => {
-  const text = numbersText(phones, region);
-  const lines = createLines(text);
-  const trunks = once(() => codesByTrunk(text));
+export const createNumberIndex = (phones, region) => {
+  const joined = joinNumbers(phones, region);
+  const { find, findPattern } = createTextIndex(joined, phones.length, END);
+  const trunks = once(() => codesByTrunk(joined));
 
   // Whatever the phone's region, 020 may be the start of +44 20.
   const findAsNational = (typed, within) =>
     (TRUNK_START.test(typed) ? trunks() : [])
       .filter(([trunk]) => typed.startsWith(trunk) || trunk.startsWith(typed))
       .map(([trunk, codes]) =>
-        lines.findPattern(
+        findPattern(
           `\\+(?:${[...codes].join('|')})${typed.slice(trunk.length)}`,
           within,
         ),
       );
 
-  const findWhole = (typed, within, isLike = () => false) => {
-    const { length } = typed;
-    if (length < SHORTEST_FULL_NUMBER || length > PHONE_MAX_DIGITS + 1)
-      return [];
+  const findSame = (typed, within) => {
+    if (!isWholeNumber(typed.length)) return [];
+    // Each number with this ending is parsed, so it has to rule out nearly all.
+    const ending = endingOf(typed, region);
+    if (ending.length < LAST_DIGITS) return [];
     const isSame = sameNumberAs(typed, region);
-    return lines
-      .find(endingOf(typed, region), within)
-      .filter((line) => isLike(typed, phones[line]) || isSame(phones[line]));
+    return find(ending, within).filter((position) => isSame(phones[position]));
   };
 
   return {
-    /** Numbers that hold these digits, or are this number in another form. */
+    /**
+     * The numbers that hold `typed`, or are that number in another form. It is
+     * digits, with or without a leading +.
+     */
     find: (typed, within) =>
       unite([
-        ...needlesOf(typed, region).map((needle) => lines.find(needle, within)),
+        ...needlesOf(typed, region).map((needle) => find(needle, within)),
         ...findAsNational(typed, within),
-        findWhole(typed, within),
+        findSame(typed, within),
       ]),
-    findSame: (typed) => findWhole(typed),
-    findProbablySame: (typed) =>
-      findWhole(typed, undefined, isProbablySameNumber),
   };
 };
 
 /** A number also starts after its + and after its country code. */
-export const isAtEitherEnd = (phone, typed) => {
-  if (phone.startsWith(typed) || phone.endsWith(typed)) return true;
+export const startsNumber = (phone, typed) => {
+  if (phone.startsWith(typed)) return true;
   if (phone[0] !== '+') return false;
   const code = planOfInternational(phone.slice(1))?.code ?? '';
   return phone.startsWith(typed, 1) || phone.startsWith(typed, 1 + code.length);

@@ -1,4 +1,4 @@
-import { createNumberLines, isAtEitherEnd } from './numberLines';
+import { createNumberIndex, isWholeNumber, startsNumber } from './numberIndex';
 
 test.each([
   ['+44020794', '02079460123', 'US', true],
@@ -23,7 +23,7 @@ test.each([
   ['+4420', '00442079460123', 'UN', true],
   ['+4420', '4479460123', 'UN', false],
 ])('%s finds %s on a phone from %s: %s', (typed, phone, region, found) =>
-  expect(createNumberLines([phone], region).find(typed)).toStrictEqual(
+  expect(createNumberIndex([phone], region).find(typed)).toStrictEqual(
     found ? [0] : [],
   ),
 );
@@ -35,28 +35,38 @@ test('every number in a list is found in its other form', () => {
     '00442079460124',
     '00442079460125',
   ];
-  const lines = createNumberLines(phones, 'US');
-  expect(lines.find('0301')).toStrictEqual([1]);
-  expect(lines.find('+4420')).toStrictEqual([0, 2, 3]);
-  expect(lines.find('0207', [1, 3])).toStrictEqual([3]);
+  const numbers = createNumberIndex(phones, 'US');
+  expect(numbers.find('0301')).toStrictEqual([1]);
+  expect(numbers.find('+4420')).toStrictEqual([0, 2, 3]);
+  expect(numbers.find('0207', [1, 3])).toStrictEqual([3]);
 });
 
 test.each([
-  ['555010', []],
-  ['5550100', [0]],
-  ['+12345678901234567890', [0]],
-])('%s is a whole number at %j', (phone, found) =>
-  expect(createNumberLines([phone], 'US').findSame(phone)).toStrictEqual(found),
+  [6, false],
+  [7, true],
+  [21, true],
+  [22, false],
+])('%d characters may be a whole number: %s', (length, is) =>
+  expect(isWholeNumber(length)).toBe(is),
 );
+
+test('the start of a foreign number parses no stored one', () => {
+  const phones = ['+35385550108', '2025550148'];
+  const phoneAt = jest.fn((list, key) => list[key]);
+  const numbers = createNumberIndex(new Proxy(phones, { get: phoneAt }), 'US');
+  phoneAt.mockClear();
+  expect(numbers.find('0035308')).toStrictEqual([0]);
+  expect(phoneAt).not.toHaveBeenCalled();
+});
 
 test.each([
   ['2025550143', '202', true],
-  ['2025550143', '143', true],
+  ['2025550143', '143', false],
   ['2025550143', '025', false],
   ['+442079460123', '4420', true],
   ['+442079460123', '207', true],
   ['+442079460123', '946', false],
   ['+999123456', '234', false],
-])('in %s, %s is at an end: %s', (phone, typed, is) =>
-  expect(isAtEitherEnd(phone, typed)).toBe(is),
+])('in %s, %s is at the start: %s', (phone, typed, is) =>
+  expect(startsNumber(phone, typed)).toBe(is),
 );

@@ -1,0 +1,27 @@
+// A search result is an ascending array of positions in the list searched.
+
+const merge = (a, b) => {
+  if (a.length === 0 || b.length === 0) return a.length > 0 ? a : b;
+  const merged = [];
+  let next = 0;
+  for (let at = 0, count = a.length; at < count; at += 1) {
+    const position = a[at];
+    while (b[next] < position) merged.push(b[next++]);
+    if (b[next] === position) next += 1;
+    merged.push(position);
+  }
+  return merged.concat(b.slice(next));
+};
+
+export const unite = (results) => results.reduce(merge, []);
+
+/** The positions before `first`, and the rest. */
+export const splitAt = (positions, first) => {
+  let [low, high] = [0, positions.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (positions[middle] < first) low = middle + 1;
+    else high = middle;
+  }
+  return [positions.slice(0, low), positions.slice(low)];
+};
