@@ -47,15 +47,17 @@ export const createMatcher = (contacts, region) => {
   const edgeTest = ({ text, groups }, found) => {
     const startsWord = names().wordStartTest(text);
     if (!groups) return startsWord;
+    const named = new Set(names().find(text));
     const endsNumber = (position) => contacts[position].phone.endsWith(text);
     // Four digits are likeliest an ending, so then a number's start ranks lower.
     if (text.length === LAST_DIGITS && found.some(endsNumber)) {
-      return (position) => endsNumber(position) || startsWord(position);
+      return (position) =>
+        endsNumber(position) || (named.has(position) && startsWord(position));
     }
     return (position) => {
       const { phone } = contacts[position];
       if (phone.endsWith(text) || startsNumber(phone, text)) return true;
-      if (names().textAt(position).includes(text)) return startsWord(position);
+      if (named.has(position)) return startsWord(position);
       // The contact matched, but holds these digits nowhere. So they start its
       // number in another form, as 020 starts +44 20.
       return !phone.includes(text);

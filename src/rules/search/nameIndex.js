@@ -9,7 +9,7 @@ const TWO_INITIALS = new RegExp(`${KOREAN_CONSONANT}{2}`);
 /** Finds folded text in names, whatever spaces they have. */
 export const createNameIndex = (names) => {
   // Folded as one string, which keeps the work in native code.
-  const folded = fold(names.join(TEXT_END) + TEXT_END);
+  const folded = fold(names.concat('').join(TEXT_END));
   const withSpaces = once(() => folded.split(TEXT_END));
   const { find, findPattern, textAt } = createTextIndex(
     withoutSpaces(folded),

@@ -1,5 +1,5 @@
 // Finds saved numbers in a query that holds more than a number, such as a message.
-import { SHORTEST_FULL_NUMBER } from '../../config/limits';
+import { PHONE_MAX_DIGITS, SHORTEST_FULL_NUMBER } from '../../config/limits';
 import { isProbablySameNumber, sameNumberAs } from '../numbers/numberForms';
 import { isWholeNumber, LAST_DIGITS } from './numberIndex';
 
@@ -7,31 +7,33 @@ import { isWholeNumber, LAST_DIGITS } from './numberIndex';
 const runsIn = ({ text, groups }) =>
   groups ? [groups] : (text.match(/\d+/g) ?? []).map((digits) => [digits]);
 
-// Other digits may stand on either side of a number. So it may end after any
-// group, and start at any, unless that drops only its country code.
+// Other digits may stand on either side of a number. So it may start at any
+// group, and end after any.
 const candidatesByEnding = (runs) => {
   const byEnding = new Map();
   for (const groups of runs) {
     const run = groups.join('');
     let length = 0;
     const ends = groups.map((group) => (length += group.length));
-    const starts = ends.filter(
-      (end) => run[0] !== '+' || end > SHORTEST_FULL_NUMBER,
-    );
-    for (const end of ends) {
+    ends.forEach((end, at) => {
+      const starts = [0, ...ends.slice(Math.max(at - PHONE_MAX_DIGITS, 0), at)];
       const digits = run.slice(0, end);
       const ending = digits.slice(-LAST_DIGITS);
       if (!byEnding.has(ending)) byEnding.set(ending, []);
       byEnding.get(ending).push({ run, digits, starts });
-    }
+    });
   }
   return byEnding;
 };
 
+const dropsCountryCode = (digits, start) =>
+  digits[0] === '+' && start > 0 && start <= SHORTEST_FULL_NUMBER;
+
 const endsWithNumber = ({ digits, starts }, phone, region) =>
   isProbablySameNumber(digits, phone) ||
-  [0, ...starts]
+  starts
     .filter((start) => isWholeNumber(digits.length - start))
+    .filter((start) => !dropsCountryCode(digits, start))
     .map((start) => digits.slice(start))
     .some(sameNumberAs(phone, region));
 

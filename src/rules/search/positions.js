@@ -15,6 +15,14 @@ const merge = (a, b) => {
 
 export const unite = (results) => results.reduce(merge, []);
 
+export const intersect = (a, b) => {
+  let next = 0;
+  return a.filter((position) => {
+    while (b[next] < position) next += 1;
+    return b[next] === position;
+  });
+};
+
 /** The positions before `first`, and the rest. */
 export const splitAt = (positions, first) => {
   let [low, high] = [0, positions.length];

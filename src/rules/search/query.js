@@ -18,8 +18,10 @@ const KOREAN_CONSONANT = /[ㄱ-ㅎ]/g;
 const splitKnown = memoize(disassemble);
 
 // Seven or more digits, with what people put between them.
-const GAP = /[\s()./\p{Pd}−]{0,5}/u;
-const LONG_NUMBER = pattern('g')`(?:\+${GAP})?\d(?:${GAP}\d){6,}`;
+const GAP = /[\s()./\p{Pd}−]/u;
+const LONG_NUMBER = pattern('g')`(?:\+${GAP}{0,5})?\d(?:${GAP}{0,5}\d){6,}`;
+const IN_NUMBER = pattern()`${GAP}|${/[+\p{Nd}]/u}`;
+const TRAILING_NUMBER = pattern()`(?<!${IN_NUMBER})${IN_NUMBER}+$`;
 
 // Bookings and banks hide all but the last digits: *0143, (xxx) xxx-0143.
 const HIDDEN_DIGITS = /(?<![^\s\d(+-])(?:[*#]|xx|••)[*#x•\s().-]{0,20}(?=\d)/i;
@@ -40,7 +42,7 @@ const isolateNumbers = (text) =>
 const cut = (text, length) =>
   text.length < length
     ? text
-    : text.slice(0, length).replace(/[\p{Nd}\s()+./\p{Pd}−]{1,40}$/u, '');
+    : text.slice(0, length).replace(TRAILING_NUMBER, '');
 
 const wordsOf = (passage) => {
   const parts = passage.split(/[\s,]+/);

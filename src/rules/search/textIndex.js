@@ -1,5 +1,6 @@
 // Many texts are searched as one long string, so that a scan is a native call
 // and JavaScript runs only for a hit.
+import { intersect } from './positions';
 
 // Looking at this many texts one by one costs about as much as a scan.
 const FEW = 500;
@@ -12,8 +13,7 @@ const MOST_REMEMBERED = 32;
  */
 const createFinder = (scan, narrow) => {
   const recent = [];
-  return (needle, within) => {
-    if (within) return narrow(within, needle);
+  const findAll = (needle) => {
     const wider = recent.findLast((each) => needle.startsWith(each.needle));
     if (wider?.needle === needle || wider?.found.length === 0) {
       return wider.found;
@@ -22,6 +22,12 @@ const createFinder = (scan, narrow) => {
       wider?.found.length < FEW ? narrow(wider.found, needle) : scan(needle);
     if (recent.push({ needle, found }) > MOST_REMEMBERED) recent.shift();
     return found;
+  };
+  return (needle, within) => {
+    if (!within) return findAll(needle);
+    return within.length < FEW
+      ? narrow(within, needle)
+      : intersect(findAll(needle), within);
   };
 };
 

@@ -13,7 +13,7 @@ const FEW_CARDS = 3;
 // A clue that is further than this below its word's best one does not tell.
 const MARGIN = 0.25;
 // More is a pasted message, whose further words count only as they are spelled.
-const MOST_COMPARED = 5;
+const MOST_COMPARED = 4;
 // The part of a word's weight that shrinks as it finds more contacts.
 const RARITY = 0.4;
 
@@ -38,23 +38,11 @@ const weigh = (clues, isMatched) => {
   };
 };
 
-const rate = (contact, evidence) => {
-  const result = { contact, words: [], score: 0, rank: 0 };
-  for (const { best, weight } of evidence) {
-    const { likeness = 0, text, groups } = best.get(contact) ?? {};
-    if (text) result.words.push({ text, groups });
-    result.score += likeness;
-    result.rank += likeness * weight;
-  }
-  return result;
-};
-
 // A whole number counts as two words.
 const numberClue = ({ contact, digits, isWhole }) => ({
   contacts: [contact],
   likeness: isWhole ? 2 : 1,
-  text: digits,
-  groups: [digits],
+  word: { text: digits, groups: [digits] },
 });
 
 export const createCloseMatcher = (contacts, region, names, wordIndex) => {
@@ -83,19 +71,29 @@ export const createCloseMatcher = (contacts, region, names, wordIndex) => {
         .slice(MOST_COMPARED)
         .map((word) => weigh(wordIndex.findSame(word))),
       weigh(numbersInText(words, contacts, region).map(numberClue)),
-    ];
+    ].filter(({ best }) => best.size > 0);
 
     const found = new Set(evidence.flatMap((each) => each.found));
     const results = ordered
       .filter((contact) => found.has(contact))
-      .map((contact) => rate(contact, evidence))
-      .sort((a, b) => b.rank - a.rank);
+      .map((contact) => ({ contact, score: 0, rank: 0 }));
+    for (const { best, weight } of evidence) {
+      results.forEach((result) => {
+        const likeness = best.get(result.contact)?.likeness ?? 0;
+        result.score += likeness;
+        result.rank += likeness * weight;
+      });
+    }
     const top = results.reduce((most, { score }) => Math.max(most, score), 0);
     const room = FEW_CARDS - matches.length;
     return results
       .filter(({ contact }) => !matches.includes(contact))
+      .sort((a, b) => b.rank - a.rank)
       .filter(({ score }, at) => at < room || score >= top * NEAR_THE_BEST)
       .slice(0, MOST_SHOWN)
-      .map((result) => ({ contact: result.contact, words: result.words }));
+      .map(({ contact }) => ({
+        contact,
+        words: evidence.flatMap(({ best }) => best.get(contact)?.word ?? []),
+      }));
   };
 };

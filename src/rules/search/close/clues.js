@@ -1,5 +1,5 @@
 // A clue is one reason to take a typed word for some contacts: { contacts,
-// likeness, text }, with the folded text to highlight in them.
+// likeness, word }, with the word to highlight in them.
 import { LABELS } from '../../../config/labels';
 import { foldWord } from '../fold';
 import { unite } from '../positions';
@@ -15,7 +15,7 @@ export const cluesFor = (word, contacts, names, wordIndex) => {
   const clue = (position, likeness, text) => ({
     contacts: [contacts[position]],
     likeness,
-    text,
+    word: { text },
   });
 
   const isUnspaced = UNSPACED_SCRIPT.test(typed);
@@ -29,7 +29,7 @@ export const cluesFor = (word, contacts, names, wordIndex) => {
       isUnspaced || typed.length >= SHORTEST_WORD
         ? LIKENESS.start
         : LIKENESS.hint,
-    text: typed,
+    word: { text: typed },
   };
   if (!isComparable(word)) return [asTyped];
 

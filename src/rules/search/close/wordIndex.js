@@ -26,6 +26,12 @@ const createEntry = (word) => {
   };
 };
 
+const clueOf = ({ contacts, text }, likeness) => ({
+  contacts,
+  likeness,
+  word: { text },
+});
+
 const isOneEditApart = (a, b) =>
   Math.abs(a.length - b.length) <= 1 &&
   (a[0] === b[0] || a.at(-1) === b.at(-1)) &&
@@ -67,12 +73,12 @@ export const createWordIndex = () => {
     return changed.length === 0;
   };
 
-  /** The entries spelled or sounding like a word, each with its `likeness`. */
+  /** A clue, as in clues.js, for each word that is spelled or sounds like this. */
   const findAlike = (word) => {
     const { text, isLatin, head } = createEntry(word);
     const found = [];
     const note = (entry, likeness) =>
-      likeness >= LIKENESS.hint && found.push({ ...entry, likeness });
+      likeness >= LIKENESS.hint && found.push(clueOf(entry, likeness));
 
     entryOf.cache.forEach((entry) => {
       const cleared = head & ~entry.head;
@@ -101,7 +107,7 @@ export const createWordIndex = () => {
   };
 
   const findSame = (word) =>
-    entryOf.cache.has(word) ? [{ ...entryOf(word), likeness: 1 }] : [];
+    entryOf.cache.has(word) ? [clueOf(entryOf(word), 1)] : [];
 
   return { update, findAlike, findSame };
 };
