@@ -242,7 +242,7 @@ export const UNLIKE_NAMES = eachQuery([
   ['Sue S', 'zzzz'],
   ['Martin', 'martha'],
   ['Mirka', 'marko'],
-  ['Kira', 'ci', 'ki*a', 'k|ra'],
+  ['Kira', 'ci', 'ki*a', 'k|ra', 'ʻ!'],
   ['Dan Plumber', 'blimber'],
   ['Brooklyn Thompson', 'otho'],
   ['Renaud', 'vena'],

@@ -10,14 +10,17 @@ const MOST_SHOWN = 20;
 // Contacts that score well below the best only fill the list up to a few cards.
 const NEAR_THE_BEST = 0.9;
 const FEW_CARDS = 3;
-// A clue that is further than this below its word's best one does not tell.
+// A clue that is further than this below its word's best one finds nobody.
 const MARGIN = 0.25;
 // More is a pasted message, whose further words count only as they are spelled.
 const MOST_COMPARED = 4;
 // The part of a word's weight that shrinks as it finds more contacts.
 const RARITY = 0.4;
 
-/** Each contact's best clue, the contacts that are `found`, and the word's weight. */
+/**
+ * For one word: each contact's `best` clue, the contacts that it `found`, and its
+ * `weight`. If the word matches as typed, weak guesses at it find nobody.
+ */
 const weigh = (clues, isMatched) => {
   const best = new Map();
   const found = [];
@@ -36,6 +39,22 @@ const weigh = (clues, isMatched) => {
     found,
     weight: 1 - RARITY + RARITY / Math.sqrt(found.length || 1),
   };
+};
+
+/** The contacts that some word found. `rank` is `sum`, weighted by rarity. */
+const score = (contacts, evidence) => {
+  const found = new Set(evidence.flatMap((each) => each.found));
+  const results = contacts
+    .filter((contact) => found.has(contact))
+    .map((contact) => ({ contact, sum: 0, rank: 0 }));
+  for (const { best, weight } of evidence) {
+    results.forEach((result) => {
+      const likeness = best.get(result.contact)?.likeness ?? 0;
+      result.sum += likeness;
+      result.rank += likeness * weight;
+    });
+  }
+  return results;
 };
 
 // A whole number counts as two words.
@@ -59,7 +78,7 @@ export const createCloseMatcher = (contacts, region, names, wordIndex) => {
     wordIndex.update(contacts);
     const typed = uniq(
       words.flatMap((word) => (word.groups ? word.text : wordsIn(word.typed))),
-    );
+    ).filter(foldWord);
     compared = new Map(
       typed
         .slice(0, MOST_COMPARED)
@@ -73,23 +92,13 @@ export const createCloseMatcher = (contacts, region, names, wordIndex) => {
       weigh(numbersInText(words, contacts, region).map(numberClue)),
     ].filter(({ best }) => best.size > 0);
 
-    const found = new Set(evidence.flatMap((each) => each.found));
-    const results = ordered
-      .filter((contact) => found.has(contact))
-      .map((contact) => ({ contact, score: 0, rank: 0 }));
-    for (const { best, weight } of evidence) {
-      results.forEach((result) => {
-        const likeness = best.get(result.contact)?.likeness ?? 0;
-        result.score += likeness;
-        result.rank += likeness * weight;
-      });
-    }
-    const top = results.reduce((most, { score }) => Math.max(most, score), 0);
+    const results = score(ordered, evidence);
+    const top = results.reduce((most, { sum }) => Math.max(most, sum), 0);
     const room = FEW_CARDS - matches.length;
     return results
       .filter(({ contact }) => !matches.includes(contact))
       .sort((a, b) => b.rank - a.rank)
-      .filter(({ score }, at) => at < room || score >= top * NEAR_THE_BEST)
+      .filter(({ sum }, at) => at < room || sum >= top * NEAR_THE_BEST)
       .slice(0, MOST_SHOWN)
       .map(({ contact }) => ({
         contact,

@@ -1,4 +1,5 @@
-// The distinct words of all names, each with the contacts that have it.
+// The distinct words of all names, each with the contacts that have it. Only the
+// words that start like a typed one, or have nearly its consonants, are compared.
 import { memoize } from 'es-toolkit/function/memoize';
 import { distance } from 'fastest-levenshtein';
 import { foldWord } from '../fold';
@@ -83,6 +84,7 @@ export const createWordIndex = () => {
     entryOf.cache.forEach((entry) => {
       const cleared = head & ~entry.head;
       const set = entry.head & ~head;
+      // Removing the lowest bit leaves something only if there were two.
       if (cleared & (cleared - 1) || set & (set - 1)) return;
       note(entry, bySpelling(text, entry.text));
     });
