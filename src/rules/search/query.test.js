@@ -10,6 +10,7 @@ test.each([
   ['call 555 0100!', ['call', '555 0100', '!']],
   ['call(+44) 20 7946!', ['call(', '+44) 20 7946', '!']],
   ['202-xxx-0143', ['202-', '0143']],
+  ['5550100! 5550101!', ['5550100', '!', '5550101']],
   ['4x4 xx', ['4x4', 'xx']],
 ])('%s has the words %j', (query, words) =>
   expect(parseQuery(query).map(({ typed }) => typed)).toStrictEqual(words),

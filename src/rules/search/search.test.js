@@ -107,7 +107,11 @@ test.each([
 
 test('beside an ending, four digits still start a word of a name', () => {
   const best = [person('Room 0177'), person('Kit', { phone: '2025550177' })];
-  expect(find(best, '0177').groups()).toMatchObject({ best });
+  const inside = [person('Room 30177')];
+  expect(find([...inside, ...best], '0177').groups()).toMatchObject({
+    best,
+    inside,
+  });
 });
 
 test('numbers are not read for a query with no digit', () => {

@@ -117,6 +117,12 @@ test.each([
   expect(closeTo(query, [...others, first])[0]).toBe(first),
 );
 
+test('one word that only one contact has ranks above one that many have', () => {
+  const names = [...numbered('Al Hinge', 9), 'Dann Roth'];
+  expect(closeTo('dan hinge', names)[0]).toBe('Dann Roth');
+  expect(closeTo('danny hinge', names)[0]).toBe('Dann Roth');
+});
+
 test('two common words rank above one rare one', () => {
   const names = ['Zed Roth', ...numbered('Al Hinge', 30)];
   expect(closeTo('al hinge zed', names)[0]).toBe('Al Hinge 0');
@@ -220,6 +226,9 @@ test.each([
   const [name, phone] = expected.map((text) => text.replace(/[[\]]/g, ''));
   const contact = contactRecord(name, { phone, labelId: 'travel' });
   const [{ words }] = find(query, [contact]).close();
+  expect(words.some(({ groups }) => groups?.length > 0)).toBe(
+    phone !== expected[1],
+  );
   expect(
     [highlightName(name, words), highlightPhone(phone, phone, words, 'US')].map(
       marked,
