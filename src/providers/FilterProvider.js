@@ -10,8 +10,9 @@ const isFound = (contact, query, { data, locale }) => {
   const words = parseQuery(query);
   if (words.length === 0) return true;
   const found = searchOf(data.contacts, locale.region).find(words, 'Active');
-  return [...Object.values(found.groups()), found.close()].some((group) =>
-    group.includes(contact),
+  return (
+    Object.values(found.groups()).some((group) => group.includes(contact)) ||
+    found.close().some((each) => each.contact === contact)
   );
 };
 

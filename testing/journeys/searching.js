@@ -90,7 +90,12 @@ const onTab = (tab, sign, otherTab, otherHeading) => {
       await user.see(new RegExp(`^None in ${tab} · 1 in ${otherTab}$`, 'i'));
       await user.seeList('elsewhere-row', 'Other Jörg Weiß');
       await user.type('search-input', 'ohter joerg');
-      await user.seeList('suggestion-row', 'Other Jörg Weiß');
+      await user.seeList(
+        'suggestion-row',
+        'Other Jörg Weiß',
+        /^Jörg Weiß/,
+        /^Other/,
+      );
       await user.press('Clear filters');
       await user.tap('filter-dating');
       await user.press(`1 more in ${otherTab}`);
@@ -155,6 +160,21 @@ export const searching = {
     await user.until(async () =>
       user.expect(await user.phone.dialed()).toHaveLength(1),
     );
+  },
+
+  async 'one remembered word is enough, and it is highlighted'(user) {
+    await user.startWith({
+      contacts: ['Theo Marsh', 'Joe Plumbing', 'Дмитрий такси'].map(
+        (name, at) => contactRecord(name, { phone: `202555014${at}` }),
+      ),
+    });
+    await user.type('search-input', 'joe the plumber');
+    await user.seeList('suggestion-row', 'Joe Plumbing');
+    await user.seeList('match', /^Joe$/, /^Plumbing$/);
+    await user.type('search-input', 'dmitri from the airport');
+    await user.seeList('match', /^Дмитрий$/);
+    await user.type('search-input', 'xxx-0140');
+    await user.seeRows('Theo Marsh');
   },
 
   async 'both tabs share the query and the chip'(user) {

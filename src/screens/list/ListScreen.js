@@ -77,7 +77,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
           <ListRow
             row={row}
             tab={tab}
-            words={words}
+            words={search.wordsFor(row.contact)}
             commands={commands}
             justMoved={!steady}
             openRow={openRow}

@@ -31,10 +31,10 @@ const closeMatchesOf = (found, earlier, contacts) => {
   if (!found || !earlier || found.total >= SCREENFUL) return NONE;
   if (earlier === found) return found.close();
   const matches = Object.values(found.groups()).flat();
-  return earlier
-    .close()
-    .flatMap(({ id }) => contactById(contacts, id) ?? [])
-    .filter((contact) => !matches.includes(contact));
+  return earlier.close().flatMap(({ contact: { id }, words }) => {
+    const contact = contactById(contacts, id);
+    return contact && !matches.includes(contact) ? { contact, words } : [];
+  });
 };
 
 /** What a tab shows for its query and chip. */
@@ -54,6 +54,10 @@ export const useListSearch = (tab) => {
   const filterKey = `${chip} ${query}`;
   const painted = useAfterPaint(
     useMemo(() => ({ found, filterKey }), [found, filterKey]),
+    () =>
+      !found ||
+      found.total >= SCREENFUL ||
+      searchOf(contacts, region).prepareClose(),
   );
   const earlier = painted.found;
   const close = useMemo(
@@ -70,7 +74,10 @@ export const useListSearch = (tab) => {
   const rows = useMemo(
     () =>
       found
-        ? groupedRows({ ...found.groups(limit), close })
+        ? groupedRows({
+            ...found.groups(limit),
+            close: close.map(({ contact }) => contact),
+          })
         : rowsUnder(layOut, list, chip, timeZone),
     [found, limit, close, layOut, list, chip, timeZone],
   );
@@ -90,8 +97,11 @@ export const useListSearch = (tab) => {
     countOtherTab: () => countByChip(TABS[other].select(contacts))[chip],
     anyContacts: contacts.length > 0,
     filtering: Boolean(found) || chip !== ALL_LABELS,
-    otherTabCount: found ? found.total - counts[ALL_LABELS] : 0,
+    otherTabCount: found ? found.otherTotal : 0,
     foundNobody: Boolean(found) && found.total === 0,
+    /** The words to highlight in a card. */
+    wordsFor: (contact) =>
+      close.find((each) => each.contact === contact)?.words ?? words,
     closeCount: close.length,
     // The matches have just run out, and close ones may be about to come.
     awaitsClose: Boolean(found) && earlier !== found && earlier.total !== 0,
