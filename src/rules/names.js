@@ -12,12 +12,14 @@ const TOO_LONG = `Name is too long: use at most ${NAME_MAX_LENGTH} characters`;
 /** The name to store, or the reason the typed text is not one. */
 export const readName = (typed) => {
   if (typed.length >= FIELD_CAPACITY) return { error: TOO_LONG };
-  const name = typed
+  const words = typed
     .replace(STRAY_MARKS, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .normalize('NFC');
-  if (!VISIBLE.test(name)) return { error: 'Enter a name' };
+    .trim();
+  if (!VISIBLE.test(words)) return { error: 'Enter a name' };
+  // Normalising a long pile of accents is slow, and could not shorten it enough.
+  if (words.length > 4 * NAME_MAX_LENGTH) return { error: TOO_LONG };
+  const name = words.normalize('NFC');
   return [...name].length > NAME_MAX_LENGTH ? { error: TOO_LONG } : { name };
 };
 

@@ -6,6 +6,7 @@ test.each([
   ['Mi\uFFFFra', 'Mira'],
   ['Ine\u0301s', 'Inés'],
   ['👩‍🔧', '👩‍🔧'],
+  ['e\u0323\u0302'.repeat(60), 'ệ'.repeat(60)],
   ['🔧'.repeat(60), '🔧'.repeat(60)],
 ])('%j is stored as %j', (typed, name) =>
   expect(readName(typed)).toEqual({ name }),
@@ -17,6 +18,7 @@ test.each(['', '  ', '\u200B\u200D', '\u3164'])('%j is blank', (typed) =>
 
 test('a long name is refused, not cut', () => {
   expect(readName('a'.repeat(61)).error).toMatch(/at most 60/);
+  expect(readName('a'.padEnd(999, '\u0301')).error).toMatch(/at most 60/);
   expect(readName('a'.padEnd(1e6)).error).toMatch(/at most 60/);
 });
 

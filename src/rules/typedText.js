@@ -20,17 +20,18 @@ const DIALLING_LINK =
   /\b(?:tel|sms|smsto|callto):\/*(?=[+%(\d])([^\s?&]+)(?:[?&]\S*)?/gi;
 // These always hold the country code, and mostly leave out the +.
 const CHAT_LINK =
-  /(?:https?:\/\/)?(?:\bwa\.me\/|\bt\.me\/(?=\+\d+\b)|(?:\w+\.whatsapp\.com\/|whatsapp:\/\/)send\/?\?phone=)(?:\+|%2B)?(\d+)(?:[/?&]\S*)?/gi;
+  /(?:https?:\/\/)?(?:\bwa\.me\/|\bt\.me\/(?=\+\d+\b)|(?:\b\w+\.whatsapp\.com\/|whatsapp:\/\/)send\/?\?phone=)(?:\+|%2B)?(\d+)(?:[/?&]\S*)?/gi;
+
+// Not signs such as ², ① and ™, which would become digits or letters. In parts,
+// since sorting a long pile of accents takes quadratic time.
+const TO_NORMALISE = /[^\p{No}\p{So}]{1,250}/gu;
 
 const unescapeAscii = (link) =>
   link.replace(/%[2-7][\da-f]/gi, decodeURIComponent);
 
 /** Undoes what keyboards, clipboards and links do to a number or a query. */
 export const cleanTyped = (text) =>
-  // Normalising would make digits or letters of signs such as ², ① and ™.
-  toLatinDigits(
-    text.replace(/[^\p{No}\p{So}]+/gu, (part) => part.normalize('NFKC')),
-  )
+  toLatinDigits(text.replace(TO_NORMALISE, (part) => part.normalize('NFKC')))
     .replace(INVISIBLE, '')
     .replace(/➕\uFE0F?/g, '+')
     .replace(DIALLING_LINK, (_, number) => unescapeAscii(number))
