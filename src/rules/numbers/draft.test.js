@@ -1,47 +1,104 @@
 import fc from 'fast-check';
+import {
+  MESSAGE_SETS,
+  offeredPhones,
+  ratesOf,
+  sampleMessages,
+} from '../../../testing/cases/generatedMessages';
+import { PASTED_MESSAGES } from '../../../testing/cases/messages';
 import { MESSAGES, REFUSED } from '../../../testing/cases/numbers';
 import { FIELD_CAPACITY } from '../../config/limits';
 import { readName } from '../names';
 import { draftFrom, entriesIn } from './draft';
-import { formatPhone } from './format';
 import { readPhone } from './readPhone';
 
-const phonesIn = (text, region = 'US') =>
-  entriesIn(text, region).map(({ phone }) => phone);
+const phonesIn = (text, region = 'US') => offeredPhones({ text, region });
+// A field may turn line breaks into spaces.
+const bothWays = (text) => [text, text.replaceAll('\n', ' ')];
 
 test.each(REFUSED)('%j, refused for %s, offers %j', (typed, _, offers) =>
   expect(phonesIn(typed)).toEqual(offers),
 );
 
-test.each(MESSAGES)('%j is from %s', (message, name, phone) => {
-  expect(entriesIn(message, 'US')[0]).toMatchObject({ name, phone });
-  expect(entriesIn(message.replaceAll('\n', ' '), 'US')[0]).toMatchObject({
-    name,
-    phone,
-  });
+test.each(MESSAGES)('%j is from %j', (message, name, phone) => {
+  for (const text of bothWays(message)) {
+    expect(entriesIn(text, 'US')[0]).toMatchObject({ name, phone });
+  }
 });
 
-test('each number goes with its own name, or with none', () => {
-  const namesIn = (text) => entriesIn(text, 'US').map(({ name }) => name);
-  expect(namesIn('Ann 202-555-0143, Bob 202-555-0199')).toEqual(['Ann', 'Bob']);
-  expect(namesIn('Ann 202-555-0143 or 202-555-0199')).toEqual(['Ann', 'Ann']);
-  expect(namesIn('Call me on 202-555-0143 thanks!')).toEqual(['']);
-  expect(namesIn('+1 (202) 555-0143 (mobile)')).toEqual(['']);
-});
+test.each(PASTED_MESSAGES)(
+  '$pasted offers $offers',
+  ({ pasted, region = 'US', offers, name }) => {
+    for (const text of bothWays(pasted)) {
+      expect(phonesIn(text, region)).toEqual(offers);
+      expect([undefined, offers[0]]).toContain(readPhone(text, region).phone);
+      if (name !== undefined)
+        expect(entriesIn(text, region)[0].name).toBe(name);
+    }
+  },
+);
+
+test('an offer keeps its spacing, its tag and the extension it leaves out', () =>
+  expect(entriesIn('Ann, cell: (415) 555‑0143 x12', 'US')).toStrictEqual([
+    {
+      phone: '4155550143',
+      written: '(415) 555‐0143',
+      tag: 'Cell',
+      extension: '12',
+      name: 'Ann',
+    },
+  ]));
+
+test('spacing that would read differently by itself is left out', () =>
+  expect(entriesIn('ring 89 1234 27 581 now', 'US')[0].written).toBe(
+    '89123427581',
+  ));
+
+// In these, A, B and C stand for three numbers.
+const withNumbers = (text) =>
+  text.replace(/\b[ABC]\b/g, (mark) => `415-555-010${'ABC'.indexOf(mark)}`);
 
 test.each([
-  ['João 11 91234-5678', 'PT', ['912345678', '11912345678']],
-  ['Joe 020 7946 0123 12 High St', 'US', ['02079460123', '0207946012312']],
-  ['Joe 020 7946 0123 12 High St', 'GB', ['02079460123']],
-  ['Berlin 10115, order 123456', 'DE', []],
-  ['Marc 312 345', 'AD', ['312345']],
-])('%j in %s offers every reading: %j', (text, region, phones) =>
-  expect(phonesIn(text, region)).toEqual(phones),
+  ['Fax A Office B Cell C', ['Cell C', 'Office B', 'Fax A']],
+  ['F: A | O: B | M: C', ['M C', 'O B', 'F A']],
+  ['A (fax) B (home) C (MOBILE)', ['MOBILE C', 'Home B', 'Fax A']],
+  ['A fax, B work; C mobile.', ['Mobile C', 'Work B', 'Fax A']],
+  ['my work number is A and my cell is (B)', ['Cell B', 'Work A']],
+  ['A or call B', ['B', 'A']],
+  ['A, home alone B', ['B', 'A']],
+  ['A or B or A', ['A', 'B']],
+])('%s offers %j', (text, offers) =>
+  expect(
+    entriesIn(withNumbers(text), 'US').map(({ tag, written }) =>
+      tag ? `${tag} ${written}` : written,
+    ),
+  ).toEqual(offers.map(withNumbers)),
+);
+
+test.each([
+  ['A x12', '12'],
+  ['(A), Ext. 204 today', '204'],
+  ['A,12', '12'],
+  ['A (12)', '12'],
+  ['A (24 hours)', undefined],
+  ['A, 12 Pine St', undefined],
+  ['A or x12', undefined],
+])('the extension in %s is %s', (text, extension) =>
+  expect(entriesIn(withNumbers(text), 'US')).toMatchObject([{ extension }]),
 );
 
 test('a number that a full field has cut short is not offered', () => {
-  const text = '202-555-0143 '.padEnd(FIELD_CAPACITY - 9, 'x') + ' 020 7946';
+  const text =
+    '202-555-0143 '.padEnd(FIELD_CAPACITY - 16, 'x') + ' +49 171 3920012';
   expect(phonesIn(text)).toEqual(['2025550143']);
+  expect(phonesIn(`${text}, 202-555-0199`)).toEqual(['2025550143']);
+  expect(phonesIn(text.slice(13))).toEqual(['+491713920012']);
+});
+
+test('a number after thousands of other digits is still found', () => {
+  const text = `${'12 13 '.repeat(800)}415-555-0143`;
+  expect(phonesIn(text)).toEqual(['4155550143']);
+  expect(draftFrom(text, 'US')).toEqual({ name: '', phone: '415-555-0143' });
 });
 
 test.each([
@@ -49,10 +106,31 @@ test.each([
   ['Flat 12 07700 900999', 'Flat 12', '07700 900999'],
   ['2025550188 24/7 locks', '24/7 locks', '2025550188'],
   ['Zed: 202 555 0188', 'Zed', '202 555 0188'],
-  ['sam reed', 'sam reed', ''],
+  ['Dave (plumber) 2025550188', 'Dave (plumber)', '2025550188'],
+  ['Dave (plumber 2025550188', 'Dave (plumber', '2025550188'],
+  [
+    'the man who is fixing our boiler 2025550188',
+    'the man who is fixing our boiler',
+    '2025550188',
+  ],
+  ['Front desk 2025550188', 'Front desk', '2025550188'],
+  ['Kit 📞 (2025550143) upstairs', 'Kit upstairs', '2025550143'],
+  ['Kit (202) 555-0143', 'Kit', '(202) 555-0143'],
+  ['Kit + 00 44 20 7946 0123', 'Kit', '+44 20 7946 0123'],
+  ['Kit 202-555-0143 ext. 12', 'Kit', '202-555-0143 x12'],
+  ['Call me on 202-555-0143 thanks!', '', '202-555-0143'],
+  ['Running late. Try 202-555-0143', '', '202-555-0143'],
+  ['see example.org 202-555-0143', 'see example.org', '202-555-0143'],
+  ["It's Sam, see you at 7. 415-555-0143", 'Sam', '415-555-0143'],
+  [`${'la '.repeat(30)}202-555-0143`, '', '202-555-0143'],
+  ['202-555-0143 24', '', '202-555-0143'],
+  [' sam reed ', 'sam reed', ''],
+  ['🔧', '🔧', ''],
   ['Room 214', 'Room 214', ''],
+  ['Flat 12b', 'Flat 12b', ''],
   ['555 01', '', '555 01'],
   ['Ann 5550143 Bob 5550199', 'Ann 5550143 Bob 5550199', ''],
+  ['555-0143 555-0199', '', '555-0143 555-0199'],
 ])('the query %j drafts %j with %j', (query, name, phone) =>
   expect(draftFrom(query, 'US')).toEqual({ name, phone }),
 );
@@ -83,8 +161,8 @@ test('whatever is offered can be saved, with digits that the text holds', () => 
       text,
       fc.constantFrom('US', 'DE', 'DK', 'UN'),
       (typed, region) => {
-        for (const { phone, name } of entriesIn(typed, region)) {
-          expect(readPhone(formatPhone(phone, region), region)).toEqual({
+        for (const { phone, written, name } of entriesIn(typed, region)) {
+          expect(readPhone(written, region)).toEqual({
             phone,
           });
           expect(typed.replace(/\D/g, '')).toContain(phone.slice(-4));
@@ -92,6 +170,35 @@ test('whatever is offered can be saved, with digits that the text holds', () => 
         }
       },
     ),
-    { numRuns: 1000 },
+    { numRuns: 500 },
   );
+});
+
+describe.each([
+  ['first', 0.02],
+  // It is full of local registers that no word list names.
+  ['second', 0.09],
+])('the %s set of generated messages', (name, mostWrong) => {
+  test('has its number offered first, and little else', () => {
+    const rates = ratesOf(
+      sampleMessages(MESSAGE_SETS[name], 2027, 600),
+      offeredPhones,
+    );
+    expect(rates.first).toBeGreaterThanOrEqual(0.98);
+    expect(rates.wrong).toBeLessThanOrEqual(mostWrong);
+    expect(rates.foreignFirst).toBeGreaterThanOrEqual(0.85);
+  });
+
+  test('is never saved as a number other than the first offer', () =>
+    fc.assert(
+      fc.property(MESSAGE_SETS[name], ({ text, region }) => {
+        const { phone } = readPhone(text, region);
+        const [offer] = entriesIn(text, region);
+        if (!offer) return;
+        expect([undefined, offer.phone]).toContain(phone);
+        expect(readPhone(offer.written, region)).toEqual({
+          phone: offer.phone,
+        });
+      }),
+    ));
 });

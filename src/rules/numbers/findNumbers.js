@@ -1,95 +1,70 @@
-import { sortBy } from 'es-toolkit/array/sortBy';
-import { takeWhile } from 'es-toolkit/array/takeWhile';
-import { isPossiblePhoneNumber, Metadata } from 'libphonenumber-js/min';
-import { PHONE_MAX_DIGITS, SHORTEST_FULL_NUMBER } from '../../config/limits';
-import { CAPITAL, pattern, SMALL_LETTER } from '../characters';
-import { parseInRegion, planOfRegion } from './numberForms';
-import { digitsOf, RUN, storedForm, withoutDoubtfulTrunk } from './run';
-import { splitRun } from './splitRun';
+// Finds the phone numbers in a text: blanks what is plainly something else, weighs
+// every stretch of what is left, and keeps the best that do not overlap.
+import { CASED_LETTER } from '../characters';
+import { weigh } from './evidence';
+import { cueBefore } from './labels';
+import { blankCertain, blankLikely, LOOKALIKE } from './otherDigits';
+import { areValid } from './plans';
+import { RUN, storedForm, unwrap, withoutDoubtfulTrunk } from './run';
+import { stretchesOf } from './stretches';
 
-// Parsing is slow, so a text of nothing but digits has to stop somewhere.
-const MOST_DIGITS = 240;
-export const LONGEST_RUN = 60;
-const FEWEST_DIGITS = 5;
+const SCORE_TO_OFFER = 3;
+const SCORE_TO_BE_SURE = 7;
 
-const NOT_A_NUMBER = new RegExp(
-  [
-    /\b(?:https?:\/\/|www\.)\S+/,
-    /\b[\w.+-]{1,64}@\w\S*/,
-    // Times, then dates, then sums of money.
-    /(?<![\d.-])\b\d\d?(?:[:h]\d\d|\s?[ap]\.?m|st|nd|rd|th)\b/,
-    /(?<!\d[./-]?)(?:\d\d?[./-]\d\d?[./-]20\d\d|20\d\d-[01]\d-[0-3]\d)(?![./-]?\d)/,
-    /[$€£¥₹₩]\s?\d[\d.,]*/,
-  ]
-    .map(({ source }) => source)
-    .join('|'),
-  'gi',
-);
-
-// Digits that run into a word are part of a code, or of a mistyped number.
-// Scripts without capitals often have no spaces either, so they do not count.
-const WORD_BEFORE = pattern()`(?:${CAPITAL}|${SMALL_LETTER}|\d[oOlI]+[ .-])$`;
-const WORD_AFTER = pattern()`^(?!x|ext)(?:${CAPITAL}|${SMALL_LETTER}|[ .-][oOlI]+\d)`;
-
-// Elsewhere, five or six digits are a postcode, however valid as a number.
-const hasOnlyShortNumbers = (region) => {
-  const metadata = new Metadata();
-  metadata.selectNumberingPlan(region);
-  return metadata.numberingPlan.possibleLengths().at(-1) < 10;
-};
-
-const isWhole = ({ phone, valid, start, end }, text, region) => {
-  const size = digitsOf(phone).length;
-  if (size > PHONE_MAX_DIGITS) return false;
-  if (phone[0] === '+') return isPossiblePhoneNumber(phone);
-  if (size < SHORTEST_FULL_NUMBER) {
-    return valid && planOfRegion(region) && hasOnlyShortNumbers(region);
-  }
-  return (
-    valid ||
-    (!WORD_BEFORE.test(text.slice(Math.max(0, start - 5), start)) &&
-      !WORD_AFTER.test(text.slice(end, end + 5)))
-  );
-};
-
-const numbersInRun = ({ 0: found, index }, region) => {
-  // In +0044 the owner has written the same thing twice.
-  const run = found.replace(/^(\(?\+\D*)00/, '$1  ');
-  let from = 0;
-  return splitRun(run, region).map((part) => {
-    const at = part === run ? 0 : run.indexOf(part, from);
-    from = at + part.length;
-    const phone = storedForm(withoutDoubtfulTrunk(part));
-    const valid = Boolean(parseInRegion(phone, region)?.isValid());
-    return { phone, valid, start: index + at, end: index + from };
+const candidatesIn = (text, region) => {
+  const [masked, doubted] = [blankCertain(text), blankLikely(text)];
+  const isInShortText = text.replace(RUN, '').length <= 20;
+  const unwrapped = unwrap(text);
+  return [...masked.matchAll(RUN)].flatMap((run) => {
+    const [cue, isAlone] = [cueBefore(text, run.index), run[0] === unwrapped];
+    return stretchesOf(run, region).flatMap((stretch) => {
+      const { start, end, written } = stretch;
+      const undoubted = doubted.slice(start, end);
+      const overlapsLikely = undoubted !== written;
+      const context = { cue, isAlone, isInShortText, overlapsLikely };
+      const weighed = weigh(stretch, context, region);
+      const { score, cost, typical } = weighed;
+      if (score - cost < SCORE_TO_OFFER) return [];
+      const isCode =
+        weighed.cue === 'code' ||
+        CASED_LETTER.test(masked.charAt(end)) ||
+        LOOKALIKE.test(written) ||
+        !/\d/.test(undoubted);
+      return { ...stretch, score, net: score - cost, typical, isCode };
+    });
   });
+};
+
+const bestApart = (candidates, text) => {
+  const taken = new Uint8Array(text.length);
+  return candidates
+    .sort((a, b) => b.net - a.net || b.bare.length - a.bare.length)
+    .filter(({ start, end }) => {
+      const isFree = !taken.subarray(start, end).includes(1);
+      if (isFree) taken.fill(1, start, end);
+      return isFree;
+    })
+    .sort((a, b) => a.start - b.start);
 };
 
 /**
- * Each whole number in a cleaned text, as { phone, start, end }. A booking code
- * looks the same as a foreign number, so it is here too, after those that are surer.
+ * Each number in a cleaned text, in order, as { phone, written, start, end, score }.
+ * A foreign one without its + counts only where there is no surer one.
  */
 export const findNumbers = (text, region) => {
-  const masked = text.replace(NOT_A_NUMBER, ({ length }) => '|'.repeat(length));
-  const runs = [...masked.matchAll(RUN)].filter(([run]) => {
-    const size = digitsOf(run).length;
-    return size >= FEWEST_DIGITS && size <= LONGEST_RUN;
+  // A code keeps its place until now, so that no part of it is taken for a number.
+  const found = bestApart(candidatesIn(text, region), text).filter(
+    ({ bare, isCode, typical }) => bare[0] === '+' || typical || !isCode,
+  );
+  const sure = found.filter(
+    ({ bare, net, isCode }) =>
+      bare[0] === '+' ||
+      (net >= SCORE_TO_BE_SURE && !isCode && areValid([bare], region)),
+  );
+  return (sure.length > 0 ? sure : found).map(({ end, score, ...it }) => {
+    // A bracket around the whole number is no part of it.
+    const start = /^\((?![^(]*\))/.test(it.written) ? it.start + 1 : it.start;
+    const written = withoutDoubtfulTrunk(text.slice(start, end));
+    return { phone: storedForm(written), written, start, end, score };
   });
-  let digits = 0;
-  const found = takeWhile(
-    runs,
-    ([run]) => (digits += digitsOf(run).length) <= MOST_DIGITS,
-  )
-    .flatMap((match) => numbersInRun(match, region))
-    .filter((number) => isWhole(number, text, region));
-  return sortBy(found, [
-    ({ phone }) => (phone[0] === '+' ? 0 : 1),
-    ({ valid }) => (valid ? 0 : 1),
-  ]);
 };
-
-/** Two that overlap are readings of one number. */
-export const liesApart = (a, b) => a.end <= b.start || b.end <= a.start;
-
-export const holdsSeveral = (numbers) =>
-  numbers.some((number) => liesApart(number, numbers[0]));

@@ -3,7 +3,8 @@ import {
   formatIncompletePhoneNumber,
   validatePhoneNumberLength,
 } from 'libphonenumber-js/min';
-import { parseInRegion } from './numberForms';
+import { internationalDigits, parseInRegion } from './numberForms';
+import { readDialled } from './plans';
 import { bareOf } from './run';
 
 /** Groups a + number, or one that is valid in the region. No digit changes. */
@@ -28,12 +29,22 @@ const LENGTH_HINTS = {
   INVALID_COUNTRY: { hint: 'No country is known to have this code' },
 };
 
-/** A doubt about a + number, as { hint, unfinished }. It never blocks saving. */
-export const doubtAbout = (phone) => {
-  if (phone[0] !== '+') return undefined;
+const doubtAboutPlusForm = (phone) => {
   // The library measures a number without the digits that it would drop.
   const droppable = parseInRegion(phone)?.number.length < phone.length;
   return LENGTH_HINTS[
     validatePhoneNumberLength(phone) ?? (droppable && 'TOO_LONG')
   ];
+};
+
+/** A doubt about a number's length, as { hint, unfinished }. It never blocks saving. */
+export const doubtAbout = (phone, region) => {
+  if (phone[0] === '+') return doubtAboutPlusForm(phone);
+  const { plan, national, possible } = readDialled(phone, region);
+  if (phone.length < 8 || !plan || national || possible) return undefined;
+  const hint = 'Check the digits, or start with + and the country code';
+  const isShort = phone.length < plan.lengths.at(-1) + plan.trunk.length;
+  return isShort || internationalDigits(phone, region)
+    ? { hint, unfinished: true }
+    : { hint };
 };

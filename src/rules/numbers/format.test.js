@@ -10,6 +10,7 @@ test.each([
   ['5551234567', 'US', '5551234567'],
   ['2025550143', 'UN', '2025550143'],
   ['+1202', 'US', '+1202'],
+  ['+15555550143', 'GB', '+1 555 555 0143'],
 ])('%s in %s reads %s', (phone, region, shown) =>
   expect(formatPhone(phone, region)).toBe(shown),
 );
@@ -18,9 +19,40 @@ test.each([
   ['+1202555', { hint: expect.stringMatching(/too short/), unfinished: true }],
   ['+120255501439', { hint: expect.stringMatching(/too long/) }],
   ['+4407700900123', { hint: expect.stringMatching(/too long/) }],
+  [
+    '+4412345678',
+    { hint: expect.stringMatching(/short or too long/), unfinished: true },
+  ],
   ['+999123456', { hint: expect.stringMatching(/No country/) }],
   ['+12025550143', undefined],
   ['202555', undefined],
 ])('the doubt about %s', (phone, doubt) =>
   expect(doubtAbout(phone)).toEqual(doubt),
+);
+
+const hint = 'Check the digits, or start with + and the country code';
+
+test.each([
+  ['912345678', 'US', { hint, unfinished: true }],
+  ['91234567', 'US', { hint, unfinished: true }],
+  ['1202555014', 'US', { hint, unfinished: true }],
+  ['02079460123', 'US', { hint }],
+  ['917555014324', 'US', { hint }],
+  ['063998123', 'FR', { hint, unfinished: true }],
+  ['442079460123', 'GB', { hint }],
+  ['01144207946012345', 'US', { hint, unfinished: true }],
+  ['5550143', 'US', undefined],
+  ['5551234567', 'US', undefined],
+  ['12025550143', 'US', undefined],
+  ['02079460123', 'GB', undefined],
+  ['00000000000', 'GB', undefined],
+  ['8121234567', 'RU', undefined],
+  ['02111912345678', 'BR', undefined],
+  ['0111523456789', 'AR', undefined],
+  ['011442079460123', 'US', undefined],
+  ['00442079460123', 'US', undefined],
+  ['0014155550143', 'AU', undefined],
+  ['912345678', 'UN', undefined],
+])('the doubt about %s in %s', (phone, region, doubt) =>
+  expect(doubtAbout(phone, region)).toStrictEqual(doubt),
 );

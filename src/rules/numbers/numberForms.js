@@ -9,9 +9,9 @@ import {
 import { SHORTEST_FULL_NUMBER } from '../../config/limits';
 
 // Private in libphonenumber-js, so an upgrade may change them: `hasCallingCode`,
-// `callingCode`, `nationalPrefix`, and `selectNumberingPlan` given a calling
-// code. No public call reads a plan without a whole number. The tests call each.
-const describePlan = (regionOrCode) => {
+// `selectNumberingPlan` given a calling code, and most of `numberingPlan`. No
+// public call reads a plan without a whole number. The tests call each.
+const describePlan = memoize((regionOrCode) => {
   const metadata = new Metadata();
   metadata.selectNumberingPlan(regionOrCode);
   const plan = metadata.numberingPlan;
@@ -22,13 +22,14 @@ const describePlan = (regionOrCode) => {
     trunk: plan.nationalPrefix() || '',
     dialOutSource,
     dialOut: new RegExp(`^(?:${dialOutSource})`),
+    lengths: plan.possibleLengths(),
+    rules: plan,
   };
-};
+});
 
 /** Undefined for a region the phone reports but no plan has, such as UN. */
-export const planOfRegion = memoize((region) =>
-  isSupportedCountry(region) ? describePlan(region) : undefined,
-);
+export const planOfRegion = (region) =>
+  isSupportedCountry(region) ? describePlan(region) : undefined;
 
 const planOfLeadingDigits = memoize((digits) => {
   const metadata = new Metadata();
@@ -77,7 +78,7 @@ export const suggestedPlusForm = (phone, region) => {
 
 // Chat apps show a mobile digit that callers leave out, or the reverse: 1 in
 // Mexico, 9 in Argentina, and 9 after the area code in Brazil.
-const MOBILE_DIGIT =
+export const MOBILE_DIGIT =
   /^(?:(\+52)1(?=\d{10}$)|(\+54)9(?=\d{10}$)|(\+55\d\d)9(?=[6-9]\d{7}$))/;
 
 const identityOf = (parsed) => parsed?.number.replace(MOBILE_DIGIT, '$1$2$3');

@@ -2,10 +2,13 @@ import examples from 'libphonenumber-js/examples.mobile.json';
 import { getExampleNumber } from 'libphonenumber-js/min';
 import {
   contactsWithNumber,
+  internationalReadings,
   isProbablySameNumber,
   nationalDigits,
   planOfInternational,
   planOfRegion,
+  sameNumberAs,
+  suggestedPlusForm,
 } from './numberForms';
 
 const sameBothWays = (a, b, region) =>
@@ -79,3 +82,51 @@ test.each([
 ])('%s is probably %s: %s', (a, b, expected) =>
   expect(isProbablySameNumber(a, b)).toBe(expected),
 );
+
+test.each([
+  ['011442079460123', 'US', ['442079460123']],
+  ['00442079460123', 'DE', ['442079460123']],
+  ['00442079460123', 'US', ['442079460123']],
+  ['2025550143', 'US', []],
+])('%s from %s dials %j abroad', (phone, region, readings) =>
+  expect(internationalReadings(phone, region)).toStrictEqual(readings),
+);
+
+test('a country with no trunk prefix has an empty one', () =>
+  expect(planOfRegion('PT').trunk).toBe(''));
+
+test('a number that cannot be parsed is the same as itself alone', () => {
+  const isSame = sameNumberAs('5550143', 'UN');
+  expect(['5550143', '15550143', '+442075550143'].map(isSame)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('leading zeros do not hide a probable double', () =>
+  expect(isProbablySameNumber('00351912345678', '+351912345678')).toBe(true));
+
+test.each([
+  ['2025550143', 'US', '+12025550143'],
+  ['00442079460123', 'US', '+442079460123'],
+  ['5551234567', 'US', undefined],
+  ['2025550143', 'UN', undefined],
+  ['+12025550143', 'US', undefined],
+])('the + form of %s in %s is %s', (phone, region, form) =>
+  expect(suggestedPlusForm(phone, region)).toBe(form),
+);
+
+test.each([
+  ['+12025550143', '2025550143', 'US', true],
+  ['12025550143', '2025550143', 'US', true],
+  ['+442079460123', '02079460123', 'US', true],
+  ['+442079460123', '00442079460123', 'UN', true],
+  ['+442025550143', '2025550143', 'US', false],
+  ['2025550143', '3035550143', 'US', false],
+  ['911', '5550911', 'US', false],
+])('%s and %s in %s are one number: %s', (a, b, region, same) => {
+  const count = (stored, typed) =>
+    contactsWithNumber([{ phone: stored }], typed, region).length;
+  expect([count(a, b), count(b, a)]).toEqual(same ? [1, 1] : [0, 0]);
+});

@@ -1,80 +1,51 @@
-import {
-  FIELD_CAPACITY,
-  PHONE_MAX_DIGITS,
-  PHONE_MIN_DIGITS,
-} from '../../config/limits';
+import * as limits from '../../config/limits';
 import { LETTER, pattern } from '../characters';
 import { cleanTyped } from '../typedText';
-import { findNumbers, holdsSeveral, LONGEST_RUN } from './findNumbers';
-import { LEADING_LABEL } from './labels';
-import {
-  bareOf,
-  digitsOf,
-  GAP,
-  RUN,
-  storedForm,
-  withoutDoubtfulTrunk,
-} from './run';
-import { splitRun } from './splitRun';
-
-// Quotes, brackets, emoji and the like: whatever cannot be part of the number.
-const MEANT = pattern()`${LETTER}|${/[\d\p{No}\p{Sc}+*#%]/u}`;
-const FROM_FIRST_TO_LAST = pattern()`\(?${MEANT}(?:[^]*${MEANT})?`;
-const trimWrapping = (text) => FROM_FIRST_TO_LAST.exec(text)?.[0] ?? '';
-
-const unwrap = (text) => {
-  const trimmed = trimWrapping(text);
-  return trimWrapping(trimmed.replace(LEADING_LABEL, '')) || trimmed;
-};
-
-const ONE_RUN = pattern()`^${RUN}$`;
-const GAPS = pattern('g')`${GAP}`;
-const EXTENSION =
-  /\d[\s).,;(]{0,4}(?:[,;]|x|ext[a-z]{0,6})[\s,;.:=#]{0,4}\d{1,6}#?$/i;
+import { findNumbers } from './findNumbers';
+import { CALLING } from './labels';
+import { blankCertain, EXTENSION } from './otherDigits';
+import { digitsOf, GAP, storedForm, unwrap, withoutDoubtfulTrunk } from './run';
 
 const TWO_NUMBERS = 'This looks like two numbers. Keep one of them';
-const HAS_EXTENSION = 'An extension cannot be saved. Remove it';
-const TOO_FEW = `Too few digits: use at least ${PHONE_MIN_DIGITS}`;
-const TOO_MANY = `Too many digits: use at most ${PHONE_MAX_DIGITS}`;
+const SPARE_DIGITS = 'There are spare digits beside the number. Remove them';
+const NO_NUMBER = 'This does not look like a phone number';
+const TOO_FEW = `Too few digits: use at least ${limits.PHONE_MIN_DIGITS}`;
+const AT_MOST = `use at most ${limits.PHONE_MAX_DIGITS}`;
 
-// In order: the first that applies names the cause.
-const FAULTS = [
-  [(text, region) => holdsSeveral(findNumbers(text, region)), TWO_NUMBERS],
-  [(text) => EXTENSION.test(text), HAS_EXTENSION],
-  [
-    (text) => LETTER.test(text.replace(GAPS, '')),
-    'A number cannot contain letters',
-  ],
-  [(text) => /[*#]/.test(text), 'A number cannot contain * or #'],
-  [(text) => bareOf(text).lastIndexOf('+') > 0, 'A + can only come first'],
-  [
-    (text) => /[,;]/.test(text),
-    'A comma or semicolon starts an extension. Remove it',
-  ],
-  [
-    (text) => /[^\d+]/.test(text.replace(GAPS, '')),
-    'A number cannot contain symbols',
-  ],
-  [(text) => digitsOf(text).length < PHONE_MIN_DIGITS, TOO_FEW],
-  [() => true, 'The digits are too far apart. Remove the gap'],
-];
+const GAPS = pattern('g')`${GAP}`;
+const ENDS_IN_EXTENSION = new RegExp(`\\d${EXTENSION}$`, 'i');
+const HAS_CALLING_WORD = new RegExp(CALLING, 'i');
+// Seven digits on both sides of a gap.
+const TWO_FULL_PARTS = /^\D*(?:\d\D*){6,}\d\D+(?:\d\D*){7}/;
 
-const faultInRun = (run, region) => {
-  const size = digitsOf(run).length;
-  if (size < PHONE_MIN_DIGITS) return TOO_FEW;
-  if (size > LONGEST_RUN) return TOO_MANY;
-  if (bareOf(run).startsWith('+0')) return 'No country code starts with 0';
-  if (withoutDoubtfulTrunk(run) !== run)
-    return 'The (0) is not dialled. Remove it';
-  const parts = splitRun(run, region);
-  if (!parts.includes(run)) {
-    const [first] = parts;
-    const endsEarly = parts.length === 1 && run.startsWith(first);
-    if (!endsEarly || run.includes('/', first.length)) return TWO_NUMBERS;
-    // After a + the country is known, and a hint speaks of the length.
-    if (!run.includes('+') || /\(\d+$/.test(run)) return HAS_EXTENSION;
-  }
-  return size > PHONE_MAX_DIGITS ? TOO_MANY : undefined;
+const faultIn = (text, run, region) => {
+  const [signs, size] = [run.replace(GAPS, ''), digitsOf(run).length];
+  // A long list is refused in any case, so it is not worth reading.
+  const [first, second] = size > 60 ? [] : findNumbers(text, region);
+  // A short code is never split, however it is punctuated.
+  const isLong = size > limits.SHORTEST_FULL_NUMBER;
+  const isLabelled = LETTER.test(text.replace(GAPS, ''));
+  // The first that holds names the cause.
+  return [
+    [second, TWO_NUMBERS],
+    [ENDS_IN_EXTENSION.test(text), 'An extension cannot be saved. Remove it'],
+    [LETTER.test(signs), 'A number cannot contain letters'],
+    [/[*#]/.test(signs), 'A number cannot contain * or #'],
+    [signs.lastIndexOf('+') > 0, 'A + can only come first'],
+    [/[,;]/.test(signs), 'A comma or semicolon starts an extension. Remove it'],
+    [/[^\d+]/.test(signs), 'A number cannot contain symbols'],
+    [size < limits.PHONE_MIN_DIGITS, TOO_FEW],
+    [size > limits.PHONE_MAX_DIGITS, `Too many digits: ${AT_MOST}`],
+    [signs.startsWith('+0'), 'No country code starts with 0'],
+    [withoutDoubtfulTrunk(run) !== run, 'The (0) is not dialled. Remove it'],
+    [
+      isLong && first && first.phone !== storedForm(run),
+      run.includes('/') ? TWO_NUMBERS : SPARE_DIGITS,
+    ],
+    [!first && TWO_FULL_PARTS.test(run), TWO_NUMBERS],
+    [!first && isLabelled && !HAS_CALLING_WORD.test(text), NO_NUMBER],
+    [!first && isLong && digitsOf(blankCertain(run)).length < size, NO_NUMBER],
+  ].find(([holds]) => holds)?.[1];
 };
 
 /**
@@ -83,14 +54,13 @@ const faultInRun = (run, region) => {
  * never changes what is stored.
  */
 export const readPhone = (typed, region) => {
-  if (typed.length >= FIELD_CAPACITY) {
-    return { error: `Too long: use at most ${PHONE_MAX_DIGITS} digits` };
+  if (typed.length >= limits.FIELD_CAPACITY) {
+    return { error: `Too long: ${AT_MOST} digits` };
   }
   if (typed.trim() === '') return { error: 'Enter a phone number' };
-  const text = unwrap(cleanTyped(typed));
-  const error = ONE_RUN.test(text)
-    ? faultInRun(text, region)
-    : FAULTS.find(([applies]) => applies(text, region))[1];
-  if (!error) return { phone: storedForm(text) };
+  const text = cleanTyped(typed);
+  const run = unwrap(text);
+  const error = faultIn(text, run, region);
+  if (!error) return { phone: storedForm(run) };
   return error === TOO_FEW ? { error, unfinished: true } : { error };
 };

@@ -1,9 +1,10 @@
 // A run is digits with the punctuation that people put between them.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { pattern } from '../characters';
+import { LETTER, pattern } from '../characters';
+import { PHONE_WORD } from './labels';
 
 export const GAP = /[\s\p{Pd}−ー.·•∙⋅・()[\]/]/u;
-export const RUN = pattern('g')`(?:\(?\+${GAP}{0,3}|\()?\d(?:${GAP}{0,8}\d)*`;
+export const RUN = pattern('g')`(?:\(?\+${GAP}{0,3}|\()?\d(?:${GAP}*\d)*`;
 
 export const digitsOf = (run) => run.replace(/\D/g, '');
 
@@ -42,4 +43,20 @@ export const withoutDoubtfulTrunk = (run) => {
       1,
     ) === stored.slice(start.length);
   return start && !sure ? run.replace(OPTIONAL_TRUNK, ' ') : run;
+};
+
+// Quotes, brackets, emoji and the like: whatever cannot be part of the number.
+const MEANT = pattern()`${LETTER}|${/[\d\p{No}\p{Sc}+*#%]/u}`;
+const FROM_FIRST_TO_LAST = pattern()`\(?${MEANT}(?:[^]*${MEANT})?`;
+const trimWrapping = (text) => FROM_FIRST_TO_LAST.exec(text)?.[0] ?? '';
+
+// In any language: up to three words and a colon, or an abbreviation.
+const LABEL = pattern(
+  'i',
+)`^(?:(?:[^\s\d:+]{1,20}\s){0,3}[^\s\d:+]{0,20}:|(?:${LETTER}{1,6}\.[\s-]*){1,2}|${PHONE_WORD}(?!${LETTER}))`;
+
+/** The text without a leading label, and without what only wraps it. */
+export const unwrap = (text) => {
+  const trimmed = trimWrapping(text);
+  return trimWrapping(trimmed.replace(LABEL, '')) || trimmed;
 };

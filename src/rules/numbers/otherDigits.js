@@ -1,0 +1,56 @@
+// Digits that are something other than a phone number, as the text of patterns.
+import { anyWord } from '../characters';
+
+const { raw } = String;
+
+const EXT = anyWord(
+  `x extn? extensi[oó]n poste ramal anexo durchwahl доб 内線 转`,
+);
+/** What follows a number in "x12", ",12" and "(12)". It captures the digits. */
+export const EXTENSION = raw`(?:[\s,;(]{0,3}${EXT}[\s.:=#]{0,3}|[,;]{1,3}| ?\((?=\d+\)(?![ -]?\d)))(\d{1,6})(?![.-]?\d)[#)]?`;
+
+// Not in the middle of a number, as 12.12.20 is in 06.12.12.20.27.
+const apart = (source) => raw`(?<![\d+]|\d[./-])(?:${source})(?![./-]?\d)`;
+const DAY = raw`(?:[0-2]?\d|3[01])`;
+const YEAR = raw`(?:19|20)\d\d`;
+const HOUR = raw`[0-2]?\d\.[03]0`;
+const CURRENCY = '[$€£¥₹₩₽₺円]';
+const ROOM =
+  anyWord(`apt apartment apto flat unit suite ste room rm floor gate box
+  zimmer chambre piso sala kamer кв`);
+const UNIT =
+  anyWord(`eur* usd dollars? kr chf zł руб* % [ap][.]?m h hrs? hours? min*
+  days? nights? km uhr uur std stunden heures horas ore timer pe[or][ps]*`);
+
+const blanking = (kinds) => {
+  const any = new RegExp(Object.values(kinds).join('|'), 'gi');
+  return (text) => text.replace(any, ({ length }) => '|'.repeat(length));
+};
+
+/** Blanks what cannot be part of a number. Every character keeps its place. */
+export const blankCertain = blanking({
+  link: raw`\b(?:https?://|www\.)\S+|\b[\w.+-]{1,64}@\w\S*`,
+  iban: raw`\b[A-Z]{2}\d\d(?: ?[A-Z]{4})?(?: ?[A-Z\d]\d{3}){2,7}(?: ?\d{1,3}(?![ .-]?\d))?\b`,
+  price: raw`(?:${CURRENCY}|(?<!\d ?)${CURRENCY} )\d[\d.,]*`,
+  time: raw`\b\d\d?[:h]\d\d(?::\d\d)?(?!\d)|\b(?:GMT|UTC) ?[+-]\d+`,
+  date: apart(
+    raw`${DAY}(?:[./-]${DAY}[./-]${YEAR}|/${DAY}/\d\d|\.${DAY}\.2\d)|${YEAR}[./-]${DAY}[./-]${DAY}`,
+  ),
+  period: apart(raw`24/7|${HOUR} ?[–-] ?${HOUR}|${YEAR}[–-]${YEAR}`),
+  coordinate: apart(raw`(?:1[0-7]\d|[1-9]?\d)\.\d{4,7}`),
+  routerAddress: apart(raw`(?:10|172|192)(?:\.[12]?\d?\d){3}`),
+  extension: raw`(?<=\d)${EXTENSION}`,
+  endOfLineOrListMark: raw`\n|\.(?=\s)|\)(?<!(?:\(|\b0)[\d +-]{1,7}\))`,
+});
+
+/** Blanks what is probably no part of a number, but may be one end of it. */
+export const blankLikely = blanking({
+  room: raw`${ROOM}[\s.#]{1,3}\d{1,4}(?![.-]?\d)`,
+  amount: raw`(?<![\d.,-])\d{1,4}(?:[.,-]\d{1,3}){0,4} ?(?=${UNIT}|${CURRENCY}(?!\d))`,
+  account: raw`\b\d{4}(?: \d{4}){3,}\b`,
+  dayOrHours: apart(raw`${DAY}[/-]${DAY}|[01]\d[03]0 ?[–-] ?[12]\d[03]0`),
+});
+
+/** A whole stretch that reads as a large sum, a day or a postcode. */
+export const LOOKALIKE =
+  /^(?:[1-9]\d{0,2}(?:[ .]\d{3})+(?<=000|^\d\d?\..{7})|20[23]\d[01]\d[0-3]\d|\d\d? \d\d? 20[23]\d|\d{4,5}-\d{3}|[0-8]\d{4}-\d{4})$/;
