@@ -1,11 +1,11 @@
 // Finds the phone numbers in a text: blanks what is plainly something else, weighs
 // every stretch of what is left, and keeps the best that do not overlap.
-import { CASED_LETTER } from '../characters';
+import { CASED_LETTER, LETTER } from '../characters';
 import { weigh } from './evidence';
 import { cueBefore } from './labels';
 import { blankCertain, blankLikely, LOOKALIKE } from './otherDigits';
 import { areValid } from './plans';
-import { RUN, storedForm, unwrap, withoutDoubtfulTrunk } from './run';
+import { digitsOf, RUN, storedForm, unwrap, withoutDoubtfulTrunk } from './run';
 import { stretchesOf } from './stretches';
 
 const SCORE_TO_OFFER = 3;
@@ -15,10 +15,14 @@ const candidatesIn = (text, region) => {
   const [masked, doubted] = [blankCertain(text), blankLikely(text)];
   const isInShortText = text.replace(RUN, '').length <= 20;
   const unwrapped = unwrap(text);
+  // A short code typed by itself is never split, however it is punctuated.
+  const isShortCode =
+    !LETTER.test(unwrapped) && digitsOf(unwrapped).length <= 7;
   return [...masked.matchAll(RUN)].flatMap((run) => {
     const [cue, isAlone] = [cueBefore(text, run.index), run[0] === unwrapped];
     return stretchesOf(run, region).flatMap((stretch) => {
       const { start, end, written } = stretch;
+      if (isShortCode && written !== unwrapped) return [];
       const undoubted = doubted.slice(start, end);
       const overlapsLikely = undoubted !== written;
       const context = { cue, isAlone, isInShortText, overlapsLikely };

@@ -33,6 +33,7 @@ describe('one number among other digits', () =>
     ['[912 345 678] - 24', 'US'],
     ['[555-0143]/44', 'US'],
     ['[06/39/98/12/34]', 'US'],
+    ['Marc 2 [312345]', 'AD'],
     ['Gade 12 [2012 3456]', 'DK'],
     ['Blk 25 [9123 4567] after lunch', 'SG'],
     ['Rubén [011 15-2345-6789] porfa', 'AR'],
@@ -85,6 +86,7 @@ describe('what has too little evidence', () =>
     ['2 3 4 5 6 7 8 9', 'DK'],
     ['4111211131114111', 'DK'],
     ['51234', 'AC'],
+    ['3 81234', 'CK'],
   ])('%s in %s', expectMarked));
 
 test('a short number counts where all are short', () =>

@@ -22,9 +22,9 @@ const faultIn = (text, run, region) => {
   const [signs, size] = [run.replace(GAPS, ''), digitsOf(run).length];
   // A long list is refused in any case, so it is not worth reading.
   const [first, second] = size > 60 ? [] : findNumbers(text, region);
-  // A short code is never split, however it is punctuated.
-  const isLong = size > limits.SHORTEST_FULL_NUMBER;
   const isLabelled = LETTER.test(text.replace(GAPS, ''));
+  const holdsOtherDigits =
+    size > 7 && digitsOf(blankCertain(run)).length < size;
   // The first that holds names the cause.
   return [
     [second, TWO_NUMBERS],
@@ -39,12 +39,12 @@ const faultIn = (text, run, region) => {
     [signs.startsWith('+0'), 'No country code starts with 0'],
     [withoutDoubtfulTrunk(run) !== run, 'The (0) is not dialled. Remove it'],
     [
-      isLong && first && first.phone !== storedForm(run),
+      first && first.phone !== storedForm(run),
       run.includes('/') ? TWO_NUMBERS : SPARE_DIGITS,
     ],
     [!first && TWO_FULL_PARTS.test(run), TWO_NUMBERS],
     [!first && isLabelled && !HAS_CALLING_WORD.test(text), NO_NUMBER],
-    [!first && isLong && digitsOf(blankCertain(run)).length < size, NO_NUMBER],
+    [!first && holdsOtherDigits, NO_NUMBER],
   ].find(([holds]) => holds)?.[1];
 };
 
