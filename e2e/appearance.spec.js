@@ -87,9 +87,12 @@ const tour = async (user, people, look) => {
   await look('add');
   await user.type('phone-input', '2025550177');
   await look('duplicate');
-  await user.type('phone-input', '202-555-0166 x12');
+  await user.type('phone-input', '202-555-01O6');
   await look('error');
-  await user.type('phone-input', '202-555-0166 +351 912 345 678');
+  await user.type(
+    'phone-input',
+    'Office: 202-555-0166 x12 Cell: +351 912 345 678',
+  );
   await look('offers');
   await user.press('Cancel');
   await user.press('Discard');
@@ -101,6 +104,15 @@ const tour = async (user, people, look) => {
   await look('detail');
   await user.tap('detail-extend');
   await look('extend');
+  await user.phone.set({ writesAnswer: false, writes: false });
+  await user.tap('timer-1w');
+  await user.see(/^Storage is slow/);
+  await look('saving');
+  await user.phone.set({ writesAnswer: true });
+  await user.see('Could not save');
+  await look('failure');
+  await user.phone.set({ writes: true });
+  await user.press(/Could not save$/);
   await user.press('Cancel');
   await user.press('Archive now');
   await look('undo');

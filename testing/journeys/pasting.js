@@ -9,7 +9,11 @@ export const pasting = {
       'name-input',
       'Good news: your driver Youssef (+212 612-345678) will meet you at 14:30',
     );
+    await user.see('Found a number. Tap to fill it in.');
+    await user.seeNo(/too long|Enter a/);
+    await user.seeList('number-offer', /^Use \+212 612-345678$/);
     await user.tap('number-offer');
+    user.expect(await user.value('phone-input')).toBe('+212 612-345678');
     await user.tap('save-contact');
     await user.see('Youssef saved for 1 day');
     user
@@ -19,10 +23,46 @@ export const pasting = {
 
   async 'an offer under the number leaves a typed name alone'(user) {
     await user.fillIn('Plumber', 'Ann 202-555-0143, Bob 202-555-0199');
-    await user.see(/two numbers/);
-    await user.press('(202) 555-0199');
+    await user.see('Found 2 numbers. Tap the one to keep.');
+    user.expect(await user.isDisabled('save-contact')).toBe(true);
+    await user.press('202-555-0199');
     await user.tap('save-contact');
     await user.seeRows(/Plumber.*202.*555.?0199/);
+  },
+
+  async 'offers keep their tags, and an extension is mentioned'(user) {
+    await user.fillIn(
+      'Rosa',
+      'Fax: 312-555-0147 Office: 312-555-0148 x12 Cell: 312.555.0149',
+    );
+    await user.see('Found 3 numbers. Extension 12 will be left out.');
+    await user.seeList(
+      'number-offer',
+      'Cell 312.555.0149',
+      'Office 312-555-0148',
+      'Fax 312-555-0147',
+    );
+  },
+
+  async 'a number that cannot be from here gets a hint, and can be saved'(
+    user,
+  ) {
+    await user.fillIn('Inés', '912 345 678');
+    await user.see('Check the digits, or start with + and the country code');
+    await user.tap('save-contact');
+    await user.seeRows('912345678');
+  },
+
+  async 'search’s Add sees the whole of a long paste'(user) {
+    await user.startWith({ contacts: [contactRecord('Mira')] });
+    const message = `This is Dana from Bay Movers. ${'We bring blankets, boxes and tape. '.repeat(8)}`;
+    await user.type(
+      'search-input',
+      `${message.slice(0, 185)} call 415-555-0143 ${message.slice(185)}`,
+    );
+    await user.press('Add as a new contact');
+    user.expect(await user.value('name-input')).toBe('Dana');
+    user.expect(await user.value('phone-input')).toBe('415-555-0143');
   },
 
   async 'an odd length after a + gets a hint, and can be saved'(user) {

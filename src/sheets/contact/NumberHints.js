@@ -14,20 +14,37 @@ const PASTE_TIP = 'You can paste a whole message into either field.';
 const ROOM = { usual: 72, cramped: 44 };
 const CRAMPED_BELOW = 420;
 
-const hintsFor = ({ form, advice, mustChoose, show, on }) => {
-  const { activeDuplicate, archivedDuplicate, plusForm } = advice;
-  const offers = form.offers.map((offer) => ({
+const promptFor = (offers) => {
+  const extensions = offers.flatMap(({ extension }) => extension ?? []);
+  const found =
+    offers.length > 1 ? `Found ${offers.length} numbers.` : 'Found a number.';
+  if (extensions.length === 1)
+    return `${found} Extension ${extensions[0]} will be left out.`;
+  if (extensions.length > 1) return `${found} Extensions will be left out.`;
+  return `${found} Tap ${offers.length > 1 ? 'the one to keep' : 'to fill it in'}.`;
+};
+
+const offerButtons = (offers, onAccept) =>
+  offers.map((offer) => ({
     testID: 'number-offer',
     // Without the verb, two fit side by side.
-    label:
-      form.offers.length > 1 ? show(offer.phone) : `Use ${show(offer.phone)}`,
+    label: [offer.tag ?? (offers.length === 1 && 'Use'), offer.written]
+      .filter(Boolean)
+      .join(' '),
     kind: 'outlined',
-    onPress: () => on.accept(offer),
+    onPress: () => onAccept(offer),
   }));
-  if (form.phoneError)
-    return { text: form.phoneError, tone: 'danger', buttons: offers };
-  if (offers.length > 0)
-    return { text: 'The name holds a number.', buttons: offers };
+
+const hintsFor = ({ form, advice, mustChoose, region, on }) => {
+  const { activeDuplicate, archivedDuplicate, plusForm } = advice;
+  const { offers, phoneError } = form;
+  if (offers.length > 0) {
+    return {
+      text: promptFor(offers),
+      buttons: offerButtons(offers, on.accept),
+    };
+  }
+  if (phoneError) return { text: phoneError, tone: 'danger', buttons: [] };
 
   if (activeDuplicate) {
     const warning = { tone: 'warning', kind: 'outlined' };
@@ -55,8 +72,8 @@ const hintsFor = ({ form, advice, mustChoose, show, on }) => {
     },
     plusForm && {
       icon: 'earth',
-      label: `Use ${show(plusForm)}`,
-      onPress: () => form.setPhone(plusForm),
+      label: `Use ${formatPhone(plusForm, region)}`,
+      onPress: () => form.set('phone', formatPhone(plusForm, region)),
     },
   ].filter(Boolean);
   if (archivedDuplicate)
@@ -73,8 +90,7 @@ export const NumberHints = (props) => {
   const region = useRegion();
   const cramped =
     useWindowDimensions().height - useKeyboardHeight() < CRAMPED_BELOW;
-  const show = (phone) => formatPhone(phone, region);
-  const { text, tip, tone = 'muted', buttons } = hintsFor({ ...props, show });
+  const { text, tip, tone = 'muted', buttons } = hintsFor({ ...props, region });
   return (
     <Column
       $gap={cramped ? 0 : 4}

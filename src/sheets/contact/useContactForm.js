@@ -4,7 +4,7 @@ import { useSettled } from '../../hooks/useSettled';
 import { useRegion } from '../../providers/AppProvider';
 import { readName } from '../../rules/names';
 import { entriesIn } from '../../rules/numbers/draft';
-import { doubtAbout, formatPhone } from '../../rules/numbers/format';
+import { doubtAbout } from '../../rules/numbers/format';
 import { readPhone } from '../../rules/numbers/readPhone';
 
 const useEntriesIn = (text, region) =>
@@ -36,20 +36,20 @@ export const useContactForm = ({ start, resumed, storedPhone }) => {
     [isStored, storedPhone, values.phone, region],
   );
   const { phone } = read;
-  const remark = phone ? doubtAbout(phone) : read;
+  const remark = phone ? doubtAbout(phone, region) : read;
   const [paused, leavePhone] = useSettled(values.phone);
   const showsRemark = touched.phone && (paused || !remark?.unfinished);
 
   const inName = useEntriesIn(phone && name ? '' : values.name, region);
   const inPhone = useEntriesIn(phone ? '' : values.phone, region);
   const offers = inPhone.length > 0 ? inPhone : inName;
-  const setPhone = (number) => set('phone', formatPhone(number, region));
+  // Text that holds a number is a good start, and no error.
+  const nameHoldsOffers = offers === inName && offers.length > 0;
 
   return {
     values,
     set,
     touch,
-    setPhone,
     leavePhone,
     /** The values as they would be saved. */
     entry: { ...values, name, phone },
@@ -57,14 +57,14 @@ export const useContactForm = ({ start, resumed, storedPhone }) => {
     valid: Boolean(name && phone),
     changed: !isEqual(values, unchanged),
     // Once there is a number, a missing name is what keeps Save disabled.
-    nameError: (touched.name || phone) && nameError,
-    phoneError: showsRemark && remark?.error,
+    nameError: (touched.name || phone) && !nameHoldsOffers && nameError,
+    phoneError: showsRemark && offers.length === 0 && remark?.error,
     phoneHint: showsRemark && remark?.hint,
     offers,
 
     /** Moves an offered number into its field. Returns whether there is a name. */
     accept(offer) {
-      setPhone(offer.phone);
+      set('phone', offer.written);
       const keepsName = offers === inPhone && values.name.trim() !== '';
       if (!keepsName) set('name', offer.name);
       return keepsName || offer.name !== '';
