@@ -57,7 +57,7 @@ export const weigh = (stretch, context, region) => {
   const [solid, spaced] = [written === bare, /[ /]/.test(written)];
   const isWholeRun = !left && !right;
   const isAllTyped = isWholeRun && context.isAlone;
-  const isOneNumber = isWholeRun && size <= 11 && (national || grouped);
+  const isOneNumber = isWholeRun && size <= (national || grouped ? 11 : 8);
   const continuesLeft = (spaced ? /\b\d{1,4}[ /]$/ : /\d$/).test(left);
   const continuesRight = spaced && /^(?:[ /]| - )\d{1,4}\b/.test(right);
   // The word before a run speaks of its first number.
@@ -80,12 +80,13 @@ export const weigh = (stretch, context, region) => {
     [cue === 'code' ? -12 : -4, context.overlapsLikely],
     [-4, RUNS_PAST_A_NUMBER.test(written)],
   ]);
+  // A few digits after a 0 are an area code and more, but no whole number.
+  const isOnlyTheStart =
+    continuesRight && !(typical && size > 7) && /^0\d{0,8}$/.test(bare);
   const cost = total([
     [continuesLeft ? 2 : 1, left],
     [continuesRight ? 2 : 1, right],
-    [context.isAlone ? 20 : 6, PREFIX.test(left)],
-    // Likewise, a few digits after a 0 are only the start of a number.
-    [6, continuesRight && !typical && /^0\d{0,8}$/.test(bare)],
+    [context.isAlone ? 20 : 6, PREFIX.test(left) || isOnlyTheStart],
   ]);
   return { score, cost, typical, cue };
 };
