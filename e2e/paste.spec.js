@@ -67,7 +67,7 @@ for (const field of ['name-input', 'phone-input']) {
       await user.click(user.byId('number-offer').first());
       user.expect(await user.value('name-input')).toBe(name);
       user.expect(bare(await user.value('phone-input'))).toBe(phone);
-      user.expect(await user.isDisabled('save-contact')).toBe(false);
+      user.expect(await user.isDisabled('save-contact')).toBe(name === '');
     }
   });
 }

@@ -54,6 +54,7 @@ export const Sheet = ({
       {ready && (
         <SheetPanel
           title={title}
+          scrolls={!saving}
           swipesAway={!onLeave}
           endsInField={endsInField}
           header={

@@ -18,6 +18,7 @@ const Header = () => useContext(HeaderContext);
 export const SheetPanel = ({
   title,
   header,
+  scrolls,
   swipesAway,
   endsInField,
   children,
@@ -86,6 +87,7 @@ export const SheetPanel = ({
         >
           <BottomSheetScrollView
             ref={scroll}
+            scrollEnabled={scrolls}
             keyboardShouldPersistTaps="always"
             contentContainerStyle={{ paddingBottom: bottom }}
           >

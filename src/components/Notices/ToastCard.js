@@ -42,7 +42,7 @@ export const ToastCard = ({
       )}
       <Column $fill $gap={0}>
         {failed && about && (
-          <Text $size="small" $tone="onToast" numberOfLines={1}>
+          <Text $size="small" $tone="onToast" numberOfLines={2}>
             {about}
           </Text>
         )}
