@@ -1,14 +1,33 @@
 const { haste } = require('@react-native/jest-preset');
 
-// Each project resolves its platform's own files, as Metro does.
-const project = (platform, testMatch) => ({
+const shared = {
+  testEnvironment: './testing/environment.js',
+  setupFilesAfterEnv: ['./testing/failOnConsole.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|nanoid|any-ascii)/)',
+  ],
+};
+
+// With none of React Native's mocks, which take long to load.
+const logic = {
+  ...shared,
+  displayName: 'logic',
+  setupFiles: ['./testing/seed.js'],
+  testRegex: '/(src/(actions|config|db|rules)|testing/model)/.*test.js$',
+};
+
+// Each resolves its platform's own files, as Metro does.
+const screensOn = (platform, testMatch) => ({
+  ...shared,
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: haste.platforms },
-  testEnvironment: './testing/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', './testing/setup.js'],
-  setupFilesAfterEnv: ['./testing/failOnConsole.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    './testing/setup.js',
+    './testing/seed.js',
+  ],
   moduleNameMapper: {
     // Metro reads the source; the CommonJS builds are only half workletized.
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
@@ -16,18 +35,17 @@ const project = (platform, testMatch) => ({
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   testMatch,
-  transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|nanoid|any-ascii)/)',
-  ],
+  testPathIgnorePatterns: [logic.testRegex],
 });
 
 module.exports = {
   projects: [
-    project('ios', ['<rootDir>/{src,testing}/**/*.test.js']),
-    project('android', [
+    logic,
+    screensOn('ios', ['<rootDir>/{src,testing}/**/*.test.js']),
+    screensOn('android', [
       '<rootDir>/src/App.test.js',
-      '<rootDir>/testing/journeys/*.test.js',
       '<rootDir>/testing/screenReader.test.js',
+      '<rootDir>/testing/journeys/acceptance.test.js',
       '<rootDir>/testing/integration/*.test.js',
     ]),
   ],

@@ -25,6 +25,8 @@ module.exports = defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
     launchOptions: {
+      // Emulating a GPU costs more than drawing without one.
+      args: ['--disable-gpu'],
       executablePath:
         process.env.CHROMIUM ?? String(execSync('command -v chromium')).trim(),
     },

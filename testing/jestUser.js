@@ -31,3 +31,9 @@ export const launchJestUser = async (adapt) => {
     },
   });
 };
+
+export const testJourneys = (journeys) => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.clearAllTimers());
+  test.each(journeys)('%s', async (_, run) => run(await launchJestUser()));
+};

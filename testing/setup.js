@@ -23,9 +23,3 @@ jest.unmock('react-native/Libraries/Text/Text');
 // all the time. Jest's long traces, and a clock that records its calls, make that slow.
 Error.stackTraceLimit = 10;
 global.performance.now = () => Date.now();
-
-// Seeded, so that a failure repeats.
-require('fast-check').configureGlobal({
-  seed: Number(process.env.SEED ?? 2027),
-  numRuns: 300,
-});

@@ -9,16 +9,13 @@ import { reminders } from './reminders';
 import { searching } from './searching';
 import { waiting } from './waiting';
 
-export const JOURNEYS = Object.entries({
-  acceptance,
-  adding,
-  reminders,
-  managing,
-  mistakes,
-  pasting,
-  searching,
-  failing,
-  waiting,
-}).flatMap(([group, journeys]) =>
-  Object.entries(journeys).map(([name, run]) => [`${group}: ${name}`, run]),
-);
+const named = (groups) =>
+  Object.entries(groups).flatMap(([group, journeys]) =>
+    Object.entries(journeys).map(([name, run]) => [`${group}: ${name}`, run]),
+  );
+
+// Jest runs each set as a file of its own, side by side.
+export const ACCEPTANCE = named({ acceptance });
+export const EVERYDAY = named({ adding, reminders, managing, pasting });
+export const SEARCH = named({ searching });
+export const TROUBLE = named({ mistakes, failing, waiting });

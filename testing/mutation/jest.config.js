@@ -1,6 +1,5 @@
 const { projects, testTimeout } = require('../../jest.config');
 
-// With none of React Native's mocks, which take long to load.
 module.exports = {
   rootDir: '../..',
   roots: ['<rootDir>/testing'],

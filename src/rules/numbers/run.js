@@ -53,7 +53,7 @@ const trimWrapping = (text) => FROM_FIRST_TO_LAST.exec(text)?.[0] ?? '';
 // In any language: up to three words and a colon, or an abbreviation.
 const LABEL = pattern(
   'i',
-)`^(?:(?:[^\s\d:+]{1,20}\s){0,3}[^\s\d:+]{0,20}:|(?:${LETTER}{1,6}\.[\s-]*){1,2}|${PHONE_WORD}(?!${LETTER}))`;
+)`^(?:(?:[^\s\d:+]{1,20}\s){0,2}[^\s\d:+]{0,20}[\s#]{0,2}:|(?:${LETTER}{1,6}\.[\s-]*){1,2}|${PHONE_WORD}(?!${LETTER}))`;
 
 /** The text without a leading label, and without what only wraps it. */
 export const unwrap = (text) => {

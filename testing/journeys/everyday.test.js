@@ -1,0 +1,4 @@
+import { testJourneys } from '../jestUser';
+import { EVERYDAY } from '.';
+
+testJourneys(EVERYDAY);

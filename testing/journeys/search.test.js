@@ -1,0 +1,4 @@
+import { testJourneys } from '../jestUser';
+import { SEARCH } from '.';
+
+testJourneys(SEARCH);
