@@ -4,8 +4,7 @@ import { createStore as createState } from 'zustand/vanilla';
 /** How long a closed overlay is still drawn, so that it can slide away. */
 const LEAVE_MS = 250;
 
-export const openOverlays = ({ stack }) =>
-  stack.filter(({ leaving }) => !leaving);
+const openOverlays = ({ stack }) => stack.filter(({ leaving }) => !leaving);
 
 /** The key of the overlay in front, or undefined if a screen is. */
 export const topKeyOf = (state) => openOverlays(state).at(-1)?.key;

@@ -33,7 +33,11 @@ export const useToast = () => useSelected(state, ({ toasts }) => toasts.at(-1));
 
 export const hideToast = (key) => keepToasts((toast) => toast.key !== key);
 
-export const hideAllToasts = () => keepToasts(() => false);
+/** Gives up their room at once, so that a sheet is not resized as it opens. */
+export const hideAllToasts = () => {
+  if (state.getState().toasts.length > 0)
+    state.setState({ toasts: [], topRoom: 0 });
+};
 
 export const useTopRoom = () => useSelected(state, ({ topRoom }) => topRoom);
 

@@ -4,7 +4,6 @@ export const LETTER = /\p{L}/u;
 export const MARK = /\p{M}/u;
 export const CAPITAL = /\p{Lu}/u;
 export const SMALL_LETTER = /\p{Ll}/u;
-export const CASELESS_LETTER = /\p{Lo}/u;
 
 /** A template tag that makes a regular expression of others, and of their text. */
 export const pattern =
