@@ -112,6 +112,23 @@ for (const [width, height] of [
   });
 }
 
+test('the line about slow storage leaves the last card’s Call free', async ({
+  user,
+  page,
+}) => {
+  await page.clock.install();
+  await user.startWith({ contacts: contactRecords(8) });
+  await user.phone.set({ writesAnswer: false });
+  await user.press('Call Guest 1');
+  await user.wait(6000);
+  await user.byId('contact-list').evaluate((list) => list.scrollBy(0, 2000));
+  await user.atRest();
+  const boxes = [user.byId('slow-line'), user.button('Call Guest 8')].map(
+    (each) => each.boundingBox(),
+  );
+  user.expect(apart(...(await Promise.all(boxes)))).toBe(true);
+});
+
 test('a toast raised while the last one fades is shown', async ({
   user,
   page,

@@ -38,6 +38,10 @@ const faultsOf = (node, parent, inElement) => {
   );
   return [
     isLive && isFlattened() && 'a live region on a view that Fabric drops',
+    node.type !== 'RCTText' &&
+      node.type !== 'RCTVirtualText' &&
+      childrenOf(node).some((child) => typeof child === 'string') &&
+      'text outside a Text, which a phone cannot draw',
     props['aria-live'] && 'aria-live, which only a View reads',
     props.onAccessibilityEscape &&
       isFlattened() &&

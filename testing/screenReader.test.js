@@ -45,6 +45,9 @@ test('a Text does not read aria-live', () =>
     one('aria-live'),
   ));
 
+test('even a space needs a Text', () =>
+  expect(faultsIn(<View> </View>)).toEqual(one('outside a Text')));
+
 const button = (props, text) => (
   <Pressable {...props}>
     <Text>{text}</Text>

@@ -9,9 +9,9 @@ const LIFTED_BY_PREMIUM = ['cap', 'premium-only'];
  * premium would allow the action, it offers that and then finishes it.
  */
 export const createAttempt =
-  ({ open, markPlace }) =>
+  ({ open, rememberPlace }) =>
   async (action, toast) => {
-    const isStillThere = markPlace();
+    const isStillThere = rememberPlace();
     let result = await action();
     while (
       LIFTED_BY_PREMIUM.includes(result.refused) &&

@@ -7,13 +7,13 @@ import { showToast, tellingErrors } from '../providers/toasts';
 import { canRestoreAsBefore } from '../rules/lifecycle';
 import { AboutContact } from './AboutContact';
 import { createAttempt } from './attempt';
-import { createKeepingCommands } from './keepingCommands';
+import { createEditingCommands } from './editingCommands';
 import { createPhoneCommands } from './phoneCommands';
 import * as questions from './questions';
 
 /**
  * Each command takes a contact, except `add`, which may take a prefill. For a
- * notification, `arrived` resolves to whether its screen was shown, and questions
+ * notification, `screenShown` resolves to whether its screen was shown, and questions
  * wait for that.
  */
 export const createContactCommands = ({
@@ -21,19 +21,24 @@ export const createContactCommands = ({
   overlays,
   filters,
   navigation,
-  arrived,
+  screenShown,
 }) => {
   const open = async (...overlay) =>
-    !arrived || (await arrived) ? overlays.open(...overlay) : undefined;
+    !screenShown || (await screenShown) ? overlays.open(...overlay) : undefined;
 
   const currentPlace = () => {
     const { name, params } = navigation.getCurrentRoute();
-    return `${name} ${params?.contactId} ${topKeyOf(overlays.state.getState())}`;
+    const { query, chip } = filters.state.getState();
+    const overlay = topKeyOf(overlays.state.getState());
+    return [name, params?.contactId, overlay, chip, query].join();
   };
 
-  // A result can come late, and must not interrupt an owner who has moved on.
-  const markPlace = () => {
-    const start = arrived?.then(currentPlace) ?? currentPlace();
+  /**
+   * Returns a test of whether the owner is still at the same screen, sheet and
+   * search. A result can come late, and must not interrupt one who has moved on.
+   */
+  const rememberPlace = () => {
+    const start = screenShown?.then(currentPlace) ?? currentPlace();
     return async () => (await start) === currentPlace();
   };
 
@@ -42,7 +47,7 @@ export const createContactCommands = ({
     navigation.navigate('Detail', { contactId });
   };
 
-  const attempt = createAttempt({ open, markPlace });
+  const attempt = createAttempt({ open, rememberPlace });
   const openAbout = ({ id }, render) => open(AboutContact, { id, render });
   const ask = (question, contact) =>
     openAbout(contact, (current) => {
@@ -50,13 +55,13 @@ export const createContactCommands = ({
       return asked && <ConfirmModal {...asked} />;
     });
 
-  const { restoreAsBefore, ...keeping } = createKeepingCommands({
+  const { restoreAsBefore, ...editing } = createEditingCommands({
     app,
     filters,
     open,
     openAbout,
     attempt,
-    markPlace,
+    rememberPlace,
     showContact,
   });
 
@@ -86,8 +91,8 @@ export const createContactCommands = ({
 
   return mapValues(
     {
-      ...keeping,
-      ...createPhoneCommands({ app, attempt, markPlace, ask, archive }),
+      ...editing,
+      ...createPhoneCommands({ app, attempt, rememberPlace, ask, archive }),
       show: ({ id }) => showContact(id),
       archive,
       remove,

@@ -5,38 +5,41 @@ import * as questions from './questions';
 export const createPhoneCommands = ({
   app,
   attempt,
-  markPlace,
+  rememberPlace,
   ask,
   archive,
 }) => {
   const reach =
-    (action, uncounted) =>
+    (action, tellUncounted) =>
     async ({ id, name: about }) => {
       const result = await attempt(() => action(id), { about });
       // Not awaited: the next call need not wait for this one's log entry.
       tellingErrors(async () => {
         const logged = await result?.logging;
-        if (logged?.refused === 'unwritable')
-          showRefusal(uncounted.refused, { about });
+        if (logged?.refused === 'unwritable') tellUncounted({ about });
       })();
     };
 
   return {
-    call: reach(app.call, { refused: 'call-uncounted' }),
-    message: reach(app.message, { refused: 'message-uncounted' }),
+    call: reach(app.call, (toast) => showRefusal('call-uncounted', toast)),
+    message: reach(app.message, (toast) =>
+      showRefusal('message-uncounted', toast),
+    ),
 
     /** Resolves to true once the contact is saved. */
     async saveToPhone(contact) {
-      if (
-        app.wouldSaveTwice(contact) &&
-        !(await ask(questions.saveAgain, contact))
-      ) {
-        return false;
-      }
-      const isStillThere = markPlace();
+      const about = contact.name;
+      const agreed =
+        !app.wouldSaveTwice(contact) ||
+        (await ask(questions.saveAgain, contact));
+      // Cancelled by a notification, perhaps before it was seen.
+      if (agreed === undefined)
+        showToast(`${about} was saved to your phone before`, { about });
+      if (!agreed) return false;
+
+      const isStillThere = rememberPlace();
       const askIfStillThere = async (question) =>
         (await isStillThere()) ? ask(question, contact) : undefined;
-      const about = contact.name;
       const { refused, joined } = await app.saveToPhone(contact.id);
       // The tap that started the save tells how it went.
       if (joined) return !refused;

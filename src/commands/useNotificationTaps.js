@@ -20,7 +20,11 @@ export const useNotificationTaps = (navigation, ready) => {
   const count = useRef(0);
 
   useEffect(() => {
-    const show = ({ kind, contactId, time, action }, tapNumber, waited) => {
+    const show = (
+      { kind, contactId, time, action },
+      tapNumber,
+      cameAfterForm,
+    ) => {
       Keyboard.dismiss();
       if (!contactId) {
         navigation.navigate('Tabs', { screen: 'Active' }, { pop: true });
@@ -29,7 +33,8 @@ export const useNotificationTaps = (navigation, ready) => {
       const remindedOf = kind === 'reminder' && !action ? time : undefined;
       const params = { contactId, remindedOf, tapNumber };
       // The form may have led to another contact, and Back then returns there.
-      if (waited) navigation.dispatch(StackActions.push('Detail', params));
+      if (cameAfterForm)
+        navigation.dispatch(StackActions.push('Detail', params));
       else navigation.navigate('Detail', params);
     };
 
@@ -38,9 +43,9 @@ export const useNotificationTaps = (navigation, ready) => {
       if (tap.contactId && !contact) return showRefusal('missing');
 
       const tapNumber = (count.current += 1);
-      const arrived = overlays.interrupt().then((waited) => {
+      const screenShown = overlays.interrupt().then((cameAfterForm) => {
         const isLatest = tapNumber === count.current;
-        if (isLatest) show(tap, tapNumber, waited);
+        if (isLatest) show(tap, tapNumber, cameAfterForm);
         return isLatest;
       });
 
@@ -49,11 +54,11 @@ export const useNotificationTaps = (navigation, ready) => {
         overlays,
         filters,
         navigation,
-        arrived,
+        screenShown,
       });
       if (tap.action === 'save') await commands.saveToPhone(contact);
       if (tap.action === 'extend') await commands.finishExtend(contact, tap);
-      return arrived;
+      return screenShown;
     };
 
     if (ready) app.takeTaps().forEach(tellingErrors(follow));

@@ -14,7 +14,7 @@ export const useOverlays = () => useContext(OverlaysContext);
 export const useOverlayState = (select) =>
   useSelected(useOverlays().state, select);
 
-/** Inside a sheet or dialog: its { key, isOpen, close, hold, leaving, onTop }. */
+/** Inside a sheet or dialog: its { key, isOpen, close, setHasChanges, leaving, onTop }. */
 export const useOwnOverlay = () => useContext(OwnOverlayContext);
 
 export const OwnOverlayProvider = OwnOverlayContext.Provider;

@@ -33,10 +33,10 @@ export const createOverlays = () => {
         );
         resolve(answer);
       };
-      const hold = (held) => update(key, { held });
+      const setHasChanges = (hasChanges) => update(key, { hasChanges });
       change((stack) => [
         ...stack,
-        { key, Component, props, isOpen, close, hold },
+        { key, Component, props, isOpen, close, setHasChanges },
       ]);
     });
 
@@ -45,8 +45,8 @@ export const createOverlays = () => {
    * to true once that has gone, and so after whatever closing it led to.
    */
   const interrupt = async () => {
-    for (const { held, close } of openOverlays(state.getState())) {
-      if (!held) close();
+    for (const { hasChanges, close } of openOverlays(state.getState())) {
+      if (!hasChanges) close();
     }
     if (!topKeyOf(state.getState())) return false;
     return new Promise((resolve) => {

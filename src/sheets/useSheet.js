@@ -11,13 +11,14 @@ import { addToToast } from '../providers/toasts';
  */
 export const useSheet = ({ changed, draft, name }) => {
   const { open } = useOverlays();
-  const { isOpen, close, hold } = useOwnOverlay();
+  const { isOpen, close, leaving, setHasChanges } = useOwnOverlay();
   const drafts = useDrafts();
+  // A save that stops to ask a question is not `saving` until that is answered.
   const { run, working: saving, busy } = useBusy();
 
   // What is being saved cannot be discarded, and holds up no notification.
   const unsaved = changed && !saving;
-  useLayoutEffect(() => hold(unsaved), [hold, unsaved]);
+  useLayoutEffect(() => setHasChanges(unsaved), [setHasChanges, unsaved]);
 
   const discard = async (answer) => {
     const agreed = await open(ConfirmModal, {
@@ -33,8 +34,14 @@ export const useSheet = ({ changed, draft, name }) => {
   };
 
   const save = async (task) => {
-    if (await task()) close();
-    else if (draft && !isOpen()) {
+    if (await task()) {
+      close();
+      // An earlier draft for this contact is out of date now.
+      if (name)
+        drafts.forEach(
+          (each) => each.form === draft.form && drafts.delete(each),
+        );
+    } else if (draft && !isOpen()) {
       drafts.add(draft);
       addToToast('What you typed is kept in the form');
     }
@@ -42,6 +49,7 @@ export const useSheet = ({ changed, draft, name }) => {
 
   return {
     saving,
+    leaving,
     /** For the Sheet. */
     sheetProps: { saving, busy, onLeave: unsaved ? discard : undefined },
     /** Closes with that answer, asking first if there is anything to lose. */

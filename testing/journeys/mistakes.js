@@ -138,6 +138,18 @@ export const mistakes = {
     await user.seeFact('Calls0');
   },
 
+  async 'a Save to phone whose question is cancelled still gets an answer'(
+    user,
+  ) {
+    const [ann, bob] = await withAnnAndBob(user);
+    await user.phone.tap(ann, 'save');
+    await user.press('Keep active');
+    await user.phone.tap(ann, 'save');
+    await user.see('Save Ann again?');
+    await user.phone.tap(bob);
+    await user.see('Ann was saved to your phone before');
+  },
+
   async 'an Undo that fails can be tried again'(user) {
     await withAnnAndBob(user);
     await user.openRow('Ann');

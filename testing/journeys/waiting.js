@@ -118,6 +118,81 @@ export const waiting = {
     user.expect(await user.value('name-input')).toBe('Anna Berg');
   },
 
+  async 'a second edit behind a slow one does not undo it'(user) {
+    await withAnnaAndBob(user);
+    await user.openRow('Anna');
+    await user.press('Edit');
+    await user.type('phone-input', '5550199');
+    await saveAndClose(user);
+    await user.press('Edit');
+    await user.tap('label-gig');
+    await saveAndClose(user);
+    await user.phone.set({ writesAnswer: true });
+    await user.seeTimeline('Edited label', 'Edited number');
+    await user.see('5550199');
+  },
+
+  async 'a kept edit gives way to a later one that was saved'(user) {
+    await withAnnaAndBob(user);
+    await user.openRow('Anna');
+    await user.press('Edit');
+    await user.type('name-input', 'Old try');
+    await saveAndClose(user);
+    await user.press('Edit');
+    await user.phone.set({ writes: false, writesAnswer: true });
+    await user.seeList('toast', 'Could not save');
+    await user.phone.set({ writes: true });
+    await user.type('name-input', 'Anna Berg');
+    await user.tap('save-contact');
+    await user.see('Anna Berg updated');
+    await user.press('Edit');
+    user.expect(await user.value('name-input')).toBe('Anna Berg');
+  },
+
+  async 'a contact typed again is a duplicate once its slow save has landed'(
+    user,
+  ) {
+    await user.fillIn('Host', '5550100');
+    await saveAndClose(user);
+    await user.fillIn('Host', '5550100');
+    await user.phone.set({ writesAnswer: true });
+    await user.see(/already saved as Host$/);
+  },
+
+  async 'a notification’s Extend that was refused is not tried behind a later change'(
+    user,
+  ) {
+    await withAnnaAndBob(user);
+    const [reminder] = await user.seePending(
+      'reminder',
+      'reminder',
+      'expiry',
+      'expiry',
+    );
+    await user.phone.set({ writesAnswer: false });
+    await user.press('Call Bob');
+    await user.phone.tap(reminder.id, 'extend');
+    await user.press('Archive now');
+    await user.phone.set({ writesAnswer: true });
+    await user.see('Anna archived');
+    await user.wait(1000);
+    await user.seeTimeline('Archived');
+  },
+
+  async 'a slow Undo leaves a search alone that was typed meanwhile'(user) {
+    await withAnnaAndBob(user);
+    await user.openRow('Anna');
+    await user.press('Archive now');
+    await user.see('Anna archived');
+    await user.back();
+    await user.phone.set({ writesAnswer: false });
+    await user.tap('undo');
+    await user.type('search-input', 'bob');
+    await user.phone.set({ writesAnswer: true });
+    await user.see('Anna restored, as before');
+    user.expect(await user.value('search-input')).toBe('bob');
+  },
+
   async 'while a write waits, cards expire and a reminder opens'(user) {
     await user.startWith({
       contacts: [contactRecord('Anna', { left: HOUR }), contactRecord('Bob')],

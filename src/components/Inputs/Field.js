@@ -45,7 +45,6 @@ export const Field = ({
       />
       {/* Always there, so an error does not move the controls under a thumb. */}
       <Below>
-        {' '}
         {children ?? (
           <LiveRegion text={error || hint}>
             <Text

@@ -29,12 +29,12 @@ const Flash = ({ toast }) => (
   />
 );
 
-// A short toast, and one with Undo, stands beside the add button. That keeps it
-// off the Call buttons above. A failure needs the whole width.
+// Beside the add button, a notice is off the Call buttons above it. Only a failure
+// without Undo needs the whole width.
 const marginsFor = (toast, addButton) =>
-  toast && (!toast.failed || toast.undo)
-    ? { marginRight: addButton }
-    : { marginBottom: addButton };
+  toast?.failed && !toast.undo
+    ? { marginBottom: addButton }
+    : { marginRight: addButton };
 
 /**
  * The toast and the line about a slow phone. They are at the bottom, clear of the

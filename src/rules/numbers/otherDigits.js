@@ -22,6 +22,28 @@ const UNIT =
   anyWord(`eur* usd dollars? kr chf zł руб* % [ap][.]?m h hrs? hours? min*
   days? nights? km uhr uur std stunden heures horas ore timer pe[or][ps]*`);
 
+// An IBAN's length tells its last digits from the start of a number after it.
+const IBAN_LENGTHS = {
+  15: 'NO',
+  16: 'BE',
+  18: 'DK|FI|NL',
+  19: 'SI',
+  20: 'AT|EE|LT|LU',
+  21: 'CH|HR|LI|LV',
+  22: 'BG|DE|GB|IE|RS',
+  23: 'AE|IL',
+  24: 'CZ|ES|PK|RO|SA|SE|SK',
+  25: 'PT',
+  26: 'IS|TR',
+  27: 'FR|GR|IT|MC',
+  28: 'CY|HU|PL',
+  29: 'BR|EG|UA',
+};
+const KNOWN_IBANS = Object.entries(IBAN_LENGTHS).map(
+  ([length, codes]) =>
+    raw`\b(?:${codes})\d\d(?: ?[A-Z\d]{4}){${Math.floor(length / 4) - 1}}(?: ?\d{${length % 4}})(?<! )\b`,
+);
+
 const blanking = (kinds) => {
   const any = new RegExp(Object.values(kinds).join('|'), 'gi');
   return (text) => text.replace(any, ({ length }) => '|'.repeat(length));
@@ -30,7 +52,8 @@ const blanking = (kinds) => {
 /** Blanks what cannot be part of a number. Every character keeps its place. */
 export const blankCertain = blanking({
   link: raw`\b(?:https?://|www\.)\S+|\b[\w.+-]{1,64}@\w\S*`,
-  iban: raw`\b[A-Z]{2}\d\d(?: ?[A-Z]{4})?(?: ?[A-Z\d]\d{3}){2,7}(?: ?\d{1,3}(?![ .-]?\d))?\b`,
+  knownIban: KNOWN_IBANS.join('|'),
+  otherIban: raw`\b[A-Z]{2}\d\d(?: ?[A-Z]{4})?(?: ?[A-Z\d]\d{3}){2,7}(?: ?\d{1,3}(?![ .-]?\d))?\b`,
   price: raw`(?:${CURRENCY}|(?<!\d ?)${CURRENCY} )\d[\d.,]*`,
   time: raw`\b\d\d?[:h]\d\d(?::\d\d)?(?!\d)|\b(?:GMT|UTC) ?[+-]\d+`,
   date: apart(

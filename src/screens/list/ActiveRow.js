@@ -32,7 +32,7 @@ export const ActiveRow = memo(function ActiveRow({
     if (!swiped) return undefined;
     const frame = swipeable.current;
     return () => {
-      // The first is instant; only the second turns tap-to-close off.
+      // `reset` moves the row back at once, but leaves its tap-to-close gesture on.
       frame.reset();
       frame.close();
       onClosed();

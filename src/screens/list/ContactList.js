@@ -11,7 +11,7 @@ const FIRST_ROWS = SCREENFUL + 1;
 
 const heightIn = ({ nativeEvent }) => nativeEvent.layout.height;
 
-// Keeps what it last drew while it `waits`.
+// Keeps what it last drew while it is `postponed`.
 const Cell = memo(
   function Cell({ row, layout, renderRow }) {
     return (
@@ -23,7 +23,7 @@ const Cell = memo(
       </View>
     );
   },
-  (_, { waits }) => waits,
+  (_, { postponed }) => postponed,
 );
 
 export const ContactList = ({
@@ -55,7 +55,7 @@ export const ContactList = ({
           row={item}
           layout={layout}
           renderRow={renderRow}
-          waits={justFiltered && index >= FIRST_ROWS}
+          postponed={justFiltered && index >= FIRST_ROWS}
         />
       )}
       ListHeaderComponent={

@@ -20,7 +20,7 @@ const Counts = styled(LiveRegion)`
 /** How many match and where, which screen readers say as it changes. */
 export const ResultLine = ({ tab, search, onClear, onOpenOther }) => {
   const { filtering, chip, words, counts } = search;
-  const parts = filtering ? describeResults(tab, search) : [];
+  const phrases = filtering ? describeResults(tab, search) : [];
   const noneHere = filtering && counts[chip] === 0;
   const nothing = noneHere && search.rows.length === 0;
   // With a query, the other tab's matches are cards in the list.
@@ -29,14 +29,14 @@ export const ResultLine = ({ tab, search, onClear, onOpenOther }) => {
 
   return (
     <Line $wrap $open={filtering}>
-      <Counts role="status" text={parts.join(', ')}>
-        {parts.length > 0 && (
+      <Counts role="status" text={phrases.join(', ')}>
+        {phrases.length > 0 && (
           <Text
             $size="small"
             $bold={nothing}
             $tone={nothing ? 'text' : 'muted'}
           >
-            {parts.join(' · ')}
+            {phrases.join(' · ')}
           </Text>
         )}
       </Counts>

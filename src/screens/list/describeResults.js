@@ -8,7 +8,7 @@ const noneUnder = (chip) => {
   return label ? `None in ${label.name}` : 'None without a label';
 };
 
-/** Where the cards of a filtered list are from, the most important part first. */
+/** Phrases that say where a filtered list's cards are from, the main one first. */
 export const describeResults = (tab, search) => {
   const { chip, words, counts, otherTabCount, closeCount, awaitsClose } =
     search;

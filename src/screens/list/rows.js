@@ -33,8 +33,8 @@ export const groupedRows = (groups) => {
 
 /**
  * Gives each row its React key. A card keeps its key however the list changes,
- * so focus and an open swipe stay with the person. Keys are counted out from
- * zero, so a new set of them refills the cards, which is cheaper than mounting.
+ * so focus and an open swipe stay with the person. Each new key maker numbers
+ * the cards from zero again, so React reuses the mounted ones for other people.
  */
 export const createRowKeys = () => {
   const places = { active: new Map(), archived: new Map() };

@@ -66,9 +66,9 @@ export const useListSearch = (tab) => {
   );
 
   // Matches past the first page are grouped once the list has a use for them.
-  const [wholeFor, setWholeFor] = useState();
-  if (revealId && wholeFor !== filterKey) setWholeFor(filterKey);
-  const limit = wholeFor === filterKey ? Infinity : FIRST_PAGE;
+  const [allShownFor, setAllShownFor] = useState();
+  if (revealId && allShownFor !== filterKey) setAllShownFor(filterKey);
+  const limit = allShownFor === filterKey ? Infinity : FIRST_PAGE;
 
   const timeZone = useAppState(({ locale }) => locale.timeZone);
   const rows = useMemo(
@@ -105,7 +105,7 @@ export const useListSearch = (tab) => {
     closeCount: close.length,
     // The matches have just run out, and close ones may be about to come.
     awaitsClose: Boolean(found) && earlier !== found && earlier.total !== 0,
-    showAll: () => found.total > limit && setWholeFor(filterKey),
+    showAll: () => found.total > limit && setAllShownFor(filterKey),
     prepare: () => searchOf(contacts, region).prepare(),
   };
 };

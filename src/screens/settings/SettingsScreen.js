@@ -8,7 +8,8 @@ import { LimitGroup, PremiumGroup } from './PremiumGroup';
 import { RemindersGroup } from './RemindersGroup';
 
 export const SettingsScreen = () => (
-  <ScrollView>
+  // The padding lets the last row scroll clear of a notice.
+  <ScrollView contentContainerStyle={{ paddingBottom: 40 }}>
     <Column $padding={12} $gap={20}>
       <RemindersGroup />
       {useApp().premiumOnSale ? <PremiumGroup /> : <LimitGroup />}

@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { useState } from 'react';
 import { Banner } from '../../components/Notices/Banner';
 import { timerById } from '../../config/timers';
@@ -30,16 +31,16 @@ export const AddSheet = ({ prefill, onSave, onRestore }) => {
   const drafts = useDrafts();
   const resumed = useResumedDraft(prefill ? undefined : FORM);
   const lastTimer = useAppState(({ data }) => data.settings.lastTimerChoice);
-  const start = {
+  const [start] = useState({
     name: '',
     phone: '',
     labelId: null,
     timer: timerById(lastTimer),
     ...prefill,
-  };
+  });
   const form = useContactForm({ start, resumed });
   const { values } = form;
-  const { name, labelId, timer } = form.entry;
+  const { phone, timer, ...others } = form.entry;
 
   const draft = { form: FORM, values };
   const sheet = useSheet({ draft, changed: form.changed });
@@ -52,9 +53,8 @@ export const AddSheet = ({ prefill, onSave, onRestore }) => {
 
   const restore = (duplicate) => {
     // A name that cannot be applied shows its error; a blank one keeps the old.
-    if (!name && values.name.trim() !== '') return;
-    const edits = { ...(name && { name }), ...(labelId && { labelId }) };
-    sheet.submit(() => onRestore(duplicate, timer, edits));
+    if (!others.name && values.name.trim() !== '') return;
+    sheet.submit(() => onRestore(duplicate, timer, pickBy(others, Boolean)));
   };
 
   return (

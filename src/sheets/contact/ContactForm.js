@@ -18,7 +18,11 @@ export const ContactForm = ({
   children,
   ...props
 }) => {
-  const advice = useNumberAdvice(form.newPhone, contact);
+  const advice = useNumberAdvice(
+    form.newPhone,
+    contact,
+    sheet.saving || sheet.leaving,
+  );
   const { activeDuplicate, archivedDuplicate } = advice;
   const [askedDuplicate, setAskedDuplicate] = useState();
 
@@ -46,7 +50,6 @@ export const ContactForm = ({
     >
       {notice}
       <Column $gap={0}>
-        {' '}
         <ContactFields
           form={form}
           readOnly={sheet.saving}

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object/pick';
 import { useResumedDraft } from '../../providers/DraftProvider';
 import { editableOf } from '../../rules/lifecycle';
 import { useSheet } from '../useSheet';
@@ -14,11 +15,12 @@ export const EditSheet = ({ contact, onSave }) => {
   });
   const sheet = useSheet({
     changed: form.changed,
-    draft: { form: formId, values: form.values },
+    draft: { form: formId, values: form.typed },
     name: contact.name,
   });
+  // Only what was typed, so that this undoes no earlier edit that is still saving.
   // A stored number is not judged again, so it is left out unless it is new.
-  const { phone, ...edits } = form.entry;
+  const { phone, ...edits } = pick(form.entry, Object.keys(form.typed));
 
   return (
     <ContactForm

@@ -11,20 +11,20 @@ const useEntriesIn = (text, region) =>
   useMemo(() => entriesIn(text, region), [text, region]);
 
 /**
- * The values and checks of the form behind Quick add and Edit. It is
- * `changed` while it differs from `start`, as a `resumed` draft does at once.
+ * The values and checks of the form behind Quick add and Edit. A field shows its
+ * value in `start`, as that is now, until something is `typed` or `resumed` there.
  */
-export const useContactForm = ({ start, resumed, storedPhone }) => {
+export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
   const region = useRegion();
-  const [unchanged] = useState(start);
-  const [values, setValues] = useState(resumed ?? start);
+  const [typed, setTyped] = useState(resumed);
+  const values = { ...start, ...typed };
   const [touched, setTouched] = useState({
     name: values.name !== '',
     phone: values.phone !== '',
   });
   const touch = (field) => setTouched((all) => ({ ...all, [field]: true }));
   const set = (field, value) => {
-    setValues((all) => ({ ...all, [field]: value }));
+    setTyped((all) => ({ ...all, [field]: value }));
     touch(field);
   };
 
@@ -48,6 +48,7 @@ export const useContactForm = ({ start, resumed, storedPhone }) => {
 
   return {
     values,
+    typed,
     set,
     touch,
     leavePhone,
@@ -55,7 +56,7 @@ export const useContactForm = ({ start, resumed, storedPhone }) => {
     entry: { ...values, name, phone },
     newPhone: phone === storedPhone ? undefined : phone,
     valid: Boolean(name && phone),
-    changed: !isEqual(values, unchanged),
+    changed: !isEqual(values, start),
     // Once there is a number, a missing name is what keeps Save disabled.
     nameError: (touched.name || phone) && !nameHoldsOffers && nameError,
     phoneError: showsRemark && offers.length === 0 && remark?.error,

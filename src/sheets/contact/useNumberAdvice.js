@@ -1,30 +1,33 @@
 import { useMemo, useState } from 'react';
 import { useAppState, useRegion } from '../../providers/AppProvider';
-import { contactById, isActive } from '../../rules/lists';
+import { isActive } from '../../rules/lists';
 import {
   contactsWithNumber,
   suggestedPlusForm,
 } from '../../rules/numbers/numberForms';
 
-/** Who has a number that is new to the form, and its + form. */
-export const useNumberAdvice = (phone, contact) => {
+/**
+ * Who has a number that is new to the form, and its + form. The contacts are
+ * `frozen` while the form saves and leaves, so that its own is no duplicate.
+ */
+export const useNumberAdvice = (phone, contact, frozen) => {
   const region = useRegion();
-  const contacts = useAppState(({ data }) => data.contacts);
-  // As the form found them, so a contact just saved is not its own duplicate.
-  const [known] = useState(contacts);
+  const stored = useAppState(({ data }) => data.contacts);
+  const [contacts, setContacts] = useState(stored);
+  if (!frozen && contacts !== stored) setContacts(stored);
   const ownId = contact?.id;
 
   return useMemo(() => {
     if (!phone) return {};
     const duplicates = contactsWithNumber(contacts, phone, region).filter(
-      ({ id }) => id !== ownId && contactById(known, id),
+      ({ id }) => id !== ownId,
     );
     return {
       activeDuplicate: duplicates.find(isActive),
       archivedDuplicate: ownId
         ? undefined
-        : duplicates.findLast((t) => !isActive(t)),
+        : duplicates.findLast((each) => !isActive(each)),
       plusForm: suggestedPlusForm(phone, region),
     };
-  }, [contacts, known, phone, region, ownId]);
+  }, [contacts, phone, region, ownId]);
 };

@@ -1,4 +1,4 @@
-// The commands that keep a contact: add, edit, extend and restore.
+// The commands with a sheet: add, edit, extend and restore.
 import { showToast } from '../providers/toasts';
 import { expiryOf } from '../rules/expiry';
 import { isAtCap } from '../rules/lifecycle';
@@ -17,18 +17,18 @@ const describeRenewal = ({ contact, was }, timer) => {
     : `extended for ${timer.name}`;
 };
 
-export const createKeepingCommands = ({
+export const createEditingCommands = ({
   app,
   open,
   openAbout,
   attempt,
-  markPlace,
+  rememberPlace,
   filters,
   showContact,
 }) => {
   /** Acts, tells `describe(result)`, and brings the contact's card into view. */
-  const keep = async ({ name }, action, describe, ifRefused) => {
-    const isStillThere = markPlace();
+  const saveAndReveal = async ({ name }, action, describe, ifRefused) => {
+    const isStillThere = rememberPlace();
     const result = await attempt(action, { about: name, ...ifRefused });
     if (!result) return false;
     const { id, name: about } = result.contact;
@@ -38,28 +38,28 @@ export const createKeepingCommands = ({
   };
 
   const addNew = (entry) =>
-    keep(
+    saveAndReveal(
       entry,
       () => app.addContact(entry),
       () => `saved for ${entry.timer.name}`,
     );
 
   const saveEdits = (contact, edits) =>
-    keep(
+    saveAndReveal(
       contact,
       () => app.editContact(contact.id, edits),
       () => 'updated',
     );
 
   const renewFor = (contact, timer, edits) =>
-    keep(
+    saveAndReveal(
       contact,
       () => app.renewContact(contact.id, timer, edits),
       (result) => describeRenewal(result, timer),
     );
 
   const restoreAsBefore = (contact, ifRefused) =>
-    keep(
+    saveAndReveal(
       contact,
       () => app.restoreAsBefore(contact.id),
       () => 'restored, as before',
@@ -121,15 +121,18 @@ export const createKeepingCommands = ({
 
     /** Tells how a notification's Extend went, which ran with no screen. */
     finishExtend(contact, { id, result }) {
-      // A refusal is tried again, now that premium can be offered.
+      let judged = result;
+      // It runs again only after a purchase, or if the data was not open yet.
       const action = async () => {
-        const { refused } = await result;
+        const first = await judged;
+        judged = undefined;
+        const again = !first || first.refused === 'unreadable';
         return {
           contact,
-          ...(refused && (await app.extendFromNotification(id))),
+          ...(again ? await app.extendFromNotification(id) : first),
         };
       };
-      return keep(contact, action, () => 'kept for 1 week from now');
+      return saveAndReveal(contact, action, () => 'kept for 1 week from now');
     },
   };
 };
