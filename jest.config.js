@@ -8,12 +8,20 @@ const shared = {
   ],
 };
 
+const LOGIC_FOLDERS = [
+  'src/actions',
+  'src/config',
+  'src/db',
+  'src/rules',
+  'testing/model',
+].map((folder) => `<rootDir>/${folder}/`);
+
 // With none of React Native's mocks, which take long to load.
 const logic = {
   ...shared,
   displayName: 'logic',
   setupFiles: ['./testing/seed.js'],
-  testRegex: '/(src/(actions|config|db|rules)|testing/model)/.*test.js$',
+  testMatch: LOGIC_FOLDERS.map((folder) => `${folder}**/*.test.js`),
 };
 
 // Each resolves its platform's own files, as Metro does.
@@ -35,7 +43,7 @@ const screensOn = (platform, testMatch) => ({
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   testMatch,
-  testPathIgnorePatterns: [logic.testRegex],
+  testPathIgnorePatterns: LOGIC_FOLDERS,
 });
 
 module.exports = {
