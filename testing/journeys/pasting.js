@@ -21,6 +21,19 @@ export const pasting = {
       .toMatchObject([{ name: 'Youssef', phone: '+212612345678' }]);
   },
 
+  async 'a name that labels a number is offered, until one is typed'(user) {
+    await user.fillIn('', 'Mike: 415-555-0155');
+    await user.seeList('number-offer', 'Use 415-555-0155');
+    await user.seeNo('Enter a name');
+    await user.type('name-input', 'Plumber');
+    await user.seeList('number-offer');
+    user.expect(await user.isDisabled('save-contact')).toBe(false);
+    await user.type('name-input', '');
+    await user.tap('number-offer');
+    await user.tap('save-contact');
+    await user.seeRows(/Mike.*415.*555.?0155/);
+  },
+
   async 'an offer under the number leaves a typed name alone'(user) {
     await user.fillIn('Plumber', 'Ann 202-555-0143, Bob 202-555-0199');
     await user.see('Found 2 numbers. Tap the one to keep.');

@@ -40,11 +40,15 @@ export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
   const [paused, leavePhone] = useSettled(values.phone);
   const showsRemark = touched.phone && (paused || !remark?.unfinished);
 
-  const inName = useEntriesIn(phone && name ? '' : values.name, region);
-  const inPhone = useEntriesIn(phone ? '' : values.phone, region);
+  const valid = Boolean(name && phone);
+  const inName = useEntriesIn(valid ? '' : values.name, region);
+  // "Mike: 555 0143" can be saved as it is, but still has a name to give.
+  const inPhone = useEntriesIn(valid ? '' : values.phone, region).filter(
+    (offer) => !phone || offer.name,
+  );
   const offers = inPhone.length > 0 ? inPhone : inName;
   // Text that holds a number is a good start, and no error.
-  const nameHoldsOffers = offers === inName && offers.length > 0;
+  const showsErrors = offers.length === 0;
 
   return {
     values,
@@ -55,11 +59,11 @@ export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
     /** The values as they would be saved. */
     entry: { ...values, name, phone },
     newPhone: phone === storedPhone ? undefined : phone,
-    valid: Boolean(name && phone),
+    valid,
     changed: !isEqual(values, start),
     // Once there is a number, a missing name is what keeps Save disabled.
-    nameError: (touched.name || phone) && !nameHoldsOffers && nameError,
-    phoneError: showsRemark && offers.length === 0 && remark?.error,
+    nameError: showsErrors && (touched.name || phone) && nameError,
+    phoneError: showsErrors && showsRemark && remark?.error,
     phoneHint: showsRemark && remark?.hint,
     offers,
 
