@@ -39,9 +39,10 @@ const IBAN_LENGTHS = {
   28: 'CY|HU|PL',
   29: 'BR|EG|UA',
 };
+// However it is grouped. After the bank's code it holds no word.
 const KNOWN_IBANS = Object.entries(IBAN_LENGTHS).map(
   ([length, codes]) =>
-    raw`\b(?:${codes})\d\d(?: ?[A-Z\d]{4}){${Math.floor(length / 4) - 1}}(?: ?\d{${length % 4}})(?<! )\b`,
+    raw`\b(?:${codes})\d\d ?[A-Z\d]{4}(?: ?(?![A-Z]{3})[A-Z\d]){${length - 8}}\b`,
 );
 
 const blanking = (kinds) => {
