@@ -75,6 +75,8 @@ export const installEyes = () => {
     return performance.now() - stillSince.get(node).time >= TIME_TO_SEE_MS;
   };
 
+  const isInToast = (node) => node.closest('[data-testid=toast]');
+
   const controls = () =>
     [...document.querySelectorAll(`#app :is(${CONTROL})`)].flatMap((node) => {
       const { x, y, width, height } = node.getBoundingClientRect();
@@ -87,7 +89,8 @@ export const installEyes = () => {
             width,
             height: backdrop ? 0 : height,
             words: wordsOf(node),
-            testID: node.dataset.testid,
+            testID:
+              node.dataset.testid ?? (isInToast(node) ? 'toast' : undefined),
           }
         : [];
     });

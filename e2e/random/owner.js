@@ -193,6 +193,8 @@ export const createOwner = ({ user, finger, ledger, random, look }) => {
         /back$/i,
         /^add-contact$/,
         /^tab-active$/,
+        // It may lie over the backdrop.
+        /^toast$/,
       ];
       for (let tries = 0; tries < 20; tries += 1) {
         // Each is a new tap, and not the second half of the last.
