@@ -146,6 +146,19 @@ test('a quick tap somewhere else works, and so does toggling a chip', async ({
   );
 });
 
+test('a finger that drifts as it taps again and again acts once', async ({
+  user,
+  finger,
+}) => {
+  await openAnn(user);
+  const { x, y } = await finger.aim(user.byId('detail-call'));
+  const start = Date.now();
+  for (const tap of [0, 1, 2, 3])
+    await finger.tapAt({ x: x - 30 + 20 * tap, y }, start + 400 * tap);
+  await user.atRest();
+  user.expect(await loggedTypes(user)).toEqual(['called']);
+});
+
 test('a second tap focuses no field that has just appeared', async ({
   user,
   finger,

@@ -22,8 +22,8 @@ const createGuard = () => {
     const touch = { ...place, ...traits };
     const second = isSecondTap(last, touch);
     const stray = isStrayCall(last, touch);
-    // A third tap is no more meant than the second.
-    last = second ? { ...last, time: touch.time } : touch;
+    // A third tap is no more meant than the second, wherever that one drifted.
+    last = second ? { ...last, ...place } : touch;
 
     justTapped.setState(true);
     clearTimeout(timer);
