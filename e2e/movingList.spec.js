@@ -63,7 +63,10 @@ test('a late second tap on Save calls nobody beneath it', async ({
 test('three are archived in a row, each swipe starting at the last tap', async ({
   user,
   finger,
+  page,
 }) => {
+  // On the narrowest phone, such a swipe has the least room.
+  await page.setViewportSize({ width: 320, height: 568 });
   await user.startWith({ contacts: contactRecords(5) });
   await finger.swipeLeft(user.byId('contact-row').first());
   for (const guest of [1, 2, 3]) {
@@ -72,11 +75,7 @@ test('three are archived in a row, each swipe starting at the last tap', async (
     const time = Date.now();
     await finger.tapAt(spot, time);
     await user.see(`Guest ${guest} archived`);
-    await finger.swipeAt(
-      { x: spot.x + 25, y: spot.y },
-      { dx: -170 },
-      time + 300,
-    );
+    await finger.swipeAt(spot, { dx: -spot.x }, time + 300);
   }
   await user.seeRows('Guest 4', 'Guest 5');
   await seeOutcome(user, ['archived', 'archived', 'archived']);

@@ -1,6 +1,9 @@
 import { createContext, useContext, useMemo } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+// The default, half the actions' width, is out of reach from the left of a card.
+const SWIPE_TO_OPEN_PX = 40;
+
 const SlotsContext = createContext();
 
 const Slot = ({ name }) => useContext(SlotsContext)[name];
@@ -17,6 +20,7 @@ export const SwipeFrame = ({ ref, onOpening, onClosed, ...slots }) => {
       <Swipeable
         ref={ref}
         overshootRight={false}
+        rightThreshold={SWIPE_TO_OPEN_PX}
         renderRightActions={renderActions}
         onSwipeableOpenStartDrag={onOpening}
         onSwipeableClose={onClosed}
