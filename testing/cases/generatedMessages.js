@@ -2,7 +2,7 @@
 // finder does on them.
 import fc from 'fast-check';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { entriesIn } from '../../src/rules/numbers/draft';
+import { offersIn } from '../../src/rules/numbers/offers';
 import { doubtAbout } from '../../src/rules/numbers/format';
 import { readPhone } from '../../src/rules/numbers/readPhone';
 import { toLatinDigits } from '../../src/rules/typedText';
@@ -82,7 +82,7 @@ export const sampleMessages = (set, seed, numRuns) =>
   fc.sample(set, { seed, numRuns });
 
 export const offeredPhones = ({ text, region }) =>
-  entriesIn(text, region).map(({ phone }) => phone);
+  offersIn(text, region).map(({ phone }) => phone);
 
 /** Whether the number field would store another number, with no hint. */
 export const savedWrongSilently = ({ text, region, phone }) => {

@@ -2,7 +2,7 @@
 // every stretch of what is left, and keeps the best that do not overlap.
 import { CASED_LETTER, LETTER } from '../characters';
 import { weigh } from './evidence';
-import { cueBefore } from './labels';
+import { cueBefore } from './cueWords';
 import { blankCertain, blankLikely, LOOKALIKE } from './otherDigits';
 import { areValid } from './plans';
 import { digitsOf, RUN, storedForm, unwrap, withoutDoubtfulTrunk } from './run';

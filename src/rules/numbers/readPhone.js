@@ -2,7 +2,7 @@ import * as limits from '../../config/limits';
 import { LETTER, pattern } from '../characters';
 import { cleanTyped } from '../typedText';
 import { findNumbers } from './findNumbers';
-import { CALLING } from './labels';
+import { CALLING } from './cueWords';
 import { blankCertain, EXTENSION } from './otherDigits';
 import { digitsOf, GAP, storedForm, unwrap, withoutDoubtfulTrunk } from './run';
 

@@ -1,7 +1,7 @@
 // A run is digits with the punctuation that people put between them.
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { LETTER, pattern } from '../characters';
-import { PHONE_WORD } from './labels';
+import { PHONE_WORD } from './cueWords';
 
 export const GAP = /[\s\p{Pd}−ー.·•∙⋅・()[\]/]/u;
 export const RUN = pattern('g')`(?:\(?\+${GAP}{0,3}|\()?\d(?:${GAP}*\d)*`;

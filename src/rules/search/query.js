@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { memoize } from 'es-toolkit/function/memoize';
 import { FIELD_CAPACITY, QUERY_MAX_LENGTH } from '../../config/limits';
 import { LETTER, pattern } from '../characters';
-import { PHONE_WORD } from '../numbers/labels';
+import { PHONE_WORD } from '../numbers/cueWords';
 import { cleanTyped } from '../typedText';
 import { foldEach, TEXT_END, withoutSpaces } from './fold';
 

@@ -7,7 +7,7 @@ import { labelById } from '../../config/labels';
 import { useSettled } from '../../hooks/useSettled';
 import { useAppState, useRegion } from '../../providers/AppProvider';
 import { useFilters } from '../../providers/FilterProvider';
-import { draftFrom } from '../../rules/numbers/draft';
+import { prefillFrom } from '../../rules/numbers/offers';
 import { AddButton } from './AddButton';
 import { AddFromQuery } from './AddFromQuery';
 import { ContactList } from './ContactList';
@@ -40,7 +40,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const region = useRegion();
   const addFromQuery = () =>
     commands.add({
-      ...draftFrom(query, region),
+      ...prefillFrom(query, region),
       labelId: labelById(chip)?.id ?? null,
     });
   const add = () => (search.foundNobody ? addFromQuery() : commands.add());

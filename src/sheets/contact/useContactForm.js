@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 import { useSettled } from '../../hooks/useSettled';
 import { useRegion } from '../../providers/AppProvider';
 import { readName } from '../../rules/names';
-import { entriesIn } from '../../rules/numbers/draft';
+import { offersIn } from '../../rules/numbers/offers';
 import { doubtAbout } from '../../rules/numbers/format';
 import { readPhone } from '../../rules/numbers/readPhone';
 
-const useEntriesIn = (text, region) =>
-  useMemo(() => entriesIn(text, region), [text, region]);
+const useOffersIn = (text, region) =>
+  useMemo(() => offersIn(text, region), [text, region]);
 
 /**
  * The values and checks of the form behind Quick add and Edit. A field shows its
@@ -41,9 +41,9 @@ export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
   const showsRemark = touched.phone && (paused || !remark?.unfinished);
 
   const valid = Boolean(name && phone);
-  const inName = useEntriesIn(valid ? '' : values.name, region);
+  const inName = useOffersIn(valid ? '' : values.name, region);
   // "Mike: 555 0143" can be saved as it is, but still has a name to give.
-  const inPhone = useEntriesIn(valid ? '' : values.phone, region).filter(
+  const inPhone = useOffersIn(valid ? '' : values.phone, region).filter(
     (offer) => !phone || offer.name,
   );
   const offers = inPhone.length > 0 ? inPhone : inName;

@@ -1,10 +1,10 @@
-import { entriesIn } from './draft';
+import { offersIn } from './offers';
 
 // Each # stands for a number.
 const namesIn = (text) => {
   let count = 0;
   const filled = text.replace(/#/g, () => `415-555-010${(count += 1)}`);
-  return entriesIn(filled, 'US')
+  return offersIn(filled, 'US')
     .sort((a, b) => a.phone - b.phone)
     .map(({ name }) => name);
 };

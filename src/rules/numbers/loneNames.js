@@ -2,7 +2,7 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { CAPITAL, LETTER, MARK, pattern, SMALL_LETTER } from '../characters';
 import { readName } from '../names';
-import { CALLING, CODE, INTRODUCTION, NOT_A_NAME } from './labels';
+import { CALLING, CODE, INTRODUCTION, NOT_A_NAME } from './cueWords';
 
 // A name has at most four words, and does not end as in "au" or "Reno, NV".
 const NO_NAME = new RegExp(`${CALLING}|${CODE}|${NOT_A_NAME}|[\\d!?:@。]`, 'i');

@@ -7,10 +7,10 @@ import { LETTER } from '../characters';
 import { readName } from '../names';
 import { cleanTyped } from '../typedText';
 import { findNumbers } from './findNumbers';
-import { DEVICE, FAX, MOBILE, PLACE } from './labels';
+import { DEVICE, FAX, MOBILE, PLACE } from './cueWords';
 import { EXTENSION } from './otherDigits';
 import { readPhone } from './readPhone';
-import { sureNames } from './sureName';
+import { sureNames } from './loneNames';
 
 const JOINT = String.raw`[\s:;,./|·•<>"“”«»–—☎\uFE0F-]|📞|📱|📲`;
 // What belongs to a number before it, as "my cell is (", and after: ") x12 (cell)".
@@ -52,7 +52,7 @@ const readAround = (text, region) => {
   });
 };
 
-const offersIn = (typed, region) => {
+const rankedOffers = (typed, region) => {
   // In +0044 the owner has written the same thing twice.
   const text = cleanTyped(wholePart(typed)).replace(/\+ ?00 ?/g, '+');
   const numbers = readAround(text, region);
@@ -79,18 +79,20 @@ const offersIn = (typed, region) => {
  * The numbers to offer, the best first: the `phone` to store, how it is `written`,
  * its `tag`, the `extension` that it leaves out, and its `name` or ''.
  */
-export const entriesIn = (typed, region) =>
-  offersIn(typed, region).map(({ phone, written, tag, extension, name }) => ({
-    phone,
-    written,
-    tag,
-    extension,
-    name,
-  }));
+export const offersIn = (typed, region) =>
+  rankedOffers(typed, region).map(
+    ({ phone, written, tag, extension, name }) => ({
+      phone,
+      written,
+      tag,
+      extension,
+      name,
+    }),
+  );
 
 /** What Quick add starts with, for a query that found nobody. */
-export const draftFrom = (query, region) => {
-  const [offer, second] = offersIn(query, region);
+export const prefillFrom = (query, region) => {
+  const [offer, second] = rankedOffers(query, region);
   // With several numbers, the form offers each.
   if (!offer || second) {
     const text = cleanTyped(query);
