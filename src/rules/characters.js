@@ -2,8 +2,6 @@
 // it out as ranges. That takes 14 kB for the letters, hence they are shared.
 export const LETTER = /\p{L}/u;
 export const MARK = /\p{M}/u;
-export const CAPITAL = /\p{Lu}/u;
-export const SMALL_LETTER = /\p{Ll}/u;
 
 /** A template tag that makes a regular expression of others, and of their text. */
 export const pattern =

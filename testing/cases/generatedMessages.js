@@ -1,15 +1,31 @@
-// Messages that hold one number or none among other digits, and how well a
+// Messages that hold up to two numbers among other digits, and how well a
 // finder does on them.
 import fc from 'fast-check';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { offersIn } from '../../src/rules/numbers/offers';
-import { doubtAbout } from '../../src/rules/numbers/format';
-import { readPhone } from '../../src/rules/numbers/readPhone';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { toLatinDigits } from '../../src/rules/typedText';
-import { ANYWHERE, CHAT_STAMPS, COUNTRIES } from './messageCountries';
-import { MORE_COUNTRIES, MORE_FROM_ANYWHERE } from './moreCountries';
+import {
+  ANYWHERE,
+  CHAT_STAMPS,
+  CODED_LEADS,
+  COUNTRIES,
+} from './messageCountries';
+import {
+  MORE_CODED_LEADS,
+  MORE_COUNTRIES,
+  MORE_FROM_ANYWHERE,
+} from './moreCountries';
 
-const KINDS = ['home', 'home', 'plus', 'foreign', 'none'];
+// The form of each number in a kind of message. In `coded`, the word before the
+// number can also name a code.
+const KINDS = [
+  ['home', 'home'],
+  ['home', 'home'],
+  ['plus', 'plus'],
+  ['foreign', 'foreign'],
+  ['none'],
+  ['two', 'home|plus', 'foreign'],
+  ['coded', 'home|plus|foreign'],
+];
 const JOINTS = ['\n', '\n', ' ', '. ', ', ', ' - '];
 
 const bareOf = (text) => toLatinDigits(text).replace(/[^\d+]/g, '');
@@ -33,16 +49,16 @@ const createWriter = (draw) => {
   return { between, pick, write };
 };
 
-const writeNumber = ({ pick, write }, kind, country) => {
+const writeNumber = ({ pick, write }, form, country) => {
   const national = write(country.numbers);
-  if (kind !== 'plus') return pick([national, national, bareOf(national)]);
+  if (form !== 'plus') return pick([national, national, bareOf(national)]);
   const parsed = parsePhoneNumberFromString(national, country.region);
   const spaced = parsed.formatInternational();
   return pick([spaced, spaced, spaced.replaceAll(' ', '-'), parsed.number]);
 };
 
-/** An arbitrary { text, region, kind, phone }. Half have lost their line breaks. */
-const messagesFrom = (countries, anywhere) => {
+/** An arbitrary { text, region, kind, phones }. Half have lost their line breaks. */
+const messagesFrom = (countries, anywhere, codedLeads) => {
   const all = Object.entries(countries).map(([region, parts]) => ({
     region,
     ...parts,
@@ -50,59 +66,67 @@ const messagesFrom = (countries, anywhere) => {
   return fc.noBias(fc.gen()).map((draw) => {
     const writer = createWriter(draw);
     const { between, pick, write } = writer;
-    const [kind, home] = [pick(KINDS), pick(all)];
+    const [[kind, ...forms], home] = [pick(KINDS), pick(all)];
     const from = {
-      plus: pick(all),
-      foreign: pick(all.filter((country) => country !== home)),
+      home: [home],
+      plus: all,
+      foreign: all.filter((country) => country !== home),
     };
-    const country = from[kind] ?? home;
+    const people = forms.map(write).map((form) => {
+      const country = pick(from[form]);
+      return { country, number: writeNumber(writer, form, country) };
+    });
+    const { others } = people[0]?.country ?? home;
     const parts = Array.from({ length: between(1, 3) }, () =>
-      write(pick([country.others, country.others, country.others, anywhere])),
+      write(pick([others, others, others, anywhere])),
     );
-    const number = kind === 'none' ? '' : writeNumber(writer, kind, country);
-    const lead = write(country.leads).replace('<>', number);
-    if (number) parts.splice(between(0, parts.length), 0, lead);
+    for (const { country, number } of people) {
+      const lead = write(kind === 'coded' ? codedLeads : country.leads);
+      parts.splice(between(0, parts.length), 0, lead.replace('<>', number));
+    }
     const stamp = between(0, 5) === 0 ? `${write(CHAT_STAMPS)} ` : '';
     const text = stamp + parts.reduce((a, b) => a + pick(JOINTS) + b);
     return {
       text: pick([text, text.replaceAll('\n', ' ')]),
       region: home.region,
       kind,
-      phone: bareOf(number),
+      phones: people.map(({ number }) => bareOf(number)),
     };
   });
 };
 
 export const MESSAGE_SETS = {
-  first: messagesFrom(COUNTRIES, ANYWHERE),
-  second: messagesFrom(MORE_COUNTRIES, MORE_FROM_ANYWHERE),
+  first: messagesFrom(COUNTRIES, ANYWHERE, CODED_LEADS),
+  second: messagesFrom(MORE_COUNTRIES, MORE_FROM_ANYWHERE, MORE_CODED_LEADS),
 };
 
 export const sampleMessages = (set, seed, numRuns) =>
   fc.sample(set, { seed, numRuns });
 
-export const offeredPhones = ({ text, region }) =>
-  offersIn(text, region).map(({ phone }) => phone);
+const WITH_A_NUMBER = ['home', 'plus', 'foreign', 'two', 'coded'];
 
-/** Whether the number field would store another number, with no hint. */
-export const savedWrongSilently = ({ text, region, phone }) => {
-  const stored = readPhone(text, region).phone;
-  return Boolean(stored) && stored !== phone && !doubtAbout(stored, region);
-};
-
-/** The shares of the messages in which `find` does well, or badly. */
+/** The shares of the messages in which `find(text, region)` does well, or badly. */
 export const ratesOf = (messages, find) => {
-  const results = messages.map((message) => ({
-    kind: message.kind,
-    right: find(message).map((offer) => bareOf(offer) === message.phone),
-  }));
-  const share = (kinds, holds) => {
+  const results = messages.map(({ text, region, kind, phones }) => {
+    const offers = find(text, region).map(({ phone }) => bareOf(phone));
+    const spares = offers.filter((offer) => !phones.includes(offer));
+    return {
+      kind,
+      first: phones.includes(offers[0]),
+      complete: phones.every((phone) => offers.includes(phone)),
+      spare: spares.length > 0,
+      cutOff: spares.some((part) => phones.some((it) => it.includes(part))),
+    };
+  });
+  const share = (kinds, outcome) => {
     const some = results.filter(({ kind }) => kinds.includes(kind));
-    return some.filter(({ right }) => holds(right)).length / some.length;
+    return some.filter((result) => result[outcome]).length / some.length;
   };
   return {
-    first: share(['home', 'plus'], (right) => right[0]),
-    wrong: share(['home', 'plus', 'none'], (right) => right.includes(false)),
-    foreignFirst: share(['foreign'], (right) => right[0]),
+    complete: share(WITH_A_NUMBER, 'complete'),
+    cutOff: share(WITH_A_NUMBER, 'cutOff'),
+    first: share(['home', 'plus'], 'first'),
+    foreignFirst: share(['foreign'], 'first'),
+    spare: share(WITH_A_NUMBER, 'spare'),
   };
 };

@@ -117,3 +117,7 @@ export const ANYWHERE =
 
 export const CHAT_STAMPS =
   '[{m}/{d}/27, !:0# AM] Dave:|[1#:3#, {d}/{m}/2027] Maria:|{d}.{m}.27, 1#:2# - Alex:';
+
+/** Leads with a word that can also name a code. */
+export const CODED_LEADS =
+  'DHL driver <>|Tax guy <>|Booking agent <>|Parcel man: <>|To order <>|Reservation team, <>|Ticket seller <>';

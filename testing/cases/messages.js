@@ -21,11 +21,10 @@ export const PASTED_MESSAGES = [
   {
     pasted: "It's Sam, see you at 7. 415-555-0143",
     offers: ['4155550143'],
-    name: 'Sam',
+    name: '',
   },
   { pasted: 'Apt 7 415-555-0143', offers: ['4155550143'] },
   { pasted: 'Locksmith 212-555-0143 24 hours', offers: ['2125550143'] },
-  { pasted: '917-555-0143\n24', offers: ['9175550143'], name: '' },
   {
     pasted: 'Cerrajero 612 34 56 78 24 horas',
     region: 'ES',
@@ -75,13 +74,43 @@ export const PASTED_MESSAGES = [
   {
     pasted: '[1/6/27, 8:02 AM] Dave: my number is 415-555-0143',
     offers: ['4155550143'],
-    name: 'Dave',
+    name: '',
   },
   {
     pasted:
       'Good morning! This is Dana from Bay Movers, reach me at 415-555-0143',
     offers: ['4155550143'],
-    name: 'Dana',
+    name: '',
+  },
+  {
+    pasted:
+      'Your driver waits at Gate 13, call him on 0533 604 00 77. Problems? Call us on +44 20 7946 0421',
+    region: 'GB',
+    name: '',
+    offers: ['+442079460421', '05336040077'],
+  },
+  {
+    pasted: 'Driver Suresh (9414050018) is on his way',
+    region: 'GB',
+    offers: ['9414050018'],
+  },
+  {
+    pasted: 'DHL driver 07700900123',
+    region: 'GB',
+    offers: ['07700900123'],
+    name: 'DHL driver',
+  },
+  { pasted: 'Tax guy 2025550143', offers: ['2025550143'], name: 'Tax guy' },
+  {
+    pasted: '202 555 0143,202 555 0199',
+    offers: ['2025550143', '2025550199'],
+    name: '',
+  },
+  { pasted: '1-800-555-PIPE', offers: [] },
+  {
+    pasted: "Hi it's Anna. The plumber's number is 415-555-0143",
+    offers: ['4155550143'],
+    name: '',
   },
   {
     pasted: 'Rosa Petals 312-555-0101',

@@ -105,3 +105,6 @@ export const MORE_COUNTRIES = {
 
 export const MORE_FROM_ANYWHERE =
   'N 48.8##### E 2.3#####|48°51′2#″N 2°21′0#″E|v!.1#.###|ISBN 978-!-###-#####-#|Sent {d}/{m}/2027, 1#:0#|Wifi: Guest_5G pw !#######|! x !#|Seat !#A|www.shop.example/item?id=!########|2027{m}{d}';
+
+export const MORE_CODED_LEADS =
+  'UPS courier <>|Claim handler Jo <>|Passport agency: <>|Meter reader <>|Reserva hotel <>|Buchung Pension <>|Livreur colis <>';

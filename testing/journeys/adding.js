@@ -43,8 +43,25 @@ export const adding = {
     await user.seeRows(/Someone.*Travel/);
   },
 
-  async 'the + form takes one tap'(user) {
+  async 'restoring a duplicate keeps whichever number has a +'(user) {
+    const [local, withPlus] = ['05336040077', '+905336040077'];
+    for (const [phone, typed] of [
+      [local, withPlus],
+      [withPlus, local],
+    ]) {
+      await user.startWith({
+        contacts: [contactRecord('Ali', { phone, left: -DAY })],
+      });
+      await user.fillIn('', typed);
+      await user.press('Restore');
+      await user.seeRows('+90 533 604 00 77');
+    }
+  },
+
+  async 'only a number with 00 is offered its + form'(user) {
     await user.fillIn('Mira', '2025550143');
+    await user.seeNo(/^Use /);
+    await user.type('phone-input', '001 202 555 0143');
     await user.press('Use +1 202 555 0143');
     await user.tap('save-contact');
     await user.seeRows('+1 202 555 0143');

@@ -3,7 +3,9 @@ import { contactRecord, contactRecords, DAY } from '../records';
 const storedContacts = async (user) => (await user.phone.stored()).contacts;
 
 export const pasting = {
-  async 'a message pasted as the name takes two more taps'(user) {
+  async 'a message pasted as the name gives its number, and asks for a name'(
+    user,
+  ) {
     await user.tap('add-contact');
     await user.type(
       'name-input',
@@ -14,11 +16,61 @@ export const pasting = {
     await user.seeList('number-offer', /^Use \+212 612-345678$/);
     await user.tap('number-offer');
     user.expect(await user.value('phone-input')).toBe('+212 612-345678');
+    await user.see('Whose number is this?');
+    await user.seeNo('Enter a name');
+    await user.type('name-input', 'Youssef');
     await user.tap('save-contact');
     await user.see('Youssef saved for 1 day');
     user
       .expect(await storedContacts(user))
       .toMatchObject([{ name: 'Youssef', phone: '+212612345678' }]);
+  },
+
+  async 'what Name held before a paste is kept, with or without line breaks'(
+    user,
+  ) {
+    await user.tap('add-contact');
+    const message = 'Hi, it is Sam.\nCall 415-555-0143\nany time';
+    for (const [changes, name] of [
+      [['Locksmith ', `Locksmith ${message}`], 'Locksmith'],
+      [
+        ['Locksmith ', `Locksmith ${message.replaceAll('\n', ' ')}`],
+        'Locksmith',
+      ],
+      [['Host', `${message}Host`], 'Host'],
+      [['Flat 12', 'Flat 12415-555-0143'], 'Flat 12'],
+      [['Kit', `Kit${message}`, `Kit${message}!`], 'Kit'],
+      [['Dan', 'Dave 415-555-0143'], 'Dave'],
+      [
+        ['Kit', `Kit${message}`, 'Tax guy 415-555-014', 'Tax guy 415-555-0143'],
+        'Tax guy',
+      ],
+    ]) {
+      await user.type('phone-input', '');
+      for (const text of changes) await user.type('name-input', text);
+      await user.tap('number-offer');
+      user.expect(await user.value('name-input')).toBe(name);
+      user.expect(await user.value('phone-input')).toBe('415-555-0143');
+    }
+  },
+
+  async 'digits in the name are no offer once a number is typed'(user) {
+    await user.fillIn('Airbnb 48213957', '41');
+    await user.see(/^Too few digits/);
+    await user.seeList('number-offer');
+  },
+
+  async 'digits with no words name their fault, above any offers'(user) {
+    await user.fillIn('Pat', '202 555 0143,202 555 0199');
+    await user.see(/two numbers/);
+    await user.seeList('number-offer', '202 555 0143', '202 555 0199');
+    await user.type('phone-input', '*67 415 555 0143');
+    await user.see('A number cannot contain * or #');
+    await user.type('phone-input', '917-555-0143 24');
+    await user.see(/spare digits/);
+    await user.press('917555014324');
+    await user.tap('save-contact');
+    await user.seeRows('917555014324');
   },
 
   async 'a name that labels a number is offered, until one is typed'(user) {
@@ -74,7 +126,7 @@ export const pasting = {
       `${message.slice(0, 185)} call 415-555-0143 ${message.slice(185)}`,
     );
     await user.press('Add as a new contact');
-    user.expect(await user.value('name-input')).toBe('Dana');
+    user.expect(await user.value('name-input')).toBe('');
     user.expect(await user.value('phone-input')).toBe('415-555-0143');
   },
 

@@ -15,15 +15,15 @@ export const PLACE =
   anyWord(`office work home direct main landline desk büro privat
   festnetz* bureau fixe oficina fij[oa] fixo casa ufficio kantoor`);
 
-export const CALLING = `(?:${DEVICE}|${PLACE}|${anyWord(`call(?:s|ing)? text* txt sms dial
+export const TO_CALL = anyWord(`call(?:s|ing)? text* txt sms dial
   ring[ae]?r? reach* conta[ck]t* contatt?o *phone t[eé]l[eé][fp]* hotline helpline ruf*
   anruf* erreich* *appel* joign* ll[aá]m* m[aá]rca* lig[au]* chiam* bel bellen bereik*
   *dzwo[nń]* soita puh* ara arayın hubungi gọi *звон* тел* 連絡 联系 致电 연락 फ़?ोन कॉल
-  اتصل هاتف جوال โทร (?:my|new|meine?|mi|mio|mon|meu|mijn|mitt?|m[oó]j|мой)_(?:n[uú]m*|номер|#)`)})(?: ?[#№])?`;
+  اتصل هاتف جوال โทร (?:my|new|meine?|mi|mio|mon|meu|mijn|mitt?|m[oó]j|мой)_(?:n[uú]m*|номер|#)`);
+export const CALLING = `(?:${DEVICE}|${PLACE}|${TO_CALL})(?: ?[#№])?`;
 
 /** Bookings, orders, parcels, accounts and papers. Their plurals often head a number. */
-export const CODE =
-  anyWord(`booking reservation confirma* conf ref r[eé]f[eé]r* order
+const CODE = anyWord(`booking reservation confirma* conf ref r[eé]f[eé]r* order
   invoice receipt ticket tracking parcel package shipment awb pnr dhl ups usps fedex
   case(?=_[n#]) claim policy member* serial id account acct? a/c routing card iban bsb
   code pin otp pass(?:port|word)? licen[cs]e vat tax ssn abn isbn imei zip transaction
@@ -36,32 +36,22 @@ export const CODE =
   карт* код инн 予約 注文 口座 (?<!電話|携帯)番号 订单 单号 账号 주문 예약 계좌
   운송장 الطلب الحجز حساب waybill voucher meter pw takip resi kode [〒#№]`);
 
-export const INTRODUCTION =
-  anyWord(`this_is it['’]?s i['’]?m i_am name(?:_is|:) ich_bin
-  hier_ist soy me_llamo je_suis c['’]est m['’]appelle sou(?:_[oa])? aqui_é_[oa] sono
-  mi_chiamo ik_ben jag_heter jestem это меня_зовут`);
-
-/** Greetings, headings and the small words of a sentence. */
-export const NOT_A_NAME =
-  anyWord(`hi hey hello hola hallo ciao olá bonjour good thank*
-  ok please pls try use it is me your? our here or if for to on at bei para pour per
-  n[uú]m[bm]?ero? номер info* help emergenc* urgen* question* note reminder date
-  bookings reservations door apt e-?mail (?:mon|tues|wednes|thurs|fri|satur|sun)day 我`);
-
 const CASED = CASED_LETTER.source;
 const CLAUSE_END = new RegExp(`[\\d!?,;。、]|${CASED}{5}(?<!nr)\\.`);
-// A code follows its word within two others, or runs into a word.
+// A code follows its word within two others.
 const CUE = new RegExp(
-  `(${CALLING})|${CODE}(?=\\S*(?:\\s+\\S+){0,2}\\W*$)|${CASED}-?$`,
+  `(${CALLING})|${CODE}(?=\\S*(?:\\s+\\S+){0,2}\\W*$)|(${CASED}-?$)`,
   'gi',
 );
 // In any language, these mostly name a register: PESEL, "Org. nr."
-const ABBREVIATION = /(?:\b[A-Z]{3,6}|\b[Nn](?:r|o[.:]|[°º]))\W*$/;
+const ABBREVIATION =
+  /(?:\b[A-Z]{3,6}(?: [A-Z]{2})?|\b[Nn](?:r|o[.:]|[°º]))\W*$/;
 
-/** What the nearest telling word is: 'calling', 'code' or 'abbreviation'. */
+/** The nearest telling word: 'calling', 'code', 'abbreviation', or 'joined' to the digits. */
 export const cueBefore = (text, at) => {
   const clauses = text.slice(Math.max(0, at - 40), at).split(CLAUSE_END);
   const cue = [...clauses.at(-1).matchAll(CUE)].pop();
-  if (cue) return cue[1] ? 'calling' : 'code';
+  if (cue?.[1]) return 'calling';
+  if (cue) return cue[2] ? 'joined' : 'code';
   return ABBREVIATION.test(clauses.at(-1)) ? 'abbreviation' : undefined;
 };

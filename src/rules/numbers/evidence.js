@@ -1,20 +1,22 @@
 // How likely a stretch of digit groups is to be one whole phone number.
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { SHORTEST_FULL_NUMBER } from '../../config/limits';
 import { readDialled } from './plans';
 import { digitsOf } from './run';
 
-// The sizes of the groups in most countries: an area code, and then 123456,
-// 123 4567, 123 456 or pairs. Left out: an address, a parcel, and a pair too many.
+// The sizes of the groups in most countries, as "334" for 415 555 0143. Left out
+// are an address (120 00184), a parcel (7712 3456 7890), and a pair too many.
 const COMMON_SIZES =
   /^(?!(?:35|444|32222)$)[1-5]?(?:[1-6][5-9]|[2-5]4|[23]3|3?2{2,4})$/;
-// A slash, " - " or a long group ends a full number. A country code does not count.
+// A full number, and then more: "555-0143/44", "912 345 678 - 24", "66969123 20".
 const RUNS_PAST_A_NUMBER =
   /^(?:\+\d\d|00\d\d|(?!00))(?:[ .()-]*\d){7,}(?:\/| \W )|\d{8} /;
-// As "020 " and "+44 " are: the start of a number, never a house number.
-const PREFIX = /^\(?(?:\+|0\d{0,3}\b)\D*(?:\d\D*){0,5}$/;
+// As "020 ", "(11) " and "+44 " are: the start of a number, never a house number.
+const PREFIX = /^(?:\(?(?:\+|0\d{0,3}\b)|\(\d\d+\))\D*(?:\d\D*){0,5}$/;
 
+/** Adds up the weights that hold, from { name: [weight, holds] }. */
 const total = (evidence) =>
-  evidence.reduce((sum, [weight, holds]) => (holds ? sum + weight : sum), 0);
+  sumBy(Object.values(evidence), ([weight, holds]) => (holds ? weight : 0));
 
 /** Undefined if no number has its length. `size` leaves out every prefix. */
 const describe = ({ written, bare }, region) => {
@@ -32,7 +34,7 @@ const describe = ({ written, bare }, region) => {
   let before = digitsOf(bare).length - digits.length;
   const own = written
     .replace(/\d/g, (digit) => ((before -= 1) < 0 ? digit : ''))
-    .replace(/^[018] (?=\(?\d{3})/, '')
+    .replace(/^[018][ -](?=\(?\d{3})/, '') // 1-800, 8 (912)
     .match(/\d+/g);
   const typical =
     national && usual && own.length > 1 && grouping.test(own.join(' '));
@@ -46,47 +48,53 @@ const hasLostItsPlus = ({ written, bare }) => {
 };
 
 /**
- * The `score` of a stretch, and the `cost` of parting it from the `left` and `right`
- * of its run. It is `typical` if it is grouped as the plan that it fits.
+ * The `score` of a stretch, and the `net` of that after parting it from the rest of
+ * its run. It is `typical` if it is grouped as the plan that it fits.
  */
 export const weigh = (stretch, context, region) => {
   const { written, bare, left, right } = stretch;
   const number = describe(stretch, region);
-  if (!number) return { score: 0, cost: 0 };
+  if (!number) return { net: 0 };
   const { national, size, usual, typical, grouped } = number;
   const [solid, spaced] = [written === bare, /[ /]/.test(written)];
   const isWholeRun = !left && !right;
   const isAllTyped = isWholeRun && context.isAlone;
   const isOneNumber = isWholeRun && size <= (national || grouped ? 11 : 8);
+  // As if it were a group of the same number: "12 " before it, or " - 24" after.
   const continuesLeft = (spaced ? /\b\d{1,4}[ /]$/ : /\d$/).test(left);
   const continuesRight = spaced && /^(?:[ /]| - )\d{1,4}\b/.test(right);
   // The word before a run speaks of its first number.
   const cue = (!left || continuesLeft) && context.cue;
-  const score = total([
-    [6, bare[0] === '+'],
-    [5, national],
-    [3, typical],
-    [3, grouped],
-    [2, solid],
-    [2, usual],
-    [-1, !usual && size !== 8],
-    [1, bare[0] === '0'],
-    [2, isOneNumber && usual && !solid],
-    [3, cue === 'calling' && !left],
-    [2, context.isInShortText],
-    // A number typed by itself outweighs any part of it.
-    [20, isAllTyped && (isOneNumber || hasLostItsPlus(stretch))],
-    [-6, cue === 'abbreviation' && !context.isInShortText],
-    [cue === 'code' ? -12 : -4, context.overlapsLikely],
-    [-4, RUNS_PAST_A_NUMBER.test(written)],
-  ]);
-  // A few digits after a 0 are an area code and more, but no whole number.
+  const isCode = cue === 'code' || cue === 'joined';
+  const score = total({
+    startsWithPlus: [6, bare[0] === '+'],
+    fitsItsPlan: [5, national],
+    groupedAsItsPlan: [3, typical],
+    groupedAsAnyPlan: [3, grouped],
+    writtenSolid: [2, solid],
+    usualLength: [2, usual],
+    rareLength: [-1, !usual && size !== 8],
+    startsWithZero: [1, bare[0] === '0'],
+    fillsItsRun: [2, isOneNumber && usual && !solid],
+    afterCallingWord: [3, cue === 'calling' && !left],
+    inShortText: [2, context.isInShortText],
+    typedByItself: [20, isAllTyped && (isOneNumber || hasLostItsPlus(stretch))],
+    afterAbbreviation: [-6, cue === 'abbreviation' && !context.isInShortText],
+    overlapsOtherDigits: [isCode ? -12 : -4, context.overlapsLikely],
+    runsPastANumber: [-4, RUNS_PAST_A_NUMBER.test(written)],
+  });
+  // A few digits after a 0, as 0176 12 34, are no whole number.
   const isOnlyTheStart =
     continuesRight && !(typical && size > 7) && /^0\d{0,8}$/.test(bare);
-  const cost = total([
-    [continuesLeft ? 2 : 1, left],
-    [continuesRight ? 2 : 1, right],
-    [context.isAlone ? 20 : 6, PREFIX.test(left) || isOnlyTheStart],
-  ]);
-  return { score, cost, typical, cue };
+  const cutsANumber = PREFIX.test(left) || isOnlyTheStart;
+  const cost = total({
+    leavesDigitsBefore: [continuesLeft ? 2 : 1, left],
+    leavesDigitsAfter: [continuesRight ? 2 : 1, right],
+    cutsANumber: [context.isAlone ? 20 : 6, cutsANumber],
+  });
+  // Enough for a number that fits no known plan to be offered beside one that does.
+  const isLong = size > 7 && cue !== 'abbreviation';
+  const phoneLike = isLong && (grouped || bare[0] === '0');
+  const mayBeForeign = phoneLike || (isLong && solid) || cue === 'calling';
+  return { score, net: score - cost, typical, phoneLike, mayBeForeign, cue };
 };

@@ -1,40 +1,42 @@
 // Finds the phone numbers in a text: blanks what is plainly something else, weighs
 // every stretch of what is left, and keeps the best that do not overlap.
-import { CASED_LETTER, LETTER } from '../characters';
-import { weigh } from './evidence';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { CASED_LETTER } from '../characters';
 import { cueBefore } from './cueWords';
-import { blankCertain, blankLikely, LOOKALIKE } from './otherDigits';
+import { weigh } from './evidence';
+import { blankCertain, blankLikely, LOOKALIKE, SPELLED } from './otherDigits';
 import { areValid } from './plans';
-import { digitsOf, RUN, storedForm, unwrap, withoutDoubtfulTrunk } from './run';
+import { RUN, storedForm, unwrap } from './run';
 import { stretchesOf } from './stretches';
 
-const SCORE_TO_OFFER = 3;
+// Digits in groups need more, as a house number and a postcode look like them.
+const SCORE_TO_OFFER = { solid: 2, inGroups: 3 };
 const SCORE_TO_BE_SURE = 7;
+// The 10 of +49 7131 123456-10.
+const LAST_GROUP = /^[ /-]{1,3}\d{1,3}(?![ .,/-]?\d)/;
 
 const candidatesIn = (text, region) => {
   const [masked, doubted] = [blankCertain(text), blankLikely(text)];
   const isInShortText = text.replace(RUN, '').length <= 20;
   const unwrapped = unwrap(text);
-  // A short code typed by itself is never split, however it is punctuated.
-  const isShortCode =
-    !LETTER.test(unwrapped) && digitsOf(unwrapped).length <= 7;
   return [...masked.matchAll(RUN)].flatMap((run) => {
     const [cue, isAlone] = [cueBefore(text, run.index), run[0] === unwrapped];
     return stretchesOf(run, region).flatMap((stretch) => {
-      const { start, end, written } = stretch;
-      if (isShortCode && written !== unwrapped) return [];
+      const { start, end, written, bare, right } = stretch;
       const undoubted = doubted.slice(start, end);
       const overlapsLikely = undoubted !== written;
       const context = { cue, isAlone, isInShortText, overlapsLikely };
       const weighed = weigh(stretch, context, region);
-      const { score, cost, typical } = weighed;
-      if (score - cost < SCORE_TO_OFFER) return [];
-      const isCode =
-        weighed.cue === 'code' ||
+      const least = SCORE_TO_OFFER[written === bare ? 'solid' : 'inGroups'];
+      if (weighed.net < least) return [];
+      const isSomethingElse =
+        weighed.cue === 'joined' ||
         CASED_LETTER.test(masked.charAt(end)) ||
+        SPELLED.test(masked.slice(start, end + 3)) ||
         LOOKALIKE.test(written) ||
         !/\d/.test(undoubted);
-      return { ...stretch, score, net: score - cost, typical, isCode };
+      const rest = right && LAST_GROUP.exec(doubted.slice(end, end + 8))?.[0];
+      return { ...stretch, ...weighed, isSomethingElse, rest };
     });
   });
 };
@@ -51,24 +53,31 @@ const bestApart = (candidates, text) => {
     .sort((a, b) => a.start - b.start);
 };
 
+const describe = (it, region) => {
+  const { written, bare, net, cue } = it;
+  const phone = storedForm(written);
+  const longer = it.rest && storedForm(written + it.rest);
+  const isValid = areValid([phone], region);
+  const whole = longer && areValid([longer], region) && longer;
+  const isCode = bare[0] !== '+' && (cue === 'code' || it.isSomethingElse);
+  const isSure = bare[0] === '+' || (isValid && net >= SCORE_TO_BE_SURE);
+  const isDoubtful = isCode || (!isSure && !it.mayBeForeign);
+  return { ...it, phone, whole, isValid, isCode, isSure, isDoubtful };
+};
+
 /**
- * Each number in a cleaned text, in order, as { phone, written, start, end, score }.
- * A foreign one without its + counts only where there is no surer one.
+ * Each number in a cleaned text, in order. It has a `whole` if it is also valid with
+ * the digits after it. One that `isSure` hides each that `isDoubtful`, as a code is.
  */
 export const findNumbers = (text, region) => {
-  // A code keeps its place until now, so that no part of it is taken for a number.
-  const found = bestApart(candidatesIn(text, region), text).filter(
-    ({ bare, isCode, typical }) => bare[0] === '+' || typical || !isCode,
-  );
-  const sure = found.filter(
-    ({ bare, net, isCode }) =>
-      bare[0] === '+' ||
-      (net >= SCORE_TO_BE_SURE && !isCode && areValid([bare], region)),
-  );
-  return (sure.length > 0 ? sure : found).map(({ end, score, ...it }) => {
-    // A bracket around the whole number is no part of it.
-    const start = /^\((?![^(]*\))/.test(it.written) ? it.start + 1 : it.start;
-    const written = withoutDoubtfulTrunk(text.slice(start, end));
-    return { phone: storedForm(written), written, start, end, score };
-  });
+  // The rest keeps its place until now, so that no part of it is taken for a number.
+  const found = bestApart(candidatesIn(text, region), text)
+    .filter((it) => it.bare[0] === '+' || it.typical || !it.isSomethingElse)
+    .map((candidate) => describe(candidate, region));
+  const likely = found.filter((it) => !it.isDoubtful);
+  if (likely.some((it) => it.isSure)) return likely;
+  const best = likely[0] ?? maxBy(found, (it) => it.net);
+  const rivals = (it) =>
+    it === best || (it.phoneLike && best.cue !== 'calling');
+  return found.filter((it) => !it.isCode || rivals(it));
 };

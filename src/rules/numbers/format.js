@@ -2,7 +2,7 @@
 import {
   formatIncompletePhoneNumber,
   validatePhoneNumberLength,
-} from 'libphonenumber-js/min';
+} from 'libphonenumber-js/max';
 import { internationalDigits, parseInRegion } from './numberForms';
 import { readDialled } from './plans';
 import { bareOf } from './run';
@@ -20,21 +20,18 @@ export const formatPhone = (phone, region) => {
 };
 
 const LENGTH_HINTS = {
-  TOO_SHORT: { hint: 'This looks too short for its country', unfinished: true },
-  INVALID_LENGTH: {
-    hint: 'This looks too short or too long for its country',
-    unfinished: true,
-  },
-  TOO_LONG: { hint: 'This looks too long for its country' },
-  INVALID_COUNTRY: { hint: 'No country is known to have this code' },
+  TOO_SHORT: 'This looks too short for its country',
+  INVALID_LENGTH: 'This looks too short or too long for its country',
+  TOO_LONG: 'This looks too long for its country',
+  INVALID_COUNTRY: 'No country is known to have this code',
 };
 
 const doubtAboutPlusForm = (phone) => {
   // The library measures a number without the digits that it would drop.
   const droppable = parseInRegion(phone)?.number.length < phone.length;
-  return LENGTH_HINTS[
-    validatePhoneNumberLength(phone) ?? (droppable && 'TOO_LONG')
-  ];
+  const fault = validatePhoneNumberLength(phone) ?? (droppable && 'TOO_LONG');
+  const unfinished = ['TOO_SHORT', 'INVALID_LENGTH'].includes(fault);
+  return fault ? { hint: LENGTH_HINTS[fault], unfinished } : undefined;
 };
 
 /** A doubt about a number's length, as { hint, unfinished }. It never blocks saving. */
@@ -44,7 +41,5 @@ export const doubtAbout = (phone, region) => {
   if (phone.length < 8 || !plan || national || possible) return undefined;
   const hint = 'Check the digits, or start with + and the country code';
   const isShort = phone.length < plan.lengths.at(-1) + plan.trunk.length;
-  return isShort || internationalDigits(phone, region)
-    ? { hint, unfinished: true }
-    : { hint };
+  return { hint, unfinished: isShort || !!internationalDigits(phone, region) };
 };

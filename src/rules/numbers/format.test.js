@@ -17,13 +17,22 @@ test.each([
 
 test.each([
   ['+1202555', { hint: expect.stringMatching(/too short/), unfinished: true }],
-  ['+120255501439', { hint: expect.stringMatching(/too long/) }],
-  ['+4407700900123', { hint: expect.stringMatching(/too long/) }],
+  [
+    '+120255501439',
+    { hint: expect.stringMatching(/too long/), unfinished: false },
+  ],
+  [
+    '+4407700900123',
+    { hint: expect.stringMatching(/too long/), unfinished: false },
+  ],
   [
     '+4412345678',
     { hint: expect.stringMatching(/short or too long/), unfinished: true },
   ],
-  ['+999123456', { hint: expect.stringMatching(/No country/) }],
+  [
+    '+999123456',
+    { hint: expect.stringMatching(/No country/), unfinished: false },
+  ],
   ['+12025550143', undefined],
   ['202555', undefined],
 ])('the doubt about %s', (phone, doubt) =>
@@ -36,10 +45,10 @@ test.each([
   ['912345678', 'US', { hint, unfinished: true }],
   ['91234567', 'US', { hint, unfinished: true }],
   ['1202555014', 'US', { hint, unfinished: true }],
-  ['02079460123', 'US', { hint }],
-  ['917555014324', 'US', { hint }],
+  ['02079460123', 'US', { hint, unfinished: false }],
+  ['917555014324', 'US', { hint, unfinished: false }],
   ['063998123', 'FR', { hint, unfinished: true }],
-  ['442079460123', 'GB', { hint }],
+  ['442079460123', 'GB', { hint, unfinished: false }],
   ['01144207946012345', 'US', { hint, unfinished: true }],
   ['5550143', 'US', undefined],
   ['5551234567', 'US', undefined],

@@ -1,46 +1,27 @@
-// The name that goes with a number, if the text is sure of it.
-import { uniq } from 'es-toolkit/array/uniq';
-import { CAPITAL, LETTER, MARK, pattern, SMALL_LETTER } from '../characters';
+// The few words that stand alone beside a number. A name in a sentence is never
+// taken, since the number is as often somebody else's.
+import { anyWord } from '../characters';
 import { readName } from '../names';
-import { CALLING, CODE, INTRODUCTION, NOT_A_NAME } from './cueWords';
+import { DEVICE, PLACE, TO_CALL } from './cueWords';
 
+// Greetings, headings and the small words of a sentence.
+const SMALL_TALK = anyWord(`hi hey hello hola hallo ciao olá bonjour good thank*
+  ok please pls try use i(?=['’]) it is me my your? our here or if for to on at bei para pour
+  per n[uú]m[bm]?ero? номер info* help emergenc* urgen* question* note reminder date
+  bookings reservations door apt e-?mail (?:mon|tues|wednes|thurs|fri|satur|sun)day 我`);
+const NO_NAME_HAS = [DEVICE, TO_CALL, SMALL_TALK, `^${PLACE}$`, '[\\d!?:@。]'];
+const NO_NAME = new RegExp(NO_NAME_HAS.join('|'), 'i');
 // A name has at most four words, and does not end as in "au" or "Reno, NV".
-const NO_NAME = new RegExp(`${CALLING}|${CODE}|${NOT_A_NAME}|[\\d!?:@。]`, 'i');
-const SENTENCE = /(?: \S+){4}|\S{17}|(?:^| )[a-zà-ÿа-я]{1,3}$|, [A-Z]{2}$/;
-const asName = (words = '') => {
-  const { name } = readName(words);
-  return name && !NO_NAME.test(name) && !SENTENCE.test(name) ? name : '';
-};
+const SENTENCE = /(?: \S+){4}|\S{17}|(?:^| )[a-zà-ÿа-я]{1,2}$|, [A-Z]{2}$/;
 
-const WORD = pattern()`${CAPITAL}(?:${LETTER}|${MARK}|['’-]){1,20}`;
-const ONE_OR_TWO_WORDS = pattern()`^(${WORD})(?: ${WORD}(?![\w:]))?`;
-const BEFORE_BRACKET = pattern()`(?<=${SMALL_LETTER} )${WORD}(?: ${WORD})?(?= \($)`;
-const INTRODUCED = new RegExp(`${INTRODUCTION} (?=([^]{1,45}))`, 'gi');
-// After a chat's time stamp, or first in a message that speaks of "my" number.
-const SENDER =
-  /(?:\d:\d\d[^\]\n]{0,16}(?:\]| -)[ ~]+|^(?=\D{1,60}\b(?:my|me|mi|meine|mon|meu)\b))([^\d:\n]{1,30}): /gi;
-
-/** Who says that they wrote the message. In a chat between two, it is unsure. */
-const authorOf = (text) => {
-  const introduced = [...text.matchAll(INTRODUCED)].flatMap(([, rest]) => {
-    const [both, first] = ONE_OR_TWO_WORDS.exec(rest) ?? [];
-    return asName(both) || asName(first) || [];
-  });
-  const senders = [...text.matchAll(SENDER)].map(([, words]) => asName(words));
-  const [name = '', other] = uniq(introduced.length > 0 ? introduced : senders);
-  return other === undefined ? name : '';
-};
-
-/** A name or '' for each number, from its `lead` and the words `before` and `after`. */
-export const sureNames = (text, numbers) => {
-  const author = authorOf(text);
+/** Gives each number a `name` or '', from the words `before` and `after` it. */
+export const withLoneNames = (numbers) => {
   // Names stand alone if they all come before their numbers, or all after.
   const [leads, trails] = [numbers[0]?.before, numbers.at(-1)?.after];
-  return numbers.map(({ lead, before, after }) => {
-    const alone = trails
-      ? !leads && !SMALL_LETTER.test(after.charAt(0)) && after
-      : before;
-    const bracketed = BEFORE_BRACKET.exec(lead.slice(-50))?.[0];
-    return asName(alone || '') || asName(bracketed) || author;
+  return numbers.map((it) => {
+    const { name = '' } = readName(trails ? it.after : it.before);
+    const goesOn = it.verb || (trails && (leads || /^\p{Ll}/u.test(name)));
+    const isName = !goesOn && !NO_NAME.test(name) && !SENTENCE.test(name);
+    return { ...it, name: isName ? name : '' };
   });
 };

@@ -1,18 +1,17 @@
 // One number can be written in national, + or 00 form. These forms serve
 // search and the duplicate warning, never dialling.
 import { memoize } from 'es-toolkit/function/memoize';
-import {
-  isSupportedCountry,
-  Metadata,
-  parsePhoneNumberFromString,
-} from 'libphonenumber-js/min';
+import { Metadata } from 'libphonenumber-js/core';
+import parsePhone, { isSupportedCountry } from 'libphonenumber-js/max';
+import plans from 'libphonenumber-js/max/metadata';
 import { SHORTEST_FULL_NUMBER } from '../../config/limits';
+import { digitsOf, validPlusForm } from './run';
 
 // Private in libphonenumber-js, so an upgrade may change them: `hasCallingCode`,
 // `selectNumberingPlan` given a calling code, and most of `numberingPlan`. No
 // public call reads a plan without a whole number. The tests call each.
+const metadata = new Metadata(plans);
 const describePlan = memoize((regionOrCode) => {
-  const metadata = new Metadata();
   metadata.selectNumberingPlan(regionOrCode);
   const plan = metadata.numberingPlan;
   const dialOutSource = plan.IDDPrefix() || '00';
@@ -32,7 +31,6 @@ export const planOfRegion = (region) =>
   isSupportedCountry(region) ? describePlan(region) : undefined;
 
 const planOfLeadingDigits = memoize((digits) => {
-  const metadata = new Metadata();
   const code = [1, 2, 3]
     .map((length) => digits.slice(0, length))
     .find((start) => metadata.hasCallingCode(start));
@@ -62,19 +60,13 @@ export const internationalDigits = (phone, region) =>
 export const parseInRegion = (phone, region) => {
   const digits = internationalDigits(phone, region);
   return digits === undefined
-    ? parsePhoneNumberFromString(phone, planOfRegion(region) && region)
-    : parsePhoneNumberFromString(`+${digits}`);
+    ? parsePhone(phone, planOfRegion(region) && region)
+    : parsePhone(`+${digits}`);
 };
 
-/** How a parsed number is dialled inside its own country. */
-export const nationalDigits = (parsed) =>
-  parsed.formatNational().replace(/\D/g, '');
-
-/** The + form to offer for a number typed without one. */
-export const suggestedPlusForm = (phone, region) => {
-  const parsed = phone[0] === '+' ? undefined : parseInRegion(phone, region);
-  return parsed?.isValid() ? parsed.number : undefined;
-};
+/** Only a number that starts with 00 has said which country it is from. */
+export const suggestedPlusForm = (phone) =>
+  phone.startsWith('00') ? validPlusForm(`+${phone.slice(2)}`) : undefined;
 
 // Chat apps show a mobile digit that callers leave out, or the reverse: 1 in
 // Mexico, 9 in Argentina, and 9 after the area code in Brazil.
@@ -85,7 +77,7 @@ const identityOf = (parsed) => parsed?.number.replace(MOBILE_DIGIT, '$1$2$3');
 
 const read = (phone, region) => {
   const abroad = internationalReadings(phone, region).flatMap(
-    (digits) => parsePhoneNumberFromString(`+${digits}`) ?? [],
+    (digits) => parsePhone(`+${digits}`) ?? [],
   );
   const here = abroad.length > 0 ? undefined : parseInRegion(phone, region);
   const identities = (here ? [here] : abroad).map(identityOf);
@@ -98,11 +90,11 @@ const isNationalFormOf = ({ abroad }, { phone, here }) =>
   phone[0] !== '+' &&
   abroad.some(
     (parsed) =>
-      phone === nationalDigits(parsed) ||
+      phone === digitsOf(parsed.formatNational()) ||
       (!here?.isValid() &&
         identityOf(parsed) ===
           identityOf(
-            parsePhoneNumberFromString(phone, {
+            parsePhone(phone, {
               defaultCallingCode: parsed.countryCallingCode,
             }),
           )),
@@ -110,15 +102,16 @@ const isNationalFormOf = ({ abroad }, { phone, here }) =>
 
 const withoutPrefix = (phone) => phone.replace(/^[+0]+(?=\d)/, '');
 
-const SHARED_ENDING = 6;
-
-/** The last digits, which every form of a number shares. */
-export const endingOf = (phone, region) => {
+/** The digits after any country code and leading zeros. */
+export const nationalPart = (phone, region) => {
   const digits = internationalDigits(phone, region);
   const code = digits && planOfInternational(digits)?.code;
-  const national = (code && digits.slice(code.length)) || phone;
-  return withoutPrefix(national).slice(-SHARED_ENDING);
+  return withoutPrefix((code && digits.slice(code.length)) || phone);
 };
+
+/** The last six digits, which every form of a number shares. */
+export const endingOf = (phone, region) =>
+  nationalPart(phone, region).slice(-6);
 
 /** A test of whether another number is this one, in whichever form. */
 export const sameNumberAs = (phone, region) => {

@@ -1,10 +1,9 @@
 import examples from 'libphonenumber-js/examples.mobile.json';
-import { getExampleNumber } from 'libphonenumber-js/min';
+import { getExampleNumber } from 'libphonenumber-js/max';
 import {
   contactsWithNumber,
   internationalReadings,
   isProbablySameNumber,
-  nationalDigits,
   planOfInternational,
   planOfRegion,
   sameNumberAs,
@@ -66,7 +65,7 @@ test.each(['US', 'DE', 'AU', 'BR', 'UN'])(
   (region) => {
     const missed = Object.keys(examples).filter((country) => {
       const parsed = getExampleNumber(country, examples);
-      const national = nationalDigits(parsed);
+      const national = parsed.formatNational().replace(/\D/g, '');
       return sameBothWays(parsed.number, national, region).includes(false);
     });
     expect(missed).toEqual([]);
@@ -108,13 +107,15 @@ test('leading zeros do not hide a probable double', () =>
   expect(isProbablySameNumber('00351912345678', '+351912345678')).toBe(true));
 
 test.each([
-  ['2025550143', 'US', '+12025550143'],
-  ['00442079460123', 'US', '+442079460123'],
-  ['5551234567', 'US', undefined],
-  ['2025550143', 'UN', undefined],
-  ['+12025550143', 'US', undefined],
-])('the + form of %s in %s is %s', (phone, region, form) =>
-  expect(suggestedPlusForm(phone, region)).toBe(form),
+  ['00442079460123', '+442079460123'],
+  ['0014155550143', '+14155550143'],
+  ['004420794601', undefined],
+  ['2025550143', undefined],
+  ['01713920012', undefined],
+  ['011442079460123', undefined],
+  ['+12025550143', undefined],
+])('the + form to suggest for %s is %s', (phone, form) =>
+  expect(suggestedPlusForm(phone)).toBe(form),
 );
 
 test.each([

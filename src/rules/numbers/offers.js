@@ -8,14 +8,14 @@ import { readName } from '../names';
 import { cleanTyped } from '../typedText';
 import { findNumbers } from './findNumbers';
 import { DEVICE, FAX, MOBILE, PLACE } from './cueWords';
-import { EXTENSION } from './otherDigits';
+import { blankCertain, EXTENSION } from './otherDigits';
 import { readPhone } from './readPhone';
-import { sureNames } from './loneNames';
+import { withLoneNames } from './loneNames';
 
 const JOINT = String.raw`[\s:;,./|·•<>"“”«»–—☎\uFE0F-]|📞|📱|📲`;
 // What belongs to a number before it, as "my cell is (", and after: ") x12 (cell)".
 const LEAD = new RegExp(
-  `(?:(?:(${PLACE})|(?:${JOINT}){0,8}(${DEVICE}))(?: (?:number|no|is|at|on)){0,2})?(?:${JOINT}|[(#]){0,8}$`,
+  `(?:(?:(${PLACE})|(?:${JOINT}){0,8}(${DEVICE}))(?: number| no)?( is| at| on)?)?(?:${JOINT}|[(#]){0,8}$`,
   'i',
 );
 const TRAIL = new RegExp(
@@ -33,8 +33,8 @@ const wholePart = (typed) =>
 
 // A place may end a name, as in "Front desk".
 const readLead = (lead) => {
-  const { index, 1: place = '', 2: device } = LEAD.exec(lead);
-  return { words: lead.slice(0, index) + place, tag: device ?? place };
+  const { index, 1: place = '', 2: device, 3: verb } = LEAD.exec(lead);
+  return { words: lead.slice(0, index) + place, tag: device ?? place, verb };
 };
 
 /** Each number with its tag and extension, and the words `before` and `after` it. */
@@ -43,69 +43,58 @@ const readAround = (text, region) => {
   return findNumbers(text, region).map((number, at, all) => {
     const lead = text.slice(from, number.start);
     const trail = text.slice(number.end, all[at + 1]?.start);
-    const { words: before, tag: tagBefore } = readLead(lead);
+    const { words: before, tag: tagBefore, verb } = readLead(lead);
     const [own, extension, tagAfter] = TRAIL.exec(trail);
     const { words: after } = readLead(trail.slice(own.length));
     const tag = upperFirst(tagAfter ?? tagBefore) || undefined;
     from = number.end + own.length;
-    return { ...number, tag, extension, lead, before, after };
+    return { ...number, tag, extension, before, after, verb };
   });
 };
 
-const rankedOffers = (typed, region) => {
-  // In +0044 the owner has written the same thing twice.
-  const text = cleanTyped(wholePart(typed)).replace(/\+ ?00 ?/g, '+');
-  const numbers = readAround(text, region);
-  const names = sureNames(text, numbers);
-  const offers = numbers.map((it, at) => {
-    // Without the words around it, odd spacing may read differently.
-    const readsAlike = readPhone(it.written, region).phone === it.phone;
-    return {
-      ...it,
-      name: names[at],
-      written: readsAlike ? it.written : it.phone,
-    };
-  });
+const RANKS = [
   // A mobile comes first and a fax last. The colon makes a word of "M" and "F".
-  const rankOfTag = ({ tag = '' }) =>
-    IS_FAX.test(`${tag}:`) - IS_MOBILE.test(`${tag}:`);
-  return uniqBy(
-    sortBy(offers, [rankOfTag, (it) => -it.score]),
-    (it) => it.phone,
-  );
-};
+  ({ tag = '' }) => IS_FAX.test(`${tag}:`) - IS_MOBILE.test(`${tag}:`),
+  ({ isDoubtful, isSure }) => (isDoubtful ? 1 : -isSure),
+  ({ score }) => -score,
+];
 
 /**
  * The numbers to offer, the best first: the `phone` to store, how it is `written`,
  * its `tag`, the `extension` that it leaves out, and its `name` or ''.
  */
-export const offersIn = (typed, region) =>
-  rankedOffers(typed, region).map(
-    ({ phone, written, tag, extension, name }) => ({
-      phone,
-      written,
-      tag,
-      extension,
-      name,
-    }),
-  );
+export const offersIn = (typed, region) => {
+  // In +0044 the owner has written the same thing twice.
+  const text = cleanTyped(wholePart(typed)).replace(/\+ ?00 ?/g, '+');
+  const numbers = sortBy(withLoneNames(readAround(text, region)), RANKS);
+  if (numbers.length === 0) return [];
+  // What the number field would save leads, unless a date is joined to it.
+  const alone = readPhone(text, region);
+  const offers = [
+    { ...numbers[0], phone: blankCertain(text) === text && alone.phone },
+    ...numbers.flatMap((it) => [it, { ...it, phone: it.whole }]),
+    { ...numbers[0], phone: alone.whole },
+  ].filter(({ phone }) => phone);
+  return uniqBy(offers, ({ phone }) => phone).map((it) => {
+    // Without the words around it, odd spacing may read differently.
+    const readsAlike = readPhone(it.written, region).phone === it.phone;
+    return readsAlike ? it : { ...it, written: it.phone };
+  });
+};
 
 /** What Quick add starts with, for a query that found nobody. */
 export const prefillFrom = (query, region) => {
-  const [offer, second] = rankedOffers(query, region);
+  const text = cleanTyped(query);
+  if (/\d/.test(text) && !LETTER.test(text)) return { name: '', phone: text };
+  const [offer, second] = offersIn(query, region);
   // With several numbers, the form offers each.
-  if (!offer || second) {
-    const text = cleanTyped(query);
-    if (/\d/.test(text) && !LETTER.test(text)) return { name: '', phone: text };
-    return { name: query.trim(), phone: '' };
-  }
-  const { name, before, after, written, extension } = offer;
+  if (!offer || second) return { name: query.trim(), phone: '' };
+  const { before, after, written, extension } = offer;
   const words = `${before} ${after}`.trim();
   // The owner chose the words, unless they are someone's message.
-  const isMessage =
-    /[!?。:\n]|[a-z]{4}\.\s/.test(words) || !words.startsWith(name);
+  const isName = LETTER.test(words) && !/[!?。:\n]|[a-z]{4}\.\s/.test(words);
   return {
-    name: (!isMessage && LETTER.test(words) && readName(words).name) || name,
+    name: (isName && readName(words).name) || '',
     // The form then says that the extension would be left out.
     phone: extension ? `${written} x${extension}` : written,
   };

@@ -1,34 +1,43 @@
+// Judges the number field.
 import * as limits from '../../config/limits';
 import { LETTER, pattern } from '../characters';
 import { cleanTyped } from '../typedText';
-import { findNumbers } from './findNumbers';
 import { CALLING } from './cueWords';
+import { findNumbers } from './findNumbers';
+import { nationalPart } from './numberForms';
 import { blankCertain, EXTENSION } from './otherDigits';
-import { digitsOf, GAP, storedForm, unwrap, withoutDoubtfulTrunk } from './run';
+import { areValid } from './plans';
+import { bareOf, digitsOf, GAP, storedForm, unwrap } from './run';
+import { jointIn } from './stretches';
 
-const TWO_NUMBERS = 'This looks like two numbers. Keep one of them';
-const SPARE_DIGITS = 'There are spare digits beside the number. Remove them';
-const NO_NUMBER = 'This does not look like a phone number';
+const TWO_NUMBERS = 'This looks like two numbers. Keep one';
+const SPARE_DIGITS = 'The number has spare digits beside it';
 const TOO_FEW = `Too few digits: use at least ${limits.PHONE_MIN_DIGITS}`;
 const AT_MOST = `use at most ${limits.PHONE_MAX_DIGITS}`;
+const LONGEST_USUAL = 13;
 
 const GAPS = pattern('g')`${GAP}`;
-const ENDS_IN_EXTENSION = new RegExp(`\\d${EXTENSION}$`, 'i');
+const ENDS_IN_EXTENSION = new RegExp(`(?<=\\d)${EXTENSION}$`, 'i');
 const HAS_CALLING_WORD = new RegExp(CALLING, 'i');
-// Seven digits on both sides of a gap.
-const TWO_FULL_PARTS = /^\D*(?:\d\D*){6,}\d\D+(?:\d\D*){7}/;
+// The last slash or line break, unless slashes only group, as in 06/39/98/12/34.
+const LAST_BREAK = /(?<!\/\d{2,3})[/\n][^/\n]*$/;
+const SEVEN_ON_BOTH_SIDES = /^\D*(?:\d\D*){6,}\d\D+(?:\d\D*){7}/;
 
-const faultIn = (text, run, region) => {
+/** How many national digits come before `mark`; none if the text has no such mark. */
+const sizeBefore = (mark, text, region) =>
+  nationalPart(bareOf(text.substring(0, text.search(mark))), region).length;
+
+/** Why the text is not 3 to 20 digits with ordinary punctuation, if it is not. */
+const faultIn = (text, run, [first, second], region) => {
   const [signs, size] = [run.replace(GAPS, ''), digitsOf(run).length];
-  // A long list is refused in any case, so it is not worth reading.
-  const [first, second] = size > 60 ? [] : findNumbers(text, region);
-  const isLabelled = LETTER.test(text.replace(GAPS, ''));
-  const holdsOtherDigits =
-    size > 7 && digitsOf(blankCertain(run)).length < size;
-  // The first that holds names the cause.
-  return [
-    [second, TWO_NUMBERS],
-    [ENDS_IN_EXTENSION.test(text), 'An extension cannot be saved. Remove it'],
+  const labelsNoNumber =
+    LETTER.test(text.replace(GAPS, '')) &&
+    !(first || HAS_CALLING_WORD.test(text)) &&
+    !areValid([bareOf(blankCertain(run))], region);
+  // Brackets after fewer digits hold an area code, as in "+1 (415)".
+  const hasExtension = sizeBefore(ENDS_IN_EXTENSION, text, region) > 4;
+  const fault = [
+    [hasExtension, 'An extension cannot be saved. Remove it'],
     [LETTER.test(signs), 'A number cannot contain letters'],
     [/[*#]/.test(signs), 'A number cannot contain * or #'],
     [signs.lastIndexOf('+') > 0, 'A + can only come first'],
@@ -37,21 +46,38 @@ const faultIn = (text, run, region) => {
     [size < limits.PHONE_MIN_DIGITS, TOO_FEW],
     [size > limits.PHONE_MAX_DIGITS, `Too many digits: ${AT_MOST}`],
     [signs.startsWith('+0'), 'No country code starts with 0'],
-    [withoutDoubtfulTrunk(run) !== run, 'The (0) is not dialled. Remove it'],
-    [
-      first && first.phone !== storedForm(run),
-      run.includes('/') ? TWO_NUMBERS : SPARE_DIGITS,
-    ],
-    [!first && TWO_FULL_PARTS.test(run), TWO_NUMBERS],
-    [!first && isLabelled && !HAS_CALLING_WORD.test(text), NO_NUMBER],
-    [!first && holdsOtherDigits, NO_NUMBER],
+    [labelsNoNumber, 'This does not look like a phone number'],
   ].find(([holds]) => holds)?.[1];
+  return fault && second?.start > first?.end ? TWO_NUMBERS : fault;
+};
+
+/** Whether ordinary digits are one number. The first rule that fits decides. */
+const judge = (run, found, region) => {
+  const phone = storedForm(run);
+  const isValid = areValid([phone], region);
+  if (sizeBefore(LAST_BREAK, run, region) >= limits.SHORTEST_FULL_NUMBER) {
+    return { error: TWO_NUMBERS, whole: isValid && phone };
+  }
+  if (isValid) return { phone };
+
+  const parts = found.filter((it) => it.isValid).map((it) => it.phone);
+  // The digits after a country code are no number by themselves.
+  const [start] = /^(?:\+|00)?/.exec(phone);
+  const isFull = (part) => digitsOf(part).length >= 9 && part.startsWith(start);
+  if (parts.length > 1 || parts.some(isFull)) {
+    const whole = digitsOf(phone).length <= LONGEST_USUAL && phone;
+    return { error: found.length > 1 ? TWO_NUMBERS : SPARE_DIGITS, whole };
+  }
+  const isLong = nationalPart(phone, region).length > LONGEST_USUAL;
+  return (isLong && SEVEN_ON_BOTH_SIDES.test(run)) || jointIn(phone, region)
+    ? { error: TWO_NUMBERS }
+    : { phone };
 };
 
 /**
- * The `phone` to store, or an `error` that names the cause; it is `unfinished` if
- * more typing would mend it. The region helps to tell two numbers from one, but
- * never changes what is stored.
+ * The `phone` to store, or an `error` that names the cause. That is `unfinished`
+ * at the start of a + number, and has the `whole` if the digits may yet be one
+ * number. The region tells two numbers from one, but never changes what is stored.
  */
 export const readPhone = (typed, region) => {
   if (typed.length >= limits.FIELD_CAPACITY) {
@@ -60,7 +86,9 @@ export const readPhone = (typed, region) => {
   if (typed.trim() === '') return { error: 'Enter a phone number' };
   const text = cleanTyped(typed);
   const run = unwrap(text);
-  const error = faultIn(text, run, region);
-  if (!error) return { phone: storedForm(run) };
-  return error === TOO_FEW ? { error, unfinished: true } : { error };
+  // A long list is refused in any case, so it is not worth reading.
+  const found = digitsOf(run).length > 60 ? [] : findNumbers(text, region);
+  const error = faultIn(text, run, found, region);
+  if (!error) return judge(run, found, region);
+  return { error, unfinished: error === TOO_FEW && !/^\d/.test(bareOf(run)) };
 };

@@ -1,13 +1,17 @@
 import fc from 'fast-check';
 import {
   getCountries,
-  getExampleNumber,
   isValidPhoneNumber,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js/min';
-import examples from 'libphonenumber-js/mobile/examples';
+} from 'libphonenumber-js/max';
 import { ACCEPTED, REFUSED } from '../../../testing/cases/numbers';
+import {
+  grouping,
+  MOBILES,
+  validNumber,
+} from '../../../testing/cases/validNumbers';
 import { doubtAbout, formatPhone } from './format';
+import { offersIn } from './offers';
 import { readPhone } from './readPhone';
 
 const digitsOf = (text) => text.replace(/\D/g, '');
@@ -31,7 +35,7 @@ test.each([
   ['box 12', 'letters'],
   ['2025550143 '.repeat(6), 'two numbers'],
   ['2025550143 '.repeat(7), 'Too many digits'],
-  ['0000000-0000000', 'two numbers'],
+  ['1000000-1000000', 'two numbers'],
 ])('%j is refused: %s', (typed, cause) =>
   expect(readPhone(typed, 'US').error).toContain(cause),
 );
@@ -49,35 +53,98 @@ test.each([
   expect(readPhone(typed, 'US')).toEqual({ phone }),
 );
 
-test('only too few digits is an error that more typing mends', () => {
-  expect(
-    ['20', '(', '+', '20x', ''].map((typed) => readPhone(typed).unfinished),
-  ).toEqual([true, true, true, undefined, undefined]);
+test('too few digits is only the start of a number after a + or a bracket', () => {
+  const unfinished = (typed) => readPhone(typed).unfinished;
+  expect(['(', '+', '+90', '2', '(20', '20x', ''].filter(unfinished)).toEqual([
+    '(',
+    '+',
+    '+90',
+  ]);
   expect(readPhone(' ').error).toBe('Enter a phone number');
+});
+
+test.each(
+  [
+    ['089 631985 / 374004', 'DE', 'two numbers', '089631985374004'],
+    ['0176/1234/5678', 'DE', 'two numbers', '017612345678'],
+    ['917-555-0143\n24', 'US', 'two numbers'],
+    ['0171 3920012 24', 'DE', 'spare digits', '0171392001224'],
+    ['+49 171 3920012 24', 'DE', 'spare digits'],
+    ['2012345620123457', 'DK', 'two numbers'],
+    ['Date: 20.12.2027', 'DK', 'does not look like'],
+  ].map(([typed, region, cause, whole]) => ({ typed, region, cause, whole })),
+)('$typed waits in $region: $cause', ({ typed, region, cause, whole }) => {
+  const read = readPhone(typed, region);
+  expect(read.error).toContain(cause);
+  expect(read.whole || undefined).toBe(whole);
 });
 
 test('a megabyte is refused, even when it starts with a number', () =>
   expect(readPhone('5550143'.padEnd(1e6)).error).toMatch(/Too long/));
 
-const EXAMPLES = getCountries().map((country) =>
-  getExampleNumber(country, examples),
-);
+const EXAMPLES = MOBILES.map(({ number }) => number);
+const bareOf = (text) => text.replace(/[^\d+]/g, '');
 
-const EXAMPLE_FORMS = EXAMPLES.flatMap((number) => {
+const formsOf = (number) => {
   const abroad = number.formatInternational();
   return [number.formatNational(), abroad, abroad.replace('+', '00')];
-});
+};
 
-// Among them are short numbers, any length, and 00 as part of a longer prefix.
-test.each(['US', 'DE', 'DK', 'BR', 'AD', 'AU', 'SG', 'BG', 'UN'])(
-  'every country’s national, + and 00 form is kept digit for digit in %s',
-  (region) =>
-    expect(
-      EXAMPLE_FORMS.map((typed) => readPhone(typed, region).phone),
-    ).toEqual(EXAMPLE_FORMS.map((typed) => typed.replace(/[^\d+]/g, ''))),
+const CHAT_FORMS = [
+  '+52 1 55 1234 5678',
+  '+55 31 8888-0100',
+  '+54 11 2345-6789',
+];
+const MOBILE_FORMS = [...EXAMPLES.flatMap(formsOf), ...CHAT_FORMS];
+
+// Among the few are short numbers, any length, and 00 as part of a longer prefix.
+test.each(
+  process.env.RUNS
+    ? getCountries()
+    : ['US', 'DE', 'DK', 'BR', 'PT', 'AD', 'AU', 'SG', 'BG', 'UN'],
+)('every country’s mobile saves at once in %s, digit for digit', (region) =>
+  expect(MOBILE_FORMS.map((typed) => readPhone(typed, region).phone)).toEqual(
+    MOBILE_FORMS.map(bareOf),
+  ),
 );
 
+test('past its first two digits, no mobile gets a warning while it is typed', () => {
+  const warned = MOBILES.flatMap(({ number, region }) =>
+    formsOf(number)
+      .flatMap((text) => [...text].map((_, at) => text.slice(0, at + 1)))
+      .filter((typed) => {
+        const read = readPhone(typed, region);
+        const remark = read.phone ? doubtAbout(read.phone, region) : read;
+        return remark && !remark.unfinished && !/^\d\d?$/.test(bareOf(typed));
+      }),
+  );
+  expect(warned).toEqual([]);
+});
+
 const anyRegion = fc.constantFrom(...getCountries(), 'UN');
+
+test('a valid number in any groups is saved, or abroad at least offered whole', () =>
+  fc.assert(
+    fc.property(
+      validNumber,
+      grouping,
+      anyRegion,
+      ({ number, region }, group, abroad) => {
+        const national = bareOf(number.formatNational());
+        const withPlus = `+${group(number.number.slice(1))}`;
+        expect(readPhone(group(national), region)).toEqual({ phone: national });
+        expect(readPhone(withPlus, abroad)).toEqual({ phone: number.number });
+        expect(
+          [
+            readPhone(group(national), abroad),
+            ...offersIn(group(national), abroad),
+          ].map(({ phone }) => phone),
+        ).toContain(national);
+      },
+    ),
+    { numRuns: Number(process.env.RUNS ?? 1500) },
+  ));
+
 const gap = fc.constantFrom(
   '',
   '',
@@ -97,20 +164,14 @@ const punctuated = (digits) =>
       [...text].map((digit, at) => digit + gaps[at]).join(''),
     );
 
-// A valid number with its last digits redrawn.
-const validNumber = fc
-  .tuple(fc.constantFrom(...EXAMPLES), fc.stringMatching(/^\d{2}$/))
-  .map(([{ number }, end]) =>
-    parsePhoneNumberFromString(number.slice(0, -2) + end),
-  )
-  .filter((number) => number?.isValid());
+const parsedNumber = validNumber.map(({ number }) => number);
 
 const typedNumber = fc.oneof(
   punctuated(fc.stringMatching(/^\+?\d{3,20}$/)),
   fc
     .tuple(
       fc.constantFrom('+', '00'),
-      validNumber,
+      parsedNumber,
       fc.constantFrom('', ' 0', ' (0)', ' 00 ', ' 1 ', ' 8 '),
       fc.nat(2),
     )
@@ -142,9 +203,10 @@ test('a stored number stays the same when read again, also as it is shown', () =
     expect(readPhone(formatPhone(phone, region), region)).toEqual({ phone });
   }));
 
-test('digits change only where that makes a valid number', () =>
+test('but for a (0), digits change only where that makes a valid number', () =>
   forEachStored(({ typed, phone }) => {
-    if (digitsOf(phone) === digitsOf(typed)) return;
+    const unchanged = [typed, typed.replace('(0)', '')].map(digitsOf);
+    if (unchanged.includes(digitsOf(phone))) return;
     expect(isValidPhoneNumber(phone.replace(/^00/, '+'))).toBe(true);
   }));
 
@@ -161,7 +223,7 @@ test('up to seven digits are one number, however they are punctuated', () =>
 test('two valid numbers are never stored as one', () => {
   const written = fc
     .tuple(
-      validNumber,
+      parsedNumber,
       fc.constantFrom('NATIONAL', 'INTERNATIONAL', 'E.164'),
       fc.boolean(),
     )

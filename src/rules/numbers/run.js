@@ -1,48 +1,41 @@
 // A run is digits with the punctuation that people put between them.
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import parsePhone from 'libphonenumber-js/max';
 import { LETTER, pattern } from '../characters';
 import { PHONE_WORD } from './cueWords';
 
 export const GAP = /[\s\p{Pd}−ー.·•∙⋅・()[\]/]/u;
-export const RUN = pattern('g')`(?:\(?\+${GAP}{0,3}|\()?\d(?:${GAP}*\d)*`;
+// A bracket around the whole number is no part of it.
+const OPENS_A_CODE = /\((?=[\d +-]{1,7}\))/;
+export const RUN = pattern(
+  'g',
+)`${OPENS_A_CODE}?(?:\+${GAP}{0,3})?\d(?:${GAP}*\d)*`;
 
 export const digitsOf = (run) => run.replace(/\D/g, '');
 
 /** Its digits, after a + if it has one. */
 export const bareOf = (run) => run.replace(/[^\d+]/g, '');
 
-// The library drops what it takes for a trunk prefix, one on each reading.
-const mended = (plusForm) => {
-  const parsed = parsePhoneNumberFromString(plusForm);
-  return parsed?.isValid() &&
-    parsePhoneNumberFromString(parsed.number).number === parsed.number
+/** In E.164, if it is valid. The library drops one trunk prefix on each reading. */
+export const validPlusForm = (plusForm) => {
+  const parsed = parsePhone(plusForm);
+  return parsed?.isValid() && parsePhone(parsed.number).number === parsed.number
     ? parsed.number
-    : plusForm;
+    : undefined;
 };
 
-const OPTIONAL_TRUNK = /\(\s*0\s*\)/;
+const OPTIONAL_TRUNK = /(?<=[1-9]\D{0,3})\(\s*0\s*\)/;
 
 /**
- * What is stored for a run. No country is guessed, and a digit is dropped only
- * after a country code, and only if that makes a valid number.
+ * What is stored for a run. No country is guessed. After a country code, a (0) is
+ * left out unless the number needs it, and so is a digit that makes it invalid.
  */
 export const storedForm = (run) => {
   const bare = bareOf(run);
-  if (bare[0] === '+') return mended(bare);
-  return bare.startsWith('00') && OPTIONAL_TRUNK.test(run)
-    ? `00${mended(`+${bare.slice(2)}`).slice(1)}`
-    : bare;
-};
-
-/** The run without a (0) that `storedForm` would keep, unsure of the number. */
-export const withoutDoubtfulTrunk = (run) => {
-  const [, start = ''] = /^\(?(\+|00)/.exec(run) ?? [];
-  const stored = storedForm(run);
-  const sure =
-    parsePhoneNumberFromString(`+${stored.slice(start.length)}`)?.number.slice(
-      1,
-    ) === stored.slice(start.length);
-  return start && !sure ? run.replace(OPTIONAL_TRUNK, ' ') : run;
+  const plusForm = bare.replace(/^00/, '+');
+  if (plusForm[0] !== '+') return bare;
+  const needsAll = validPlusForm(plusForm) === plusForm;
+  const dialled = needsAll ? bare : bareOf(run.replace(OPTIONAL_TRUNK, ''));
+  return bare[0] === '+' ? (validPlusForm(dialled) ?? dialled) : dialled;
 };
 
 // Quotes, brackets, emoji and the like: whatever cannot be part of the number.

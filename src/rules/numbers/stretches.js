@@ -11,13 +11,18 @@ const MAY_BE_A_NUMBER = /^(?:\+\d\d|0[01]\d{0,3}|810)?\d{5,13}$/;
 // Three lone digits in a row are someone counting.
 const COUNTING = /\b\d \d \d\b/;
 
-/** Where a piece starts and ends, as two if it is two valid numbers run together. */
+/** Where the second of two valid numbers starts, if they are run together. */
+export const jointIn = (piece, region) =>
+  range(7, piece.length - 6).find((at) =>
+    areValid([piece.slice(0, at), piece.slice(at)].map(bareOf), region),
+  );
+
+/** Where a piece starts and ends, as two if it has a joint. */
 const spansOf = ({ 0: piece, index: from }, region) => {
   const whole = { from, to: from + piece.length };
-  const isValid = (...parts) => areValid(parts.map(bareOf), region);
-  if (piece.length < 17 || piece.length > 36 || isValid(piece)) return [whole];
-  const isJoint = (at) => isValid(piece.slice(0, at), piece.slice(at));
-  const joint = range(7, piece.length - 6).find(isJoint);
+  const fitsTwo = piece.length >= 17 && piece.length <= 36;
+  if (!fitsTwo || areValid([bareOf(piece)], region)) return [whole];
+  const joint = jointIn(piece, region);
   const left = { from, to: from + joint };
   return joint ? [left, { ...whole, from: left.to }] : [whole];
 };

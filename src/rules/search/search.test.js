@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import examples from 'libphonenumber-js/examples.mobile.json';
-import { getCountries, getExampleNumber } from 'libphonenumber-js/min';
+import { getCountries, getExampleNumber } from 'libphonenumber-js/max';
 import {
   CLOSE_NAMES,
   MORE_SEARCH_CASES,
   SEARCH_CASES,
 } from '../../../testing/cases/search';
-import { nationalDigits, planOfRegion } from '../numbers/numberForms';
+import { planOfRegion } from '../numbers/numberForms';
 import { fold, withoutSpaces } from './fold';
 import { TRUNK_START } from './numberIndex';
 import { parseQuery } from './query';
@@ -50,7 +50,10 @@ test.each(['US', 'DE', 'AU', 'UN'])(
   (region) => {
     const missed = Object.keys(examples).filter((country) => {
       const parsed = getExampleNumber(country, examples);
-      const [plus, national] = [parsed.number, nationalDigits(parsed)];
+      const [plus, national] = [
+        parsed.number,
+        parsed.formatNational().replace(/\D/g, ''),
+      ];
       return !(
         matches(person('Kit', { phone: national }), plus, region) &&
         matches(person('Kit', { phone: plus }), national, region)

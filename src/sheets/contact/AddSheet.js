@@ -54,7 +54,10 @@ export const AddSheet = ({ prefill, onSave, onRestore }) => {
   const restore = (duplicate) => {
     // A name that cannot be applied shows its error; a blank one keeps the old.
     if (!others.name && values.name.trim() !== '') return;
-    sheet.submit(() => onRestore(duplicate, timer, pickBy(others, Boolean)));
+    // Of the two forms, only one with a + dials from anywhere.
+    const addsPlus = phone[0] === '+' && duplicate.phone[0] !== '+';
+    const edits = pickBy({ ...others, phone: addsPlus && phone }, Boolean);
+    sheet.submit(() => onRestore(duplicate, timer, edits));
   };
 
   return (

@@ -23,7 +23,8 @@ export const ContactFields = ({ form, readOnly, advice, mustChoose, on }) => {
         label="Name"
         value={form.values.name}
         error={form.nameError}
-        onChangeText={(text) => form.set('name', text)}
+        hint={form.asksName && 'Whose number is this?'}
+        onChangeText={form.setName}
         autoFocus
         autoCapitalize="words"
         enterKeyHint="next"
@@ -41,9 +42,10 @@ export const ContactFields = ({ form, readOnly, advice, mustChoose, on }) => {
         testID="phone-input"
         label="Phone number"
         value={form.values.phone}
-        error={form.phoneError}
+        error={form.remark.tone === 'danger'}
         onChangeText={(text) => form.set('phone', text)}
-        onBlur={form.leavePhone}
+        onFocus={() => form.setPhoneHasCursor(true)}
+        onBlur={() => form.setPhoneHasCursor(false)}
         inputMode="tel"
         enterKeyHint="done"
         // On iOS this is the bar above the pad, which only puts the pad away.

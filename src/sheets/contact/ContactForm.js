@@ -29,7 +29,6 @@ export const ContactForm = ({
   const save = () => {
     form.touch('name');
     form.touch('phone');
-    form.leavePhone();
     if (activeDuplicate) setAskedDuplicate(activeDuplicate);
     else if (form.valid) onSave();
   };

@@ -37,15 +37,14 @@ const offerButtons = (offers, onAccept) =>
 
 const hintsFor = ({ form, advice, mustChoose, region, on }) => {
   const { activeDuplicate, archivedDuplicate, plusForm } = advice;
-  const { offers, phoneError } = form;
+  const { offers, remark } = form;
   if (offers.length > 0) {
     return {
       text: promptFor(offers),
+      ...remark,
       buttons: offerButtons(offers, on.accept),
     };
   }
-  if (phoneError) return { text: phoneError, tone: 'danger', buttons: [] };
-
   if (activeDuplicate) {
     const warning = { tone: 'warning', kind: 'outlined' };
     return {
@@ -81,7 +80,7 @@ const hintsFor = ({ form, advice, mustChoose, region, on }) => {
       text: `In the Archive as ${archivedDuplicate.name}`,
       buttons,
     };
-  if (form.phoneHint) return { text: form.phoneHint, tone: 'warning', buttons };
+  if (remark.text) return { ...remark, buttons };
   return { tip: form.values.phone === '' && PASTE_TIP, buttons };
 };
 

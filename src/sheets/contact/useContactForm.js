@@ -1,14 +1,23 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useState } from 'react';
-import { useSettled } from '../../hooks/useSettled';
 import { useRegion } from '../../providers/AppProvider';
+import { LETTER } from '../../rules/characters';
 import { readName } from '../../rules/names';
-import { offersIn } from '../../rules/numbers/offers';
 import { doubtAbout } from '../../rules/numbers/format';
+import { offersIn } from '../../rules/numbers/offers';
 import { readPhone } from '../../rules/numbers/readPhone';
+import { pasteAfter, pastedIn } from './paste';
 
-const useOffersIn = (text, region) =>
-  useMemo(() => offersIn(text, region), [text, region]);
+/** { text, tone }. What more digits would mend is grey while they may still come. */
+const remarkOn = (read, region, hasCursor) => {
+  const { error, hint, unfinished } =
+    (read.phone ? doubtAbout(read.phone, region) : read) ?? {};
+  const tone = error ? 'danger' : 'warning';
+  return {
+    text: error ?? hint,
+    tone: unfinished && hasCursor ? 'muted' : tone,
+  };
+};
 
 /**
  * The values and checks of the form behind Quick add and Edit. A field shows its
@@ -22,10 +31,19 @@ export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
     name: values.name !== '',
     phone: values.phone !== '',
   });
+  const [paste, setPaste] = useState();
+  const [asksName, setAsksName] = useState(false);
+  const [phoneHasCursor, setPhoneHasCursor] = useState(false);
+
   const touch = (field) => setTouched((all) => ({ ...all, [field]: true }));
   const set = (field, value) => {
     setTyped((all) => ({ ...all, [field]: value }));
     touch(field);
+  };
+  const setName = (text) => {
+    setPaste(pasteAfter(paste, values.name, text, region));
+    setAsksName(false);
+    set('name', text);
   };
 
   const { name, error: nameError } = readName(values.name);
@@ -36,43 +54,48 @@ export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
     [isStored, storedPhone, values.phone, region],
   );
   const { phone } = read;
-  const remark = phone ? doubtAbout(phone, region) : read;
-  const [paused, leavePhone] = useSettled(values.phone);
-  const showsRemark = touched.phone && (paused || !remark?.unfinished);
-
   const valid = Boolean(name && phone);
-  const inName = useOffersIn(valid ? '' : values.name, region);
+
+  const fromName = values.phone.trim() === '';
+  const source = fromName ? pastedIn(values.name, paste) : values.phone;
   // "Mike: 555 0143" can be saved as it is, but still has a name to give.
-  const inPhone = useOffersIn(valid ? '' : values.phone, region).filter(
-    (offer) => !phone || offer.name,
-  );
-  const offers = inPhone.length > 0 ? inPhone : inName;
-  // Text that holds a number is a good start, and no error.
-  const showsErrors = offers.length === 0;
+  const offers = useMemo(
+    () => (valid ? [] : offersIn(source, region)),
+    [valid, source, region],
+  ).filter((offer) => !phone || offer.name);
+  // Words that hold a number are a good start, and no mistake.
+  const isGoodStart = offers.length > 0 && (fromName || LETTER.test(source));
+  const isCalm = offers.length > 0 || asksName;
 
   return {
     values,
     typed,
     set,
+    setName,
     touch,
-    leavePhone,
+    setPhoneHasCursor,
     /** The values as they would be saved. */
     entry: { ...values, name, phone },
     newPhone: phone === storedPhone ? undefined : phone,
     valid,
     changed: !isEqual(values, start),
     // Once there is a number, a missing name is what keeps Save disabled.
-    nameError: showsErrors && (touched.name || phone) && nameError,
-    phoneError: showsErrors && showsRemark && remark?.error,
-    phoneHint: showsRemark && remark?.hint,
+    nameError: !isCalm && (touched.name || phone) && nameError,
+    asksName,
+    remark:
+      touched.phone && !isGoodStart
+        ? remarkOn(read, region, phoneHasCursor)
+        : {},
     offers,
 
     /** Moves an offered number into its field. Returns whether there is a name. */
     accept(offer) {
+      const beforePaste = paste ? paste.head + paste.tail : '';
+      const kept = (fromName ? beforePaste : values.name).trim() || offer.name;
       set('phone', offer.written);
-      const keepsName = offers === inPhone && values.name.trim() !== '';
-      if (!keepsName) set('name', offer.name);
-      return keepsName || offer.name !== '';
+      setName(kept);
+      setAsksName(kept === '');
+      return kept !== '';
     },
   };
 };

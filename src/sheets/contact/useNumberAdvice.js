@@ -27,7 +27,7 @@ export const useNumberAdvice = (phone, contact, frozen) => {
       archivedDuplicate: ownId
         ? undefined
         : duplicates.findLast((each) => !isActive(each)),
-      plusForm: suggestedPlusForm(phone, region),
+      plusForm: suggestedPlusForm(phone),
     };
   }, [contacts, phone, region, ownId]);
 };
