@@ -137,7 +137,7 @@ test('typing a search and tapping Call at once calls that person', async ({
   await seeOutcome(user, ['called'], ['5550103']);
 });
 
-test('a row that is reused while open is closed, and takes a tap', async ({
+test('a search that hides the open row brings + back', async ({
   user,
   finger,
 }) => {
@@ -149,6 +149,41 @@ test('a row that is reused while open is closed, and takes a tap', async ({
   await user.expect(user.byId('add-contact')).toBeVisible();
   await finger.tap(user.button('Call Cy'));
   await seeOutcome(user, ['called'], ['5550103']);
+});
+
+test('a swiped card is closed after a visit to another tab', async ({
+  user,
+  finger,
+}) => {
+  await user.startWith({ contacts: PEOPLE });
+  await finger.swipeLeft(user.byId('contact-row').first());
+  await user.seeList('swiped-name', 'Ann');
+  await user.tap('tab-archive');
+  await user.tap('tab-active');
+  await user.seeList('swiped-name');
+  await user.expect(user.byId('add-contact')).toBeVisible();
+  await finger.tap(user.button('Call Ann'));
+  await seeOutcome(user, ['called'], ['5550101']);
+});
+
+test('the Undo toast gives way to the next card’s actions', async ({
+  user,
+  finger,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 735 });
+  await user.startWith({ contacts: contactRecords(8) });
+  const { y } = await user.byId('contact-row').nth(4).boundingBox();
+  await finger.swipeAt({ x: 280, y: y + 10 }, { dx: -220 });
+  const spot = await finger.aim(user.button('Archive now'));
+  await finger.tapAt(spot);
+  await user.see('Guest 5 archived');
+  user.expect((await user.byId('toast').boundingBox()).y).toBeLessThan(spot.y);
+  await finger.swipeAt({ x: 280, y: y + 10 }, { dx: -220 });
+  await user.atRest();
+  await finger.outlastLastTap();
+  await finger.tapAt(spot);
+  await seeOutcome(user, ['archived', 'archived']);
 });
 
 test('a card swiped on the Archive tab leaves Active its add button', async ({

@@ -133,7 +133,6 @@ test('a number that is being dictated gets only grey remarks', async ({
 
 test('an offer keeps a name typed before the paste, or else asks for one', async ({
   user,
-  page,
 }) => {
   const message = "Hi it's Anna. The plumber's number is 415-555-0143";
   await user.tap('add-contact');
@@ -170,7 +169,7 @@ test.describe('a traveller with a German phone', () => {
     ['Ärztin', 'message', 'this is Dr. Patel, ring 98765 43210', '9876543210'],
   ];
 
-  test('dials each of ten numbers as it was given', async ({ user, page }) => {
+  test('dials each of ten numbers as it was given', async ({ user }) => {
     for (const [name, how, text, dialled] of MET) {
       await user.fillIn(name, '', name === 'Werkstatt' ? '1w' : '1m');
       if (how === 'typed')
@@ -190,10 +189,10 @@ test.describe('a traveller with a German phone', () => {
         .toEqual(MET.map((each) => each[3])),
     );
 
-    const [reminder] = await user.phone.pending();
     await user.phone.skip(4 * DAY);
-    await user.expect(page.getByText(reminder.title)).toBeVisible();
-    await user.phone.tap(reminder.id);
+    await user.press('Simulated phone');
+    await user.see('Werkstatt expires in 3 days');
+    await user.press('Open');
     await user.see(/^Werkstatt expires on /);
     await user.phone.skip(3 * DAY);
     await user.seeTimeline(

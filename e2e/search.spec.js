@@ -70,13 +70,24 @@ test('restoring a card from the other tab leaves it in view', async ({
   user.expect(await user.value('search-input')).toBe('guest');
 });
 
+test('the Archive opens at its top after a restore from Active’s search', async ({
+  user,
+}) => {
+  await user.startWith({ contacts: contactRecords(300, { left: -DAY }) });
+  await user.type('search-input', 'guest');
+  await user.press('Restore Guest 300');
+  await user.tap('timer-1d');
+  await user.tap('tab-archive');
+  await seeWhole(user, card(user, 'contact-row', 'Guest 299'));
+});
+
 test('scrolling reaches every match, and then the other tab', async ({
   user,
 }) => {
   const marek = contactRecord('Guest Marek', { left: -DAY });
   await user.startWith({ contacts: [...crowd(300), marek] });
   await user.type('search-input', 'guest');
-  await user.see('300 results · 1 in Archive');
+  await user.see('300 in Active · 1 in Archive');
   await user.until(async () => {
     await user.byId('contact-list').evaluate((list) => list.scrollBy(0, 1e6));
     await user

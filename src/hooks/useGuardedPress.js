@@ -8,21 +8,17 @@ export const useGuardedPress = ({
   disabled,
   toggles,
   dials,
-  contactId,
   justMoved,
 }) => {
   const admit = useTapGuard();
-  const atTouchStart = useRef({ contactId });
+  const hadJustMoved = useRef(false);
 
   return {
-    onPressIn: () => (atTouchStart.current = { contactId, justMoved }),
+    onPressIn: () => (hadJustMoved.current = justMoved),
     onPress(event) {
-      const start = atTouchStart.current;
-      const misaimed =
-        touchOf(event) &&
-        (justMoved || start.justMoved || start.contactId !== contactId);
+      const misaimed = touchOf(event) && (justMoved || hadJustMoved.current);
       // The ref also tells this control from every other.
-      const traits = { control: atTouchStart, toggles, dials };
+      const traits = { control: hadJustMoved, toggles, dials };
       if (admit(event, traits) && !misaimed) onPress();
     },
     // Without this, VoiceOver activates a control by faking a touch on it.

@@ -4,7 +4,7 @@ import { parseQuery } from '../rules/search/query';
 import { ALL_LABELS, searchOf, underChip } from '../rules/search/search';
 import { useApp } from './AppProvider';
 
-export const NO_FILTER = { query: '', chip: ALL_LABELS, toReveal: {} };
+export const NO_FILTER = { query: '', chip: ALL_LABELS };
 
 const isFound = (contact, query, { data, locale }) => {
   const words = parseQuery(query);
@@ -16,11 +16,11 @@ const isFound = (contact, query, { data, locale }) => {
   );
 };
 
-// The query and the chip, which both tabs share, and for each tab the id of a
-// contact that it has yet to scroll to. They live in memory only.
+// The query and the chip, which both tabs share, and the id of a contact that
+// Active has yet to scroll to. They live in memory only.
 const createFilters = (app) => {
   const state = createState(() => NO_FILTER);
-  const set = (fields) => state.setState({ toReveal: {}, ...fields });
+  const set = (fields) => state.setState({ revealId: undefined, ...fields });
 
   return {
     state,
@@ -35,14 +35,11 @@ const createFilters = (app) => {
       set({
         query: isFound(contact, query, app.state.getState()) ? query : '',
         chip: underChip(contact, chip) ? chip : ALL_LABELS,
-        toReveal: { Active: id, Archive: id },
+        revealId: id,
       });
     },
 
-    noteRevealed: (tab) =>
-      state.setState(({ toReveal }) => ({
-        toReveal: { ...toReveal, [tab]: undefined },
-      })),
+    noteRevealed: () => set({}),
   };
 };
 

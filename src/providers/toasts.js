@@ -31,7 +31,9 @@ const show = (toast) => {
 
 export const useToast = () => useSelected(state, ({ toasts }) => toasts.at(-1));
 
-export const hideToast = (key) => keepToasts((toast) => toast.key !== key);
+/** By default, the one on screen. */
+export const hideToast = (key = state.getState().toasts.at(-1)?.key) =>
+  keepToasts((toast) => toast.key !== key);
 
 /** Gives up their room at once, so that a sheet is not resized as it opens. */
 export const hideAllToasts = () => {

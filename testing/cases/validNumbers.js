@@ -13,7 +13,7 @@ export const MOBILES = getCountries().map((region) => ({
 }));
 
 // The less is kept of a region's mobile, the more kinds and lengths come up.
-const redraw = ({ region, number }, digits, length) => {
+const redraw = ({ number }, digits, length) => {
   const { nationalNumber, countryCallingCode } = number;
   for (let kept = 0; kept < nationalNumber.length; kept += 1) {
     for (const size of [length, nationalNumber.length]) {

@@ -45,7 +45,7 @@ const onTab = (tab, sign, otherTab, otherHeading) => {
       await user.type('search-input', 'mira');
       await user.seeList('filter-all', /^All2$/);
       await user.seeList('filter-services', /^Services0$/);
-      await user.see('1 result · 1 under other labels');
+      await user.see('1 in Dating · 1 under other labels');
       await user.see('More under other labels');
       await user.seeRows('Mira Vale');
       await user.seeList('elsewhere-row', 'Miran Host');
@@ -74,11 +74,11 @@ const onTab = (tab, sign, otherTab, otherHeading) => {
       await user.seeList(
         'list-heading',
         'Best matches',
-        'Partial matches',
         otherHeading,
+        'Partial matches',
         'Close matches',
       );
-      await user.see(`2 results · 1 in ${otherTab}`);
+      await user.see(new RegExp(`^2 in ${tab} · 1 in ${otherTab}$`, 'i'));
       await user.seeNo('Add as a new contact');
     },
 
@@ -139,6 +139,53 @@ const onTab = (tab, sign, otherTab, otherHeading) => {
 export const searching = {
   ...onTab('active', 1, 'Archive', 'In the Archive'),
   ...onTab('archive', -1, 'Active', 'In Active'),
+
+  async 'the person comes before strangers, from either tab'(user) {
+    const inOrder = (sign, ...names) =>
+      names.map((name, at) =>
+        contactRecord(name, { left: sign * (at + 1) * DAY }),
+      );
+    await user.startWith({
+      contacts: [
+        ...inOrder(1, 'Samantha', 'Samuel', 'Sam', 'Nina Reed', 'Fred'),
+        ...inOrder(-1, 'Dan Adams', 'Ryan Allen', 'Ana', 'Ed Park'),
+      ],
+    });
+    await user.type('search-input', 'sam');
+    await user.seeRows(/^Sam\d/, 'Samantha', 'Samuel');
+    await user.type('search-input', 'ed');
+    await user.seeList(
+      /^(contact|elsewhere)-row$/,
+      'Ed Park',
+      'Nina Reed',
+      'Fred',
+    );
+    await user.seeRows('Nina Reed', 'Fred');
+    await user.type('search-input', 'ana');
+    await user.seeList(
+      /^(elsewhere-row|list-heading)$/,
+      'In the Archive',
+      /^Ana/,
+      'Partial matches',
+      'Dan Adams',
+      'Ryan Allen',
+    );
+  },
+
+  async 'a full name is one card, and close matches are few'(user) {
+    const guests = [...'ABCDEFGHIJKL'].map((letter) => `${letter} wedding`);
+    await user.startWith({
+      contacts: ['Mira Vale', 'Mira Stone', 'Kira Vale', ...guests].map(
+        (name) => contactRecord(name),
+      ),
+    });
+    await user.type('search-input', 'mira val');
+    await user.seeList('suggestion-row', 'Kira Vale', 'Mira Stone');
+    await user.type('search-input', 'mira vale');
+    await user.seeList(/-row$/, 'Mira Vale');
+    await user.type('search-input', 'fischer wedding');
+    await user.see('No exact match · 7 similar');
+  },
 
   async 'a card from the other tab has its own button'(user) {
     await user.startWith({ contacts: people(-1) });

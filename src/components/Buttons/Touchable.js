@@ -22,7 +22,6 @@ const opacityOf = (pressed, disabled) => {
  *
  * - `toggles`: it may be tapped again at once.
  * - `dials`: it ignores a slower second tap too, if another control got the first.
- * - `contactId`: it ignores a touch that began while it showed another contact.
  * - `justMoved`: it ignores touches, which were aimed at what was there before.
  * - `unlisted`: screen readers and keyboards skip it.
  */
@@ -31,7 +30,6 @@ export const Touchable = ({
   onPress,
   toggles,
   dials,
-  contactId,
   justMoved,
   unlisted,
   children,
@@ -44,7 +42,6 @@ export const Touchable = ({
     disabled,
     toggles,
     dials,
-    contactId,
     justMoved,
   });
   return (

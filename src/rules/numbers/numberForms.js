@@ -15,10 +15,11 @@ const describePlan = memoize((regionOrCode) => {
   metadata.selectNumberingPlan(regionOrCode);
   const plan = metadata.numberingPlan;
   const dialOutSource = plan.IDDPrefix() || '00';
+  const written = plan.formats().map((f) => f.nationalPrefixFormattingRule());
   return {
     code: plan.callingCode(),
     // What stands in for +code inside the country: 0 in most, 8 in Russia.
-    trunk: plan.nationalPrefix() || '',
+    trunk: plan.nationalPrefix() || (written.includes('0$1') ? '0' : ''),
     dialOutSource,
     dialOut: new RegExp(`^(?:${dialOutSource})`),
     lengths: plan.possibleLengths(),

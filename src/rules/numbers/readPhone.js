@@ -34,8 +34,9 @@ const faultIn = (text, run, [first, second], region) => {
     LETTER.test(text.replace(GAPS, '')) &&
     !(first || HAS_CALLING_WORD.test(text)) &&
     !areValid([bareOf(blankCertain(run))], region);
-  // Brackets after fewer digits hold an area code, as in "+1 (415)".
-  const hasExtension = sizeBefore(ENDS_IN_EXTENSION, text, region) > 4;
+  // Brackets after a few digits hold an area code, as in "+1 (415)".
+  const hasExtension =
+    sizeBefore(ENDS_IN_EXTENSION, text, region) > (text.endsWith(')') ? 4 : 0);
   const fault = [
     [hasExtension, 'An extension cannot be saved. Remove it'],
     [LETTER.test(signs), 'A number cannot contain letters'],

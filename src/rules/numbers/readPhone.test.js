@@ -1,9 +1,5 @@
 import fc from 'fast-check';
-import {
-  getCountries,
-  isValidPhoneNumber,
-  parsePhoneNumberFromString,
-} from 'libphonenumber-js/max';
+import { getCountries, isValidPhoneNumber } from 'libphonenumber-js/max';
 import { ACCEPTED, REFUSED } from '../../../testing/cases/numbers';
 import {
   grouping,

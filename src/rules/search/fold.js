@@ -73,15 +73,9 @@ const foldCharacter = (character) => {
 };
 
 // Folding a character is slow, but few are in use.
-const folded = new Map();
-const foldKnown = (character) => {
-  let result = folded.get(character);
-  if (result === undefined) {
-    result = foldCharacter(character);
-    folded.set(character, result);
-  }
-  return result;
-};
+const known = {};
+const foldKnown = (character) =>
+  (known[character] ??= foldCharacter(character));
 
 // Skips the common characters that fold to themselves.
 const MAY_CHANGE =

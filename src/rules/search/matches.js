@@ -2,7 +2,7 @@
 import { once } from 'es-toolkit/function/once';
 import { createNameIndex } from './nameIndex';
 import { createNumberIndex, LAST_DIGITS, startsNumber } from './numberIndex';
-import { unite } from './positions';
+import { intersect, unite } from './positions';
 import { divisionsOf } from './query';
 
 const longestFirst = (words) =>
@@ -50,7 +50,11 @@ export const createMatcher = (contacts, region) => {
     const named = new Set(names().find(text));
     const endsNumber = (position) => contacts[position].phone.endsWith(text);
     // Four digits are likeliest an ending, so then a number's start ranks lower.
-    if (text.length === LAST_DIGITS && found.some(endsNumber)) {
+    if (
+      text.length === LAST_DIGITS &&
+      text[0] !== '+' &&
+      found.some(endsNumber)
+    ) {
       return (position) =>
         endsNumber(position) || (named.has(position) && startsWord(position));
     }
@@ -73,5 +77,12 @@ export const createMatcher = (contacts, region) => {
     return (position) => tests.every((test) => test(position));
   };
 
-  return { names, find, bestMatchTest };
+  /** Those of `found` whose names have every word as a whole word. */
+  const withWholeWords = (words, found) =>
+    words.reduce((left, { text, spaced, groups }) => {
+      const named = groups ? intersect(names().find(text), left) : left;
+      return names().withWholeWord(spaced, named);
+    }, found);
+
+  return { names, find, bestMatchTest, withWholeWords };
 };

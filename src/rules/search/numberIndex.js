@@ -1,4 +1,5 @@
 // Finds digits in stored numbers, whether either is in national, + or 00 form.
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { once } from 'es-toolkit/function/once';
 import { PHONE_MAX_DIGITS, SHORTEST_FULL_NUMBER } from '../../config/limits';
 import {
@@ -11,9 +12,8 @@ import {
 import { unite } from './positions';
 import { createTextIndex } from './textIndex';
 
-// Ties a needle to the start of a number. Folding removes it from a query.
-const START = '\t';
-const END = '\n';
+// Comes before each number, so it ties a needle to the start. No query holds it.
+const START = '\n';
 
 const NORTH_AMERICA = '1';
 
@@ -21,7 +21,7 @@ const NORTH_AMERICA = '1';
 export const LAST_DIGITS = 4;
 
 /** Every trunk prefix starts with one of these. */
-export const TRUNK_START = /^[018]/;
+const TRUNK_START = /^[018]/;
 
 export const isWholeNumber = (length) =>
   length >= SHORTEST_FULL_NUMBER && length <= PHONE_MAX_DIGITS + 1;
@@ -53,7 +53,7 @@ const meantAsInternational = (typed, digits) =>
 
 const withoutTrunk = (typed, region) => {
   const trunk = planOfRegion(region)?.trunk;
-  return trunk && typed.startsWith(trunk) && typed.length > LAST_DIGITS
+  return trunk && typed.startsWith(trunk) && typed !== trunk
     ? [START + typed.slice(trunk.length)]
     : [];
 };
@@ -71,26 +71,30 @@ const needlesOf = (typed, region) => [
 // A number saved with 00 or a dial-out prefix is followed by its + form.
 const joinNumbers = (phones, region) => {
   const dialOut = planOfRegion(region)?.dialOutSource ?? '00';
-  return (START + phones.join(END + START) + END).replace(
-    new RegExp(`${START}(?:00|${dialOut})\\d+`, 'g'),
-    (saved) =>
+  return ['']
+    .concat(phones, '')
+    .join(START)
+    .replace(new RegExp(`${START}(?:00|${dialOut})\\d+`, 'g'), (saved) =>
       [saved, ...internationalReadings(saved.slice(1), region)].join('+'),
-  );
+    );
 };
 
-/** The country codes in use, by the trunk prefix that stands in for them. */
-const codesByTrunk = (text) => {
-  const codes = new Map();
-  for (const start of new Set(text.match(/\+\d{1,3}/g))) {
-    const { code, trunk } = planOfInternational(start.slice(1)) ?? {};
-    if (trunk) codes.set(trunk, (codes.get(trunk) ?? new Set()).add(code));
-  }
-  return [...codes];
+/** The country codes in use. Each scan stops at the first that is not `known`. */
+const codesIn = (text, known = []) => {
+  const next = text.match(`\\+(?!${['$', ...known].join('|')})(\\d+)`);
+  if (!next) return known;
+  const code = planOfInternational(next[1])?.code ?? next[1].slice(0, 3);
+  return codesIn(text.slice(next.index), [...known, code]);
 };
+
+const codesByTrunk = (text) =>
+  Object.entries(
+    groupBy(codesIn(text), (code) => planOfInternational(code)?.trunk ?? ''),
+  ).filter(([trunk]) => trunk);
 
 export const createNumberIndex = (phones, region) => {
   const joined = joinNumbers(phones, region);
-  const { find, findPattern } = createTextIndex(joined, phones.length, END);
+  const { find, findPattern } = createTextIndex(joined, phones.length, START);
   const trunks = once(() => codesByTrunk(joined));
 
   // Whatever the phone's region, 020 may be the start of +44 20.
@@ -130,7 +134,7 @@ export const createNumberIndex = (phones, region) => {
 /** A number also starts after its + and after its country code. */
 export const startsNumber = (phone, typed) => {
   if (phone.startsWith(typed)) return true;
-  if (phone[0] !== '+') return false;
+  if (phone[0] !== '+' || phone.indexOf(typed) > '+123'.length) return false;
   const code = planOfInternational(phone.slice(1))?.code ?? '';
   return phone.startsWith(typed, 1) || phone.startsWith(typed, 1 + code.length);
 };

@@ -48,7 +48,7 @@ const wordsOf = (passage) => {
   const parts = passage.split(/[\s,]+/);
   const words = [];
   foldEach(parts).forEach((folded, at) => {
-    const text = withoutSpaces(folded);
+    const [text, spaced] = [withoutSpaces(folded), folded.trim()];
     if (!text) return;
     const groups = NUMBER.test(text)
       ? folded.match(DIGIT_GROUP).map(withoutSpaces)
@@ -56,19 +56,20 @@ const wordsOf = (passage) => {
     const previous = words.at(-1);
     if (previous?.groups && DIGITS.test(text)) {
       previous.typed += ` ${parts[at]}`;
+      previous.spaced += ` ${spaced}`;
       previous.text += text;
       previous.groups.push(...groups);
     } else {
-      words.push({ typed: parts[at], text, groups });
+      words.push({ typed: parts[at], text, spaced, groups });
     }
   });
   return words;
 };
 
 /**
- * The query's distinct words: { typed, text (folded), groups }. Neighbouring
- * digit groups make one word, and only such a word has `groups`. Of a long
- * message, the start is read, and then only its long numbers.
+ * The query's distinct words: { typed, text, spaced, groups }, where O'Dell has the
+ * `text` "odell" and is `spaced` "o dell". Neighbouring digit groups make one word,
+ * and only that has `groups`. Of a long message, the start is read, and its numbers.
  */
 export const parseQuery = (query) => {
   const text = cleanTyped(

@@ -1,9 +1,12 @@
+import { partition } from 'es-toolkit/array/partition';
 import { once } from 'es-toolkit/function/once';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { weakMapMemoize } from 'reselect';
 import { LABELS } from '../../config/labels';
 import { activeContacts, archivedContacts } from '../lists';
 import { createCloseMatcher } from './close/closeMatches';
 import { createWordIndex } from './close/wordIndex';
+import { groupMatches } from './groups';
 import { createMatcher } from './matches';
 import { splitAt } from './positions';
 
@@ -16,18 +19,23 @@ export const SCREENFUL = 7;
 /** How many matches a list holds until it is scrolled to their end. */
 export const FIRST_PAGE = 30;
 
+const CLOSE_BENEATH_MATCHES = 3;
 const CONTACTS_PER_SLICE = 50;
 
 export const underChip = (contact, chip) =>
   chip === ALL_LABELS || (contact.labelId ?? NO_LABEL) === chip;
 
 const CHIPS = [NO_LABEL, ...LABELS.map(({ id }) => id)];
-const INDEX_OF_CHIP = new Map(CHIPS.map((chip, index) => [chip, index]));
+const INDEX_OF_CHIP = Object.fromEntries(
+  CHIPS.map((chip, index) => [chip, index]),
+);
 
 /** A function from positions in `contacts` to how many of them each chip holds. */
 export const chipCounter = (contacts) => {
   // Chips go by index, since a keystroke can count thousands.
-  const chipAt = contacts.map(({ labelId }) => INDEX_OF_CHIP.get(labelId) ?? 0);
+  const chipAt = contacts.map(
+    ({ labelId }) => INDEX_OF_CHIP[labelId ?? NO_LABEL],
+  );
   return (positions) => {
     const tally = CHIPS.map(() => 0);
     for (let at = 0, count = positions.length; at < count; at += 1) {
@@ -62,6 +70,10 @@ export const createSearch = (lists, region, wordIndex = createWordIndex()) => {
     const [here, there] =
       tab === 'Active' ? [active, archived] : [archived, active];
 
+    const isUnderChip = (position) => underChip(contacts[position], chip);
+    const [best, otherLabels] =
+      chip === ALL_LABELS ? [here, []] : partition(here, isUnderChip);
+
     return {
       /** This tab's matches, by chip. */
       counts: count(here),
@@ -69,30 +81,16 @@ export const createSearch = (lists, region, wordIndex = createWordIndex()) => {
       otherTotal: there.length,
       total: found.length,
 
-      /**
-       * The first `limit` matches, in groups that keep their tab's order. `best`
-       * are at the start of a word or at either end of a number.
-       */
+      /** The first `limit` matches, by group. Whole words lead, and partial ones trail. */
       groups(limit = Infinity) {
-        const isBest = matcher.bestMatchTest(words, here);
-        const [best, inside, otherLabels] = [[], [], []];
-        for (let at = 0; at < here.length && best.length < limit; at += 1) {
-          const contact = contacts[here[at]];
-          if (!underChip(contact, chip)) otherLabels.push(contact);
-          else (isBest(here[at]) ? best : inside).push(contact);
-        }
-        let room = limit;
-        const take = (group) => {
-          const taken = group.slice(0, room);
-          room -= taken.length;
-          return taken;
+        const ranking = {
+          leadersOf: (place) => matcher.withWholeWords(words, place),
+          isBest: matcher.bestMatchTest(words, found),
         };
-        return {
-          best: take(best),
-          inside: take(inside),
-          otherLabels: take(otherLabels),
-          otherTab: take(there).map(contactAt),
-        };
+        return mapValues(
+          groupMatches({ best, otherLabels, otherTab: there }, ranking, limit),
+          (group) => group.map(contactAt),
+        );
       },
 
       /**
@@ -101,9 +99,13 @@ export const createSearch = (lists, region, wordIndex = createWordIndex()) => {
        */
       close: once(() => {
         if (found.length >= SCREENFUL) return [];
+        // A full name has found its person.
+        if (words.length > 1 && matcher.withWholeWords(words, here).length > 0)
+          return [];
         const thisTabFirst =
           tab === 'Active' ? contacts : lists.Archive.concat(lists.Active);
-        return findClose(words, found.map(contactAt), thisTabFirst);
+        const most = found.length > 0 ? CLOSE_BENEATH_MATCHES : SCREENFUL;
+        return findClose(words, found.map(contactAt), thisTabFirst, most);
       }),
     };
   };

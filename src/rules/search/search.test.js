@@ -1,3 +1,4 @@
+import { mapValues, partition } from 'es-toolkit';
 import fc from 'fast-check';
 import examples from 'libphonenumber-js/examples.mobile.json';
 import { getCountries, getExampleNumber } from 'libphonenumber-js/max';
@@ -6,9 +7,8 @@ import {
   MORE_SEARCH_CASES,
   SEARCH_CASES,
 } from '../../../testing/cases/search';
-import { planOfRegion } from '../numbers/numberForms';
+import { validNumber } from '../../../testing/cases/validNumbers';
 import { fold, withoutSpaces } from './fold';
-import { TRUNK_START } from './numberIndex';
 import { parseQuery } from './query';
 import { ALL_LABELS, createSearch, SCREENFUL, underChip } from './search';
 
@@ -63,10 +63,82 @@ test.each(['US', 'DE', 'AU', 'UN'])(
   },
 );
 
-test('every trunk prefix is looked for', () => {
-  const trunks = getCountries().map((country) => planOfRegion(country).trunk);
-  expect(trunks.filter((trunk) => trunk && !TRUNK_START.test(trunk))).toEqual(
-    [],
+test('a number is in view from the fourth digit of its national part, in any form', () => {
+  const digitsOf = (text) => text.replace(/\D/g, '');
+  // Their national forms hold digits that their + forms lack.
+  const written = validNumber.filter(({ region }) => !/AR|BY/.test(region));
+  const anyRegion = fc.constantFrom(...getCountries(), 'UN');
+  fc.assert(
+    fc.property(written, anyRegion, ({ number, region }, abroad) => {
+      const [national, plus] = [
+        number.formatNational(),
+        number.formatInternational(),
+      ];
+      const toCome = number.nationalNumber.length - 4;
+      const queries = [national, plus, plus.replace('+', '00')].flatMap(
+        (form) =>
+          [...form]
+            .map((_, at) => form.slice(0, at + 1))
+            .filter(
+              ({ length }) => digitsOf(form.slice(length)).length <= toCome,
+            ),
+      );
+      for (const [phone, on] of [
+        [number.number, abroad],
+        [digitsOf(national), region],
+      ]) {
+        const kit = person('Kit', { phone });
+        expect(queries.filter((query) => !matches(kit, query, on))).toEqual([]);
+      }
+    }),
+    { numRuns: 600 },
+  );
+});
+
+test('whoever has the typed words whole leads their group, in the tab’s order', () => {
+  const word = fc.constantFrom(
+    'J',
+    'Jo',
+    'Joe',
+    'Sam',
+    'Samuel',
+    'Isam',
+    'O’Dell',
+    "O'Dellini",
+    '王',
+    '王伟',
+    '21',
+    '214',
+  );
+  const wordsOf = (maxLength) => fc.array(word, { minLength: 1, maxLength });
+  const people = fc.array(
+    fc
+      .tuple(wordsOf(4), fc.constantFrom(null, 'gig'))
+      .map(([words, labelId]) => person(words.join(' '), { words, labelId })),
+    { minLength: 12 },
+  );
+  // Neighbouring digits are one word.
+  const query = wordsOf(2).filter((words) => !/\d \d/.test(words.join(' ')));
+  fc.assert(
+    fc.property(people, people, query, (Active, Archive, typed) => {
+      const { partial, ...groups } = createSearch({ Active, Archive }, 'US')
+        .find(parseQuery(typed.join(' ')), 'Active', 'gig')
+        .groups();
+      const [best, otherLabels] = partition(Active, ({ labelId }) => labelId);
+      for (const [name, place] of Object.entries({
+        best,
+        otherLabels,
+        otherTab: Archive,
+      })) {
+        const [whole, rest] = partition(place, ({ words }) =>
+          typed.every((each) => words.includes(each)),
+        );
+        expect(groups[name]).toEqual([
+          ...whole,
+          ...rest.filter((each) => groups[name].includes(each)),
+        ]);
+      }
+    }),
   );
 });
 
@@ -74,13 +146,13 @@ test.each([
   ['ed', ['Ed Park', '🔧Ed', 'Fred Edwards'], ['Dave dog walk', 'Nina Reed']],
   ['annemarie', ['Anne-Marie'], ['Joanne Marie']],
   ['mi va', ['Vale, Mira'], ['Mira Eva']],
-])('%s puts %j before %j', (query, best, inside) => {
-  const [first, second] = [best, inside].map((names) =>
+])('%s puts %j before %j', (query, best, partial) => {
+  const [first, second] = [best, partial].map((names) =>
     names.map((name) => person(name)),
   );
   expect(find([...second, ...first], query).groups()).toMatchObject({
     best: first,
-    inside: second,
+    partial: second,
   });
 });
 
@@ -92,10 +164,10 @@ test.each([
   ['0177', '2025550177', '01775550123'],
   ['*0177', '2025550177', '2017755501'],
 ])('%s puts %s before %s', (query, ...phones) => {
-  const [best, inside] = phones.map((phone) => person('Kit', { phone }));
-  expect(find([inside, best], query).groups()).toMatchObject({
+  const [best, partial] = phones.map((phone) => person('Kit', { phone }));
+  expect(find([partial, best], query).groups()).toMatchObject({
     best: [best],
-    inside: [inside],
+    partial: [partial],
   });
 });
 
@@ -110,10 +182,10 @@ test.each([
 
 test('beside an ending, four digits still start a word of a name', () => {
   const best = [person('Room 0177'), person('Kit', { phone: '2025550177' })];
-  const inside = [person('Room 30177')];
-  expect(find([...inside, ...best], '0177').groups()).toMatchObject({
+  const partial = [person('Room 30177')];
+  expect(find([...partial, ...best], '0177').groups()).toMatchObject({
     best,
-    inside,
+    partial,
   });
 });
 
@@ -178,54 +250,52 @@ describe('any typing sequence', () => {
   // beside one whose number the digits end.
   const placeOf = (contact, word, region, others = []) => {
     if (word.groups) {
-      const { best, inside } = createSearch(
+      const { best, partial } = createSearch(
         { Active: [contact, ...others], Archive: [] },
         region,
       )
         .find([word], 'Active')
         .groups();
       if (best.includes(contact)) return 'best';
-      return inside.includes(contact) && 'inside';
+      return partial.includes(contact) && 'partial';
     }
     const parts = fold(contact.name).split(' ');
     if (parts.some((_, at) => parts.slice(at).join('').startsWith(word.text))) {
       return 'best';
     }
-    return withoutSpaces(parts.join('')).includes(word.text) && 'inside';
+    return withoutSpaces(parts.join('')).includes(word.text) && 'partial';
   };
 
-  test('puts each match in its group, in the tab’s order', () =>
+  test('puts each match in its group', () =>
     whileTyping((found, words, { region, tab, chip }) => {
-      const groups = { best: [], inside: [], otherLabels: [], otherTab: [] };
+      const groups = { best: [], otherLabels: [], otherTab: [], partial: [] };
       const matching = contacts.filter((contact) =>
         words.every((word) => placeOf(contact, word, region)),
       );
       const endedBy = ({ text }) =>
-        matching
-          .filter(
-            (each) => lists[tab].includes(each) && each.phone.endsWith(text),
-          )
-          .slice(0, 1);
+        matching.filter(({ phone }) => phone.endsWith(text)).slice(0, 1);
       for (const contact of matching) {
         const places = words.map((word) =>
           placeOf(contact, word, region, endedBy(word)),
         );
-        if (!lists[tab].includes(contact)) groups.otherTab.push(contact);
+        if (places.includes('partial')) groups.partial.push(contact);
+        else if (!lists[tab].includes(contact)) groups.otherTab.push(contact);
         else if (!underChip(contact, chip)) groups.otherLabels.push(contact);
-        else
-          groups[places.includes('inside') ? 'inside' : 'best'].push(contact);
+        else groups.best.push(contact);
       }
-      const all = Object.values(groups).flat();
-      expect(found.groups()).toEqual(groups);
-      expect(Object.values(found.groups(5)).flat()).toEqual(all.slice(0, 5));
-      expect(found.total).toBe(all.length);
-      expect(found.otherTotal).toBe(groups.otherTab.length);
-      expect(found.counts[chip]).toBe(
-        groups.best.length + groups.inside.length,
-      );
-      expect(found.counts[ALL_LABELS]).toBe(
-        all.length - groups.otherTab.length,
-      );
+      const byIndex = (group) => [...group].sort((a, b) => a.index - b.index);
+      expect(mapValues(found.groups(), byIndex)).toEqual(groups);
+      const shown = (limit) => Object.values(found.groups(limit)).flat();
+      expect(shown(5)).toEqual(shown().slice(0, 5));
+      const here = matching.filter((contact) => lists[tab].includes(contact));
+      expect(found).toMatchObject({
+        total: matching.length,
+        otherTotal: matching.length - here.length,
+        counts: {
+          [ALL_LABELS]: here.length,
+          [chip]: here.filter((contact) => underChip(contact, chip)).length,
+        },
+      });
     }));
 
   test('gives the close matches of a fresh search, and never a match', () =>

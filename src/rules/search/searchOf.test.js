@@ -41,11 +41,11 @@ describe('the words of close matches', () => {
     const many = contactRecords(500);
     expect(prepared(many)).toBeGreaterThan(5);
     expect(prepared(many)).toBe(1);
-    const called = { ...many[7], callCount: 1 };
-    const changed = [...many.with(7, called), contactRecord('Zora')];
+    const called = { ...many[5], callCount: 1 };
+    const changed = [...many.with(5, called), contactRecord('Zora')];
     expect(prepared(changed)).toBe(1);
     expect(namesOf(closeTo('zorra', changed))).toEqual(['Zora']);
-    expect(closeTo('guset', changed)[7]).toBe(called);
+    expect(closeTo('guset', changed)[5]).toBe(called);
   });
 
   test('follow any changes, however far the slices got', () => {
@@ -81,10 +81,10 @@ test('with no query, each chip counts its contacts', () =>
   expect(countByChip(contacts)).toMatchObject({ all: 3, none: 2, gig: 1 }));
 
 test.each([
-  ['arie', 'Anne Marie', 'inside'],
+  ['arie', 'Anne Marie', 'partial'],
   ['214', 'Flat 214', 'best'],
-  ['14', 'Flat 214', 'inside'],
-  ['01', 'Kit', 'inside'],
+  ['14', 'Flat 214', 'partial'],
+  ['01', 'Kit', 'partial'],
 ])('%s in %s is among the %s', (query, name, group) =>
   expect(
     searchOf([contactRecord(name)], 'US')

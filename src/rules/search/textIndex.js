@@ -32,11 +32,11 @@ const createFinder = (scan, narrow) => {
 };
 
 /** Where each text starts, and which text each character belongs to. */
-const locateTexts = (joined, count, terminator) => {
+const locateTexts = (joined, count, separator) => {
   const starts = new Int32Array(count + 1);
   const positionAt = new Int32Array(joined.length);
   for (let position = 0, start = 0; position < count; position += 1) {
-    const end = joined.indexOf(terminator, start) + 1;
+    const end = joined.indexOf(separator, start + 1);
     positionAt.fill(position, start, end);
     starts[position + 1] = start = end;
   }
@@ -44,13 +44,14 @@ const locateTexts = (joined, count, terminator) => {
 };
 
 /**
- * Indexes the `count` texts in `joined`, each of which ends with `terminator`.
- * Both ways to find give positions, and given `within`, look only at those.
+ * Indexes the `count` texts in `joined`, which has `separator` before each and at
+ * its end. A needle may start with it. Both ways to find give positions, and given
+ * `within`, look only at those.
  */
-export const createTextIndex = (joined, count, terminator) => {
-  const { starts, positionAt } = locateTexts(joined, count, terminator);
+export const createTextIndex = (joined, count, separator) => {
+  const { starts, positionAt } = locateTexts(joined, count, separator);
   const textAt = (position) =>
-    joined.slice(starts[position], starts[position + 1] - 1);
+    joined.slice(starts[position], starts[position + 1]);
 
   const scanText = (needle) => {
     const found = [];
@@ -75,7 +76,7 @@ export const createTextIndex = (joined, count, terminator) => {
   };
 
   return {
-    textAt,
+    textAt: (position) => textAt(position).slice(1),
 
     find: createFinder(scanText, (positions, needle) =>
       positions.filter((position) => textAt(position).includes(needle)),

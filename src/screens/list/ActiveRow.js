@@ -1,4 +1,4 @@
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { IconButton } from '../../components/Buttons/IconButton';
 import { ContactCard } from '../../components/Cards/ContactCard';
 import { ROW_ACTIONS, SwipeActions } from './SwipeActions';
@@ -27,17 +27,8 @@ export const ActiveRow = memo(function ActiveRow({
     openRow.noteClosed(swipeable);
   }, [openRow]);
 
-  // A row that goes, or is reused for another contact, is no longer open.
-  useLayoutEffect(() => {
-    if (!swiped) return undefined;
-    const frame = swipeable.current;
-    return () => {
-      // `reset` moves the row back at once, but leaves its tap-to-close gesture on.
-      frame.reset();
-      frame.close();
-      onClosed();
-    };
-  }, [swiped, contact.id, onClosed]);
+  // A row that goes is no longer open.
+  useEffect(() => onClosed, [onClosed]);
 
   // The row stays open meanwhile, so that its button can show that it is busy.
   const runAction = async (name) => {
@@ -67,7 +58,6 @@ export const ActiveRow = memo(function ActiveRow({
     >
       <ContactCard
         {...card}
-        contactId={contact.id}
         onPress={press(commands.show)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
@@ -80,7 +70,6 @@ export const ActiveRow = memo(function ActiveRow({
           tone="success"
           dials
           fill="page"
-          contactId={contact.id}
           justMoved={justMoved}
           onPress={press(commands.call)}
         />

@@ -9,16 +9,11 @@ export const ArchivedRow = memo(function ArchivedRow({
 }) {
   const { contact } = card;
   return (
-    <ContactCard
-      {...card}
-      contactId={contact.id}
-      onPress={() => commands.show(contact)}
-    >
+    <ContactCard {...card} onPress={() => commands.show(contact)}>
       <IconButton
         icon="restore"
         label={`Restore ${contact.name}`}
         fill="card"
-        contactId={contact.id}
         justMoved={justMoved}
         onPress={() => commands.renew(contact)}
       />

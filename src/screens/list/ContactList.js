@@ -1,30 +1,14 @@
-import { memo, useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { SCREENFUL } from '../../rules/search/search';
 import { ADD_BUTTON_REACH } from './AddButton';
 import { createRowLayout } from './rowLayout';
-import { createRowKeys } from './rows';
 import { useReveal } from './useReveal';
 
 // With room for headings.
 const FIRST_ROWS = SCREENFUL + 1;
 
 const heightIn = ({ nativeEvent }) => nativeEvent.layout.height;
-
-// Keeps what it last drew while it is `postponed`.
-const Cell = memo(
-  function Cell({ row, layout, renderRow }) {
-    return (
-      <View
-        style={styles.row}
-        onLayout={(event) => layout.noteRow(row, heightIn(event))}
-      >
-        {renderRow(row)}
-      </View>
-    );
-  },
-  (_, { postponed }) => postponed,
-);
 
 export const ContactList = ({
   search,
@@ -35,11 +19,9 @@ export const ContactList = ({
   footer,
   whenEmpty,
 }) => {
-  const { rows, filterKey, justFiltered, showAll } = search;
+  const { rows, showAll } = search;
   const list = useRef();
   const [layout] = useState(createRowLayout);
-  // While a filter changes, the focus is in the search box or on a chip.
-  const keyOf = useMemo(createRowKeys, [filterKey]);
   const scrolling = useReveal(list, layout, search, onRevealed);
 
   return (
@@ -47,16 +29,15 @@ export const ContactList = ({
       ref={list}
       testID="contact-list"
       data={rows}
-      keyExtractor={keyOf}
+      keyExtractor={({ id }) => id}
       getItemLayout={layout.of}
-      // A new filter redraws what is in view at once, and the rest right after.
-      renderItem={({ item, index }) => (
-        <Cell
-          row={item}
-          layout={layout}
-          renderRow={renderRow}
-          postponed={justFiltered && index >= FIRST_ROWS}
-        />
+      renderItem={({ item }) => (
+        <View
+          style={styles.row}
+          onLayout={(event) => layout.noteRow(item, heightIn(event))}
+        >
+          {renderRow(item)}
+        </View>
       )}
       ListHeaderComponent={
         <View onLayout={(event) => layout.noteHeader(heightIn(event))}>

@@ -3,17 +3,17 @@ import { Caption } from '../../components/Texts/Caption';
 import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
 import { isActive } from '../../rules/lists';
+import { underChip } from '../../rules/search/search';
 import { describeStatus } from '../../rules/wording';
 import { ActiveRow } from './ActiveRow';
 import { ArchivedRow } from './ArchivedRow';
 import { TABS } from './tabs';
 
-const GROUPS = {
-  best: { heading: 'Best matches' },
-  inside: { heading: 'Partial matches' },
-  otherLabels: { heading: 'More under other labels', testID: 'elsewhere-row' },
-  otherTab: { testID: 'elsewhere-row' },
-  close: { heading: 'Close matches', testID: 'suggestion-row' },
+const HEADINGS = {
+  best: 'Best matches',
+  otherLabels: 'More under other labels',
+  partial: 'Partial matches',
+  close: 'Close matches',
 };
 
 const Heading = styled(Caption)`
@@ -24,23 +24,27 @@ const Heading = styled(Caption)`
 export const ListRow = ({
   row: { contact, group, month },
   tab,
+  chip,
   openRow,
   ...rest
 }) => {
   const now = useAppState((state) => state.now);
   const dates = useDates();
-  const { heading = TABS[tab].otherHeading, testID = 'contact-row' } =
-    GROUPS[group] ?? {};
 
   if (!contact) {
     return (
       <Heading testID="list-heading" role="heading" aria-level={2}>
-        {group ? heading : dates.month(month)}
+        {group
+          ? (HEADINGS[group] ?? TABS[tab].otherHeading)
+          : dates.month(month)}
       </Heading>
     );
   }
+  const isOwn =
+    isActive(contact) === (tab === 'Active') && underChip(contact, chip);
+  const matchId = isOwn ? 'contact-row' : 'elsewhere-row';
   const card = {
-    testID,
+    testID: group === 'close' ? 'suggestion-row' : matchId,
     contact,
     ...describeStatus(contact, now, dates),
     ...rest,

@@ -1,5 +1,4 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useContactCommands } from '../../commands/useContactCommands';
 import { SearchBox } from '../../components/Inputs/SearchBox';
@@ -15,11 +14,11 @@ import { DamageNotice } from './DamageNotice';
 import { EmptyList } from './EmptyList';
 import { FilterChips } from './FilterChips';
 import { ListRow } from './ListRow';
-import { createOpenRow } from './openRow';
 import { ReminderWarning, useReminderWarning } from './ReminderWarning';
 import { ResultLine } from './ResultLine';
 import { TABS } from './tabs';
 import { useListSearch } from './useListSearch';
+import { useOpenRow } from './useOpenRow';
 
 /** Both the Active list and the Archive. */
 export const ListScreen = ({ route: { name: tab }, navigation }) => {
@@ -28,7 +27,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const commands = useContactCommands();
   const filters = useFilters();
   const search = useListSearch(tab);
-  const [openRow] = useState(createOpenRow);
+  const openRow = useOpenRow();
   const warning = useReminderWarning();
   // These move the cards without the owner's doing.
   const reorders = useAppState((state) => state.reorders);
@@ -77,13 +76,14 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
           <ListRow
             row={row}
             tab={tab}
+            chip={chip}
             words={search.wordsFor(row.contact)}
             commands={commands}
             justMoved={!steady}
             openRow={openRow}
           />
         )}
-        onRevealed={() => filters.noteRevealed(tab)}
+        onRevealed={filters.noteRevealed}
         header={isHome && <DamageNotice />}
         footer={
           onlyOthersShown ? <AddFromQuery quiet onPress={addFromQuery} /> : null

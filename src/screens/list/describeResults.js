@@ -3,9 +3,9 @@ import { ALL_LABELS } from '../../rules/search/search';
 import { counted } from '../../rules/wording';
 import { TABS } from './tabs';
 
-const noneUnder = (chip) => {
+const placeOfChip = (chip) => {
   const label = labelById(chip);
-  return label ? `None in ${label.name}` : 'None without a label';
+  return label ? `in ${label.name}` : 'without a label';
 };
 
 /** Phrases that say where a filtered list's cards are from, the main one first. */
@@ -19,9 +19,9 @@ export const describeResults = (tab, search) => {
     otherTabCount > 0 && `${otherTabCount} in ${TABS[tab].other}`,
   ].filter(Boolean);
 
-  if (here > 0) return [counted(here, 'result'), ...elsewhere];
-  if (otherLabels > 0) return [noneUnder(chip), ...elsewhere];
-  if (otherTabCount > 0) return [`None in ${tab}`, ...elsewhere];
+  const place = otherLabels > 0 ? placeOfChip(chip) : `in ${tab}`;
+  if (elsewhere.length > 0) return [`${here || 'None'} ${place}`, ...elsewhere];
+  if (here > 0) return [counted(here, 'result')];
   if (closeCount > 0) return ['No exact match', `${closeCount} similar`];
   return awaitsClose ? [] : ['Nothing matches'];
 };

@@ -30,18 +30,3 @@ export const groupedRows = (groups) => {
   }
   return rows;
 };
-
-/**
- * Gives each row its React key. A card keeps its key however the list changes,
- * so focus and an open swipe stay with the person. Each new key maker numbers
- * the cards from zero again, so React reuses the mounted ones for other people.
- */
-export const createRowKeys = () => {
-  const places = { active: new Map(), archived: new Map() };
-  return ({ id, contact }) => {
-    if (!contact) return id;
-    const known = places[contact.status];
-    if (!known.has(id)) known.set(id, known.size);
-    return `${contact.status} ${known.get(id)}`;
-  };
-};

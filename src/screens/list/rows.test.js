@@ -1,5 +1,5 @@
 import { contactRecord, DAY } from '../../../testing/records';
-import { createRowKeys, groupedRows, plainRows, rowsByMonth } from './rows';
+import { groupedRows, rowsByMonth } from './rows';
 
 test('months break at local midnight', () => {
   setTimeZone('America/New_York');
@@ -33,27 +33,13 @@ test('a month has one heading', () => {
   expect(rowsByMonth(archived)).toHaveLength(3);
 });
 
-const [ann, old, bob, cy] = [
-  contactRecord('Ann'),
-  contactRecord('Old', { left: -DAY }),
-  contactRecord('Bob'),
-  contactRecord('Cy'),
-];
-
-test('an empty group has no heading, and headings shift no card’s key', () => {
-  const rows = groupedRows({ best: [], inside: [ann], close: [old, bob] });
-  expect(rows.map(createRowKeys())).toEqual([
-    'inside',
-    'active 0',
+test('an empty group has no heading, and a card has its contact’s id', () => {
+  const [ann, bob] = [contactRecord('Ann'), contactRecord('Bob')];
+  const rows = groupedRows({ best: [], partial: [ann], close: [bob] });
+  expect(rows.map(({ id }) => id)).toEqual([
+    'partial',
+    ann.id,
     'close',
-    'archived 0',
-    'active 1',
+    bob.id,
   ]);
-});
-
-test('a card keeps its key, and nobody inherits one, until the keys are new', () => {
-  const keyOf = createRowKeys();
-  const [, bobs] = plainRows([ann, bob]).map(keyOf);
-  expect(plainRows([cy, bob]).map(keyOf)).toEqual(['active 2', bobs]);
-  expect(plainRows([cy]).map(createRowKeys())).toEqual(['active 0']);
 });

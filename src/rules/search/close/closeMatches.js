@@ -6,7 +6,6 @@ import { cluesFor } from './clues';
 import { LIKENESS } from './likeness';
 import { wordsIn } from './words';
 
-const MOST_SHOWN = 20;
 // Contacts that score well below the best only fill the list up to a few cards.
 const NEAR_THE_BEST = 0.9;
 const FEW_CARDS = 3;
@@ -74,7 +73,7 @@ export const createCloseMatcher = (contacts, region, names, wordIndex) => {
   let compared = new Map();
 
   /** Leaves out `matches`. Contacts that rank alike keep their order in `ordered`. */
-  return (words, matches, ordered) => {
+  return (words, matches, ordered, most) => {
     wordIndex.update(contacts);
     const typed = uniq(
       words.flatMap((word) => (word.groups ? word.text : wordsIn(word.typed))),
@@ -99,7 +98,7 @@ export const createCloseMatcher = (contacts, region, names, wordIndex) => {
       .filter(({ contact }) => !matches.includes(contact))
       .sort((a, b) => b.rank - a.rank)
       .filter(({ sum }, at) => at < room || sum >= top * NEAR_THE_BEST)
-      .slice(0, MOST_SHOWN)
+      .slice(0, most)
       .map(({ contact }) => ({
         contact,
         words: evidence.flatMap(({ best }) => best.get(contact)?.word ?? []),

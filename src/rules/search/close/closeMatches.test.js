@@ -138,9 +138,12 @@ test('a name ranks above a label, and both together above either', () => {
   ]);
 });
 
-test('equally close matches keep their order, up to twenty', () => {
+test('equally close matches keep their order, up to a screenful, or three beneath a match', () => {
   const names = numbered('Mira', 25);
-  expect(closeTo('mirra', names)).toStrictEqual(names.slice(0, 20));
+  expect(closeTo('mirra', names)).toStrictEqual(names.slice(0, 7));
+  expect(closeTo('mirra', ['Mirra', ...names])).toStrictEqual(
+    names.slice(0, 3),
+  );
 });
 
 test('a match inside a name hides no close match', () =>
@@ -156,7 +159,7 @@ test('close matches join fewer than a screenful of matches', () => {
 });
 
 test.each([
-  [0, 10],
+  [0, 7],
   [1, 2],
   [2, 1],
   [3, 0],
@@ -164,7 +167,7 @@ test.each([
   expect(
     closeTo('john smith', [
       ...numbered('John Roth', 10),
-      ...numbered('John Smith', count),
+      ...numbered('John Smithson', count),
     ]),
   ).toHaveLength(shown),
 );

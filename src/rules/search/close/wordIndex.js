@@ -10,12 +10,19 @@ import { isComparable, wordsIn } from './words';
 // Chinese counts as Latin, since people type its pinyin as it is spelled.
 const LATIN = /^[a-z\u3400-\u9FFF]/;
 
-// A bit for each of the first four letters. A typo can clear one and set one.
+// The first four letters as a set, with a bit for each.
 const headOf = (text) =>
   [0, 1, 2, 3].reduce(
     (bits, at) => bits | (1 << (text.charCodeAt(at) % 30)),
     0,
   );
+
+// Removing the lowest bit leaves nothing.
+const hasAtMostOneBit = (bits) => (bits & (bits - 1)) === 0;
+
+/** A typo takes at most one letter out of a head, and puts at most one in. */
+const couldBeOneTypo = (a, b) =>
+  hasAtMostOneBit(a & ~b) && hasAtMostOneBit(b & ~a);
 
 const createEntry = (word) => {
   const text = foldWord(word);
@@ -82,11 +89,8 @@ export const createWordIndex = () => {
       likeness >= LIKENESS.hint && found.push(clueOf(entry, likeness));
 
     entryOf.cache.forEach((entry) => {
-      const cleared = head & ~entry.head;
-      const set = entry.head & ~head;
-      // Removing the lowest bit leaves something only if there were two.
-      if (cleared & (cleared - 1) || set & (set - 1)) return;
-      note(entry, bySpelling(text, entry.text));
+      if (couldBeOneTypo(head, entry.head))
+        note(entry, bySpelling(text, entry.text));
     });
     for (const typed of readingsOf(word)) {
       const mayBeStart = typed.sound.length >= SHORTEST_WORD;
