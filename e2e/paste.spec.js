@@ -179,7 +179,7 @@ test.describe('a traveller with a German phone', () => {
         await paste(user, 'name-input', text, name);
         await user.press(new RegExp([...dialled].join(' ?')));
       }
-      await user.seeNo(/^Use /);
+      await user.seeNo(/^Use |\.\.$/);
       await user.tap('save-contact');
       await user.button(`Call ${name}`).press('Enter');
     }

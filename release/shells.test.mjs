@@ -59,6 +59,11 @@ test('every XML file parses, and each resource it names exists', () => {
   }
 });
 
+test('a new font size does not recreate the activity, and its open form', () => {
+  const [changes] = attributes(manifest, 'activity', 'android:configChanges');
+  assert.ok(changes.split('|').includes('fontScale'));
+});
+
 test('an Android release without billing keeps only the permissions it uses', () => {
   const offline = parseXml('android/app/src/offline/AndroidManifest.xml');
   const library = parseXml(

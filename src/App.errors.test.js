@@ -80,6 +80,7 @@ test('a Scheduler that throws is told on the list, until a tap sets them', async
   const user = await withAnn(({ scheduler }) => ({
     scheduler: {
       ...scheduler,
+      permissionStatus: async () => 'granted',
       schedule: (...call) =>
         broken ? Promise.reject(new Error('No')) : scheduler.schedule(...call),
     },

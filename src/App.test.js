@@ -1,3 +1,4 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, Platform } from 'react-native';
 import { launchJestUser } from '../testing/jestUser';
@@ -27,6 +28,30 @@ test('Save and Cancel are in no scroll view, where a press could be cancelled', 
   expect(scrolls(screen.getByTestId('name-input'))).toBe(true);
   expect(scrolls(screen.getByTestId('save-contact'))).toBe(false);
   expect(scrolls(screen.getByLabelText('Cancel'))).toBe(false);
+});
+
+test('the title row does not drag, and only its text stops growing', async () => {
+  const user = await launchJestUser();
+  await user.tap('add-contact');
+  const { props } = screen.UNSAFE_getByType(BottomSheet.type);
+  expect(props.enableHandlePanningGesture).toBe(false);
+  expect(
+    ['New contact', 'Save', 'Name', '1 week'].map(
+      (text) => screen.getByText(text).props.maxFontSizeMultiplier,
+    ),
+  ).toEqual([1.3, 1.3, undefined, undefined]);
+});
+
+test('a slow button shows a spinner, and only while it is slow', async () => {
+  const user = await launchJestUser();
+  await user.add('Host', '5550100');
+  await user.openRow('Host');
+  await user.phone.set({ dialerAnswers: false });
+  await user.tap('detail-call');
+  await user.wait(600);
+  expect(screen.queryAllByLabelText('Working')).toHaveLength(1);
+  await user.phone.set({ dialerAnswers: true });
+  expect(screen.queryAllByLabelText('Working')).toHaveLength(0);
 });
 
 test('a screen reader hears that a tab is one', async () => {

@@ -1,4 +1,4 @@
-// What TalkBack or VoiceOver would miss on a phone, though a browser hides it.
+// What a phone would get wrong, mostly in TalkBack or VoiceOver, though a browser hides it.
 import { isAndroid, keepsItsChildren, styleOf } from './fabric';
 
 const ICON_GLYPHS = /[\u{F0000}-\u{FFFFD}]/gu;
@@ -42,6 +42,13 @@ const faultsOf = (node, parent, inElement) => {
       node.type !== 'RCTVirtualText' &&
       childrenOf(node).some((child) => typeof child === 'string') &&
       'text outside a Text, which a phone cannot draw',
+    isAndroid &&
+      props.accessibilityState?.busy &&
+      'a busy state, which Android keeps as the name',
+    isAndroid &&
+      node.type === 'TextInput' &&
+      props.numberOfLines !== 1 &&
+      'a field that grows with each pasted line break',
     props['aria-live'] && 'aria-live, which only a View reads',
     props.onAccessibilityEscape &&
       isFlattened() &&

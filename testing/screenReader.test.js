@@ -45,6 +45,15 @@ test('a Text does not read aria-live', () =>
     one('aria-live'),
   ));
 
+test.each([
+  ['busy', <View key="" aria-busy />],
+  ['line break', <TextInput key="" aria-label="Name" />],
+])('only Android has the fault with %s', (fault, element) =>
+  expect(faultsIn(element)).toEqual(
+    Platform.OS === 'android' ? one(fault) : [],
+  ),
+);
+
 test('even a space needs a Text', () =>
   expect(faultsIn(<View> </View>)).toEqual(one('outside a Text')));
 
@@ -56,7 +65,7 @@ const button = (props, text) => (
 
 test('a name is a label or words, and an icon is none', () => {
   expect(faultsIn(button({}, ICON))).toEqual(one('no name'));
-  expect(faultsIn(<TextInput />)).toEqual(one('no name'));
+  expect(faultsIn(<TextInput numberOfLines={1} />)).toEqual(one('no name'));
   expect(faultsIn(button({}, 'Save'))).toEqual([]);
   expect(faultsIn(button({ 'aria-label': 'Close' }, ICON))).toEqual([]);
   expect(faultsIn(button({ 'aria-hidden': true }, ICON))).toEqual([]);

@@ -35,6 +35,9 @@ export const createApp = (services) => {
     schedulerFailing: false,
     billingUnreachable: false,
     purchaseUnrecorded: false,
+    paymentPending: false,
+    // How many purchases and restores have yet to answer.
+    billingDialogs: 0,
     taps: [],
   }));
 

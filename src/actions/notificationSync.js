@@ -40,13 +40,18 @@ export const createNotificationSync = ({ scheduler, device, state }) => {
     const { notificationPermission } = state.getState();
     const conditions = `${device.locale().timeZone} ${notificationPermission}`;
     const set = async ({ id, fireAt, actions, ...payload }) => {
-      const version = `${conditions} ${payload.title}`;
+      const version = `${conditions} ${payload.title} ${payload.body}`;
       if (before.get(id) !== version || !pending.includes(id)) {
         await scheduler.schedule(id, fireAt, payload, actions);
       }
       versions.set(id, version);
     };
-    return Promise.all(plan.map((notice) => tryCall(set(notice), notice.id)));
+    // iOS 27 rejects each one until the owner has allowed them, which is no failure.
+    const setIfAllowed = (notice) =>
+      notificationPermission === 'granted'
+        ? set(notice)
+        : set(notice).catch(() => {});
+    return Promise.all(plan.map((it) => tryCall(setIfAllowed(it), it.id)));
   };
 
   /** Resolves to whether every call worked. */

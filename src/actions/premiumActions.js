@@ -18,6 +18,7 @@ export const createPremiumActions = ({ change, state, billing }) => {
     state.setState({ billingUnreachable: false });
     if (number < newest) return { active, outcome };
     newest = number;
+    state.setState({ paymentPending: outcome === 'pending' });
     const saved = await change((data) =>
       changeSettings(data, {
         premiumActive: active,
@@ -58,17 +59,29 @@ export const createPremiumActions = ({ change, state, billing }) => {
     // A payment is newer than any check made while the dialog was open.
     if (active) return record(status, nextNumber());
     const purchaseUnrecorded = outcome === 'unconfirmed';
-    state.setState({ purchaseUnrecorded });
+    state.setState({
+      purchaseUnrecorded,
+      paymentPending: outcome === 'pending',
+    });
     if (!purchaseUnrecorded) return record(status, number);
     checkPremium();
     return UNRECORDED;
+  };
+
+  const countDialogs = (by) =>
+    state.setState((now) => ({ billingDialogs: now.billingDialogs + by }));
+
+  const askInDialog = (request) => {
+    countDialogs(1);
+    const answered = request.finally(() => countDialogs(-1));
+    return ask(answered, nextNumber(), afterDialog);
   };
 
   return {
     premiumOnSale: billing.onSale,
     premiumOffer: () => withDeadline(billing.getOffer(), STORE_DEADLINE_MS),
     checkPremium,
-    buyPremium: () => ask(billing.purchase(), nextNumber(), afterDialog),
-    restorePremium: () => ask(billing.restore(), nextNumber(), afterDialog),
+    buyPremium: () => askInDialog(billing.purchase()),
+    restorePremium: () => askInDialog(billing.restore()),
   };
 };

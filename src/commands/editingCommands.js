@@ -1,5 +1,6 @@
 // The commands with a sheet: add, edit, extend and restore.
 import { showToast } from '../providers/toasts';
+import { datesOf } from '../rules/dates';
 import { expiryOf } from '../rules/expiry';
 import { isAtCap } from '../rules/lifecycle';
 import { activeContacts, isActive } from '../rules/lists';
@@ -9,13 +10,6 @@ import { EditSheet } from '../sheets/contact/EditSheet';
 import { PremiumModal } from '../sheets/premium/PremiumModal';
 import { DuplicateQuestion } from '../sheets/timer/DuplicateQuestion';
 import { TimerSheet } from '../sheets/timer/TimerSheet';
-
-const describeRenewal = ({ contact, was }, timer) => {
-  if (!isActive(was)) return `restored for ${timer.name}`;
-  return expiryOf(contact) < expiryOf(was)
-    ? `shortened to ${timer.name}`
-    : `extended for ${timer.name}`;
-};
 
 export const createEditingCommands = ({
   app,
@@ -35,6 +29,17 @@ export const createEditingCommands = ({
     showToast(`${about} ${describe(result)}`, { about });
     if (await isStillThere()) filters.reveal(id);
     return true;
+  };
+
+  // Extend counts from now, so only the date says what it did.
+  const until = ({ expiresAt }) =>
+    `until ${datesOf(app.state.getState()).moment(expiresAt)}`;
+
+  const describeRenewal = ({ contact, was }, timer) => {
+    if (!isActive(was)) return `restored for ${timer.name}`;
+    return expiryOf(contact) < expiryOf(was)
+      ? `shortened to ${timer.name}`
+      : `extended ${until(contact)}`;
   };
 
   const addNew = (entry) =>
@@ -132,7 +137,11 @@ export const createEditingCommands = ({
           ...(again ? await app.extendFromNotification(id) : first),
         };
       };
-      return saveAndReveal(contact, action, () => 'kept for 1 week from now');
+      return saveAndReveal(
+        contact,
+        action,
+        () => `kept ${until(app.findContact(contact.id))}`,
+      );
     },
   };
 };

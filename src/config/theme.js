@@ -8,6 +8,9 @@ export const TEXT_SIZES = {
   header: 24,
 };
 
+/** The most that text grows where it cannot scroll. iOS would go up to 3.57. */
+export const PINNED_TEXT_SCALE = 1.3;
+
 const shape = { radius: 10, touch: 44, textSizes: TEXT_SIZES };
 
 export const lightTheme = {

@@ -1,11 +1,4 @@
-import { weakMapMemoize } from 'reselect';
 import { useAppState } from '../providers/AppProvider';
-import { createDates } from '../rules/dates';
+import { datesOf } from '../rules/dates';
 
-const datesIn = weakMapMemoize(createDates);
-
-/** { day, month, moment }: the same object until the locale or year changes. */
-export const useDates = () =>
-  useAppState(({ locale, now }) =>
-    datesIn(locale, new Date(now).getFullYear()),
-  );
+export const useDates = () => useAppState(datesOf);

@@ -14,7 +14,10 @@ export const useOverlays = () => useContext(OverlaysContext);
 export const useOverlayState = (select) =>
   useSelected(useOverlays().state, select);
 
-/** Inside a sheet or dialog: its { key, isOpen, close, setHasChanges, leaving, onTop }. */
+/**
+ * Inside a sheet or dialog: its { key, isOpen, close, leaving, onTop }, and
+ * `report({ hasChanges, bodyHeight })`.
+ */
 export const useOwnOverlay = () => useContext(OwnOverlayContext);
 
 export const OwnOverlayProvider = OwnOverlayContext.Provider;

@@ -33,10 +33,10 @@ export const createOverlays = () => {
         );
         resolve(answer);
       };
-      const setHasChanges = (hasChanges) => update(key, { hasChanges });
+      const report = (facts) => update(key, facts);
       change((stack) => [
         ...stack,
-        { key, Component, props, isOpen, close, setHasChanges },
+        { key, Component, props, isOpen, close, report },
       ]);
     });
 

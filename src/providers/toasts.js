@@ -5,9 +5,8 @@ import { logError } from '../log';
 
 const TIME_TO_NOTICE_MS = 1500;
 
-// The last toast is the one on screen. `topRoom` is how much of the top of the
-// screen the notices take, which sheets and dialogs keep clear of.
-const state = createState(() => ({ toasts: [], topRoom: 0 }));
+// The last toast is the one on screen.
+const state = createState(() => ({ toasts: [] }));
 let lastKey = 0;
 
 const keepToasts = (isKept, ...added) =>
@@ -35,15 +34,7 @@ export const useToast = () => useSelected(state, ({ toasts }) => toasts.at(-1));
 export const hideToast = (key = state.getState().toasts.at(-1)?.key) =>
   keepToasts((toast) => toast.key !== key);
 
-/** Gives up their room at once, so that a sheet is not resized as it opens. */
-export const hideAllToasts = () => {
-  if (state.getState().toasts.length > 0)
-    state.setState({ toasts: [], topRoom: 0 });
-};
-
-export const useTopRoom = () => useSelected(state, ({ topRoom }) => topRoom);
-
-export const setTopRoom = (topRoom) => state.setState({ topRoom });
+export const hideAllToasts = () => keepToasts(() => false);
 
 /** `about` is the name of the contact that it concerns; `undo` adds a button. */
 export const showToast = (message, { about, undo } = {}) =>

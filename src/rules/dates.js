@@ -1,13 +1,14 @@
 import { memoize } from 'es-toolkit/function/memoize';
+import { weakMapMemoize } from 'reselect';
 
 const DAY = { month: 'short', day: 'numeric' };
 
 /**
  * Writes dates as the phone does, leaving out the year while it is `thisYear`.
- * A formatter is slow to make and keeps the zone that it was made in, so make
- * these once for each locale.
+ * A formatter is slow to make and keeps the zone that it was made in, so these are
+ * made once for each locale.
  */
-export const createDates = ({ uses24HourClock }, thisYear) => {
+const datesIn = weakMapMemoize(({ uses24HourClock }, thisYear) => {
   const writer = (options) => {
     const formatter = memoize(
       (withYear) =>
@@ -33,4 +34,8 @@ export const createDates = ({ uses24HourClock }, thisYear) => {
       hourCycle: uses24HourClock ? 'h23' : 'h12',
     }),
   };
-};
+});
+
+/** { day, month, moment }: the same object until the locale or year changes. */
+export const datesOf = ({ locale, now }) =>
+  datesIn(locale, new Date(now).getFullYear());

@@ -37,6 +37,17 @@ export const inSameOrder = (some, others) => {
   );
 };
 
+/** The start of a sorted list that passes `test`, and the rest, with few calls of it. */
+export const splitSorted = (list, test) => {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (test(list[middle])) low = middle + 1;
+    else high = middle;
+  }
+  return [list.slice(0, low), list.slice(low)];
+};
+
 export const contactById = (contacts, id) =>
   contacts.find((contact) => contact.id === id);
 

@@ -14,7 +14,8 @@ export const readName = (typed) => {
   if (typed.length >= FIELD_CAPACITY) return { error: TOO_LONG };
   const words = typed
     .replace(STRAY_MARKS, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    // U+FFFC holds the place of an attachment.
+    .replace(/[\s\p{Cc}\uFFFC]+/gu, ' ')
     .trim();
   if (!VISIBLE.test(words)) return { error: 'Enter a name' };
   // Normalising a long pile of accents is slow, and could not shorten it enough.

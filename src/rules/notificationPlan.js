@@ -12,7 +12,9 @@ const reminderNoticeFor = (contact) => ({
   id: notificationId('reminder', expiryOf(contact), contact.id),
   fireAt: reminderTime(expiryOf(contact)),
   title: `${contact.name} expires in 3 days`,
-  body: 'Extend the timer, save it to your phone, or let it go.',
+  body: contact.savedToPhone
+    ? 'It is already in your address book. Extend the timer, or let it go.'
+    : 'Extend the timer, save it to your phone, or let it go.',
   actions: REMINDER_ACTIONS,
 });
 

@@ -33,6 +33,7 @@ const unescapeAscii = (link) =>
 export const cleanTyped = (text) =>
   toLatinDigits(text.replace(TO_NORMALISE, (part) => part.normalize('NFKC')))
     .replace(INVISIBLE, '')
+    .replaceAll('\uFFFC', ' ')
     .replace(/➕\uFE0F?/g, '+')
     .replace(DIALLING_LINK, (_, number) => unescapeAscii(number))
     .replace(CHAT_LINK, '+$1')

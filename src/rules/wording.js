@@ -9,6 +9,9 @@ import { activeContacts, archiveTimeOf, isActive } from './lists';
 export const counted = (count, noun) =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+/** Adds a full stop, unless a date has brought its own: "10. Jan.", "3:30 p.m." */
+export const sentence = (text) => text.replace(/\.?$/, '.');
+
 const timerName = (id) => {
   const days = /^(\d+)d$/.exec(id)?.[1];
   return days ? counted(Number(days), 'day') : timerById(id)?.name;

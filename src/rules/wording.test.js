@@ -4,6 +4,7 @@ import {
   describeEvent,
   describePeriod,
   describeStatus,
+  sentence,
 } from './wording';
 
 test.each([
@@ -53,3 +54,10 @@ test.each([
     describeStatus(contactRecord('Kit', { now, left }), now, dates),
   ).toEqual({ status, soon });
 });
+
+test.each([
+  ['Jan 10', 'Jan 10.'],
+  ['10. Jan.', '10. Jan.'],
+])('%s ends a sentence as %s', (date, ended) =>
+  expect(sentence(date)).toBe(ended),
+);

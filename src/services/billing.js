@@ -21,6 +21,9 @@ const notOnSale = {
 export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
   if (!productId || !native) return notOnSale;
 
+  // StoreKit says once that a payment is pending, and never lists it as Play does.
+  let saidPending = false;
+
   // Both stores list only what is current, so a lapsed subscription is absent.
   const getStatus = async () => {
     const purchases = await native.purchases(productId);
@@ -32,7 +35,9 @@ export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
         .filter(({ acknowledged }) => !acknowledged)
         .map(({ token }) => native.acknowledge(token)),
     );
-    const waiting = purchases.some(({ state }) => state === 'pending');
+    saidPending &&= paid.length === 0;
+    const waiting =
+      saidPending || purchases.some(({ state }) => state === 'pending');
     return statusOf(paid.length > 0, waiting ? 'pending' : undefined);
   };
 
@@ -56,6 +61,7 @@ export const createBilling = (native, { productId, termsUrl, privacyUrl }) => {
           : new Refusal('purchase-refused');
       });
       if (answer === 'cancelled') return statusOf(false, 'cancelled');
+      saidPending = answer === 'pending';
       const status = await statusInTime().catch(() => statusOf(false));
       if (answer === 'pending') return { ...status, outcome: 'pending' };
       return status.active || status.outcome

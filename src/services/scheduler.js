@@ -115,7 +115,10 @@ export const createScheduler = () => {
             })),
           },
           ios: {
-            ...(!silent && { sound: 'default' }),
+            // Unless it is passive, even a silent one lights the screen.
+            ...(silent
+              ? { interruptionLevel: 'passive' }
+              : { sound: 'default' }),
             ...(actions.length > 0 && { categoryId: REMINDER_CATEGORY }),
           },
         },

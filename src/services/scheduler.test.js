@@ -100,13 +100,19 @@ test('on Android an expiry notice has a silent channel of its own', async () => 
   expect(silent.sound).toBeUndefined();
 });
 
-test('on iOS only a reminder has a sound', async () => {
+test('on iOS only a reminder sounds and lights the screen', async () => {
   const { native, schedule } = start('ios');
   await schedule(reminder);
   await schedule(expiry);
   expect(
-    native.createTriggerNotification.mock.calls.map(([{ ios }]) => ios.sound),
-  ).toStrictEqual(['default', undefined]);
+    native.createTriggerNotification.mock.calls.map(([{ ios }]) => [
+      ios.sound,
+      ios.interruptionLevel,
+    ]),
+  ).toStrictEqual([
+    ['default', undefined],
+    [undefined, 'passive'],
+  ]);
 });
 
 test('a channel that failed is made at the next try', async () => {

@@ -11,14 +11,14 @@ import { addToToast } from '../providers/toasts';
  */
 export const useSheet = ({ changed, draft, name }) => {
   const { open } = useOverlays();
-  const { isOpen, close, leaving, setHasChanges } = useOwnOverlay();
+  const { isOpen, close, leaving, report } = useOwnOverlay();
   const drafts = useDrafts();
   // A save that stops to ask a question is not `saving` until that is answered.
   const { run, working: saving, busy } = useBusy();
 
   // What is being saved cannot be discarded, and holds up no notification.
   const unsaved = changed && !saving;
-  useLayoutEffect(() => setHasChanges(unsaved), [setHasChanges, unsaved]);
+  useLayoutEffect(() => report({ hasChanges: unsaved }), [report, unsaved]);
 
   const discard = async (answer) => {
     const agreed = await open(ConfirmModal, {

@@ -150,7 +150,7 @@ export const REFUSED = [
   ['*67 415 555 0143', 'or #', ['4155550143']],
   ['123456789012345678901', 'Too many digits', ['12345678901', '2345678901']],
   ['Date: 12/25/2026', 'does not look like', []],
-  ['20,25,55', 'A comma or semicolon', []],
+  ['20,25 55', 'A comma or semicolon', []],
 ];
 
 /** [message, the name and the number that its first offer fills in] */

@@ -47,7 +47,10 @@ test('a cancelled purchase grants nothing, and can be tried again', async () => 
 
 test('a pending purchase counts only once the store confirms it', async () => {
   const phone = await buy('defers');
-  await user.see(/once the store confirms/);
+  await phone.leave();
+  await phone.open();
+  await user.wait(10_000);
+  await user.see('Payment pending');
   expect(isPremium(phone)).toBe(false);
 
   await phone.billing.completePending();

@@ -35,6 +35,17 @@ test('the first save asks for notifications, sets them, and outlasts a restart',
   expect(notifications.timesAsked).toBe(1);
 });
 
+test('no failure shows behind the permission prompt, and Allow sets both', async () => {
+  const { notifications, step } = await installApp();
+  let allow;
+  notifications.ownersAnswer = new Promise((resolve) => (allow = resolve));
+  await user.add('Host', '5550100', '1w');
+  await user.wait(1000);
+  await user.seeNo('Reminders could not be set');
+  await step(allow);
+  expect(notifications.pending()).toEqual(weekFrom(START));
+});
+
 test('a refusal shows Reminders off, and the contact still expires', async () => {
   const phone = await installApp();
   phone.notifications.allows = false;

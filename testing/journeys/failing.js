@@ -21,11 +21,13 @@ export const failing = {
     await user.phone.set({ paymentsClear: false });
     await openOffer(user);
     await user.tap('buy-premium');
-    await user.see(/once the store confirms/);
+    await user.see('Payment pending');
     await user.press('Not now');
     await user.see('Free plan');
+    await user.see('Payment pending');
     await user.phone.set({ paymentsClear: true });
     await user.see('Premium is active');
+    await user.seeNo('Payment pending');
   },
 
   async 'a payment that is not recorded offers Restore, and no Buy'(user) {

@@ -84,7 +84,7 @@ export const mistakes = {
     await user.fillIn('Pat', '5550103');
     await user.press('Cancel');
     await user.phone.tap(ann, 'extend');
-    await user.see('Ann kept for 1 week from now');
+    await user.see(/^Ann kept until /);
     await user.phone.tap(bob, 'save');
     await seeAddressBook(user, 'Bob');
     await user.seeList('confirm');

@@ -54,6 +54,15 @@ export const pasting = {
     }
   },
 
+  async 'an attachment’s placeholder is no part of a name or a search'(user) {
+    await user.add('\uFFFCAnn\uFFFCLee', '555\uFFFC0100');
+    user
+      .expect(await storedContacts(user))
+      .toMatchObject([{ name: 'Ann Lee', phone: '5550100' }]);
+    await user.type('search-input', 'lee\uFFFC\nann');
+    await user.see('1 result');
+  },
+
   async 'digits in the name are no offer once a number is typed'(user) {
     await user.fillIn('Airbnb 48213957', '41');
     await user.see(/^Too few digits/);

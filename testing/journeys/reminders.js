@@ -1,3 +1,4 @@
+import { format } from 'date-fns';
 import { contactRecord, contactRecords, DAY, HOUR } from '../records';
 
 const addAndRemind = async (user) => {
@@ -48,6 +49,29 @@ export const reminders = {
     await user.seeNo('Let it go');
     await eachOnce();
     user.expect(await user.phone.stored()).toEqual(before);
+  },
+
+  async 'Extend tells the new date'(user) {
+    const { reminder } = await addAndRemind(user);
+    await user.phone.tap(reminder.id);
+    await user.press('Extend');
+    await user.tap('timer-1w');
+    const [, expiry] = await user.seePending('reminder', 'expiry');
+    await user.seeList(
+      'toast',
+      `Host extended until ${format(expiry.fireAt, 'EEE, MMM d')}`,
+    );
+  },
+
+  async 'a reminder does not urge saving a contact that is saved'(user) {
+    await user.add('Host', '5550100', '1w');
+    const [before] = await user.seePending('reminder', 'expiry');
+    user.expect(before.body).toContain('save it to your phone');
+    await user.openRow('Host');
+    await user.tap('detail-save-to-phone');
+    await user.press('Keep active');
+    const [after] = await user.phone.pending();
+    user.expect(after.body).toMatch(/^It is already in your address book/);
   },
 
   async 'the Extend action acts once'(user) {

@@ -77,7 +77,7 @@ export const waiting = {
     await user.tap('detail-extend');
     await saveAndClose(user, 'timer-1w');
     await user.phone.set({ writesAnswer: true });
-    await user.see('Host extended for 1 week');
+    await user.see(/^Host extended until /);
   },
 
   async 'saves that fail after their forms closed are each told, and kept'(
@@ -295,8 +295,11 @@ export const waiting = {
     await user.until(async () =>
       user.expect(await user.isBusy('buy-premium')).toBe(true),
     );
+    await user.see('Waiting for the store');
     await user.press('Not now');
+    await user.see('Waiting for the store');
     await user.phone.set({ purchaseAnswers: true });
+    await user.seeNo('Waiting for the store');
     await user.see('Premium is active');
   },
 };

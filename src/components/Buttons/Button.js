@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { Icon } from '../Icons/Icon';
+import { BusyIcon } from '../Icons/BusyIcon';
 import { Text } from '../Texts/Text';
 import { Touchable } from './Touchable';
 
@@ -30,6 +30,7 @@ export const Button = ({
   kind = 'filled',
   tone = 'accent',
   compact,
+  maxTextScale,
   ...props
 }) => {
   const filled = kind === 'filled';
@@ -44,12 +45,13 @@ export const Button = ({
       $padding={plain ? 4 : padding}
       {...props}
     >
-      {icon && <Icon name={icon} size={20} tone={ink} />}
+      <BusyIcon name={icon} size={20} tone={ink} />
       <Label
         $size={plain || compact ? 'small' : 'body'}
         $bold
         $tone={ink}
         $center={!plain}
+        maxFontSizeMultiplier={maxTextScale}
       >
         {label}
       </Label>

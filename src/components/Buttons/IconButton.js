@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { Icon } from '../Icons/Icon';
+import { BusyIcon } from '../Icons/BusyIcon';
 import { circle } from '../Layout/circle';
 import { Touchable } from './Touchable';
 
@@ -18,6 +18,6 @@ export const IconButton = ({
   ...props
 }) => (
   <Circle aria-label={label} $size={size} $fill={fill} {...props}>
-    <Icon name={icon} size={Math.round(size * 0.54)} tone={tone} />
+    <BusyIcon name={icon} size={Math.round(size * 0.54)} tone={tone} />
   </Circle>
 );

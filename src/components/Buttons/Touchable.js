@@ -1,7 +1,7 @@
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { useBusy } from '../../hooks/useBusy';
 import { useGuardedPress } from '../../hooks/useGuardedPress';
-import { BusyMark } from '../Notices/BusyMark';
+import { BusyContext } from '../Icons/BusyIcon';
 
 const UNLISTED = {
   role: 'none',
@@ -51,13 +51,13 @@ export const Touchable = ({
         { opacity: opacityOf(pressed, disabled) },
         style,
       ]}
-      aria-busy={busy || undefined}
+      // Android would keep "busy" as the control's name for good.
+      aria-busy={(busy && Platform.OS !== 'android') || undefined}
       {...handlers}
       {...(unlisted && UNLISTED)}
       {...props}
     >
-      {children}
-      {busy && <BusyMark />}
+      <BusyContext value={busy}>{children}</BusyContext>
     </Pressable>
   );
 };

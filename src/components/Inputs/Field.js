@@ -30,6 +30,8 @@ export const Field = ({
         aria-label={label}
         aria-invalid={Boolean(error)}
         maxLength={FIELD_CAPACITY}
+        // Android would make room for each pasted line break.
+        numberOfLines={1}
         autoCorrect={false}
         autoComplete="off"
         placeholderTextColor={colors.muted}

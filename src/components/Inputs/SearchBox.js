@@ -37,6 +37,7 @@ export const SearchBox = ({ value, onChange, onFocus }) => (
         onChangeText={onChange}
         onFocus={onFocus}
         maxLength={FIELD_CAPACITY}
+        numberOfLines={1}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -1,14 +1,16 @@
 import styled from 'styled-components/native';
 import { Touchable } from '../Buttons/Touchable';
-import { Icon } from '../Icons/Icon';
+import { BusyIcon } from '../Icons/BusyIcon';
 import { Text } from '../Texts/Text';
 import { Column } from './Column';
 import { Row } from './Row';
 
+const FILLS = { warning: 'warningCard', muted: 'page' };
+
 const Surface = styled(Row)`
   min-height: 60px;
   padding: 10px 16px;
-  background-color: ${({ theme, $warns }) => ($warns ? theme.colors.warningCard : theme.colors.card)};
+  background-color: ${({ theme, $fill = 'card' }) => theme.colors[$fill]};
 `;
 
 export const GroupRow = ({
@@ -16,17 +18,19 @@ export const GroupRow = ({
   title,
   caption,
   tone,
+  standsOut,
   children,
   ...press
 }) => {
-  const warns = tone === 'warning';
   const row = (
-    <Surface $gap={14} $warns={warns}>
-      {icon && <Icon name={icon} tone={tone} />}
+    <Surface $gap={14} $fill={FILLS[tone]}>
+      <BusyIcon name={icon} tone={tone} />
       <Column $fill $gap={2}>
-        <Text $tone={tone}>{title}</Text>
+        <Text $tone={tone} $bold={standsOut}>
+          {title}
+        </Text>
         {caption && (
-          <Text $size="small" $tone={warns ? tone : 'muted'}>
+          <Text $size="small" $tone={tone === 'warning' ? tone : 'muted'}>
             {caption}
           </Text>
         )}

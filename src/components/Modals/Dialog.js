@@ -3,7 +3,6 @@ import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
-import { useTopRoom } from '../../providers/toasts';
 import { Column } from '../Layout/Column';
 import { ModalFrame } from './ModalFrame';
 import { ModalTitle } from './ModalTitle';
@@ -24,8 +23,6 @@ const Panel = styled.View`
 export const Dialog = ({ title, children }) => {
   const { top, bottom } = useSafeAreaInsets();
   const { close, leaving } = useOwnOverlay();
-  // Above and below, so that a toast moves no dialog that still fits.
-  const room = useTopRoom();
   if (leaving) return null;
   return (
     <ModalFrame onLeave={() => close(false)}>
@@ -36,10 +33,7 @@ export const Dialog = ({ title, children }) => {
         hasBackdrop={false}
         animationIn="fadeIn"
         animationInTiming={150}
-        style={[
-          styles.modal,
-          { paddingTop: top + room, paddingBottom: bottom + room },
-        ]}
+        style={[styles.modal, { paddingTop: top, paddingBottom: bottom }]}
       >
         <KeyboardAvoidingView
           behavior="padding"

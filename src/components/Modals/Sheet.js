@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
+import { PINNED_TEXT_SCALE } from '../../config/theme';
 import { useKeyboardGone } from '../../hooks/useKeyboardGone';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
 import { hideAllToasts } from '../../providers/toasts';
@@ -8,12 +8,9 @@ import { IconButton } from '../Buttons/IconButton';
 import { Column } from '../Layout/Column';
 import { Row } from '../Layout/Row';
 import { BusyMark } from '../Notices/BusyMark';
-import { LiveRegion } from '../Notices/LiveRegion';
 import { ModalFrame } from './ModalFrame';
 import { ModalTitle } from './ModalTitle';
 import { SheetPanel } from './SheetPanel';
-
-const SAVING = 'Saving…';
 
 const TitleRow = styled(Row)`
   padding: 8px 16px 4px;
@@ -47,7 +44,7 @@ export const Sheet = ({
   const leave = () => leaving || (onLeave ?? close)();
   // The library hears only of a keyboard that rises after it has mounted.
   const ready = useKeyboardGone();
-  // An earlier toast would take room from it.
+  // An earlier toast could lie over it.
   useLayoutEffect(() => hideAllToasts(), []);
   return (
     <ModalFrame onLeave={leave}>
@@ -59,7 +56,12 @@ export const Sheet = ({
           endsInField={endsInField}
           header={
             <TitleRow $wrap $gap={4} $justify="flex-end">
-              <Title numberOfLines={3}>{title}</Title>
+              <Title
+                numberOfLines={3}
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              >
+                {title}
+              </Title>
               <IconButton
                 icon="close"
                 label="Cancel"
@@ -79,13 +81,7 @@ export const Sheet = ({
           >
             {children}
           </Body>
-          <LiveRegion
-            text={busy && SAVING}
-            pointerEvents="none"
-            style={StyleSheet.absoluteFill}
-          >
-            {busy && <BusyMark text={SAVING} />}
-          </LiveRegion>
+          <BusyMark text={busy && 'Saving…'} />
         </SheetPanel>
       )}
     </ModalFrame>

@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
-import { useTopRoom } from '../../providers/toasts';
 
 const ANIMATION = { duration: 200 };
 const OPENS_WITHIN_MS = 1500;
@@ -25,8 +24,7 @@ export const SheetPanel = ({
 }) => {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const { close, leaving } = useOwnOverlay();
-  const topRoom = useTopRoom();
+  const { close, leaving, report } = useOwnOverlay();
   const sheet = useRef();
   const scroll = useRef();
   const [opened, setOpened] = useState(false);
@@ -67,7 +65,9 @@ export const SheetPanel = ({
           onChange={() => setOpened(true)}
           onClose={() => close()}
           animationConfigs={ANIMATION}
-          topInset={top + topRoom}
+          topInset={top}
+          // A drag would cancel the press of a thumb that slides on Save.
+          enableHandlePanningGesture={false}
           enablePanDownToClose={swipesAway}
           keyboardBlurBehavior="restore"
           backgroundComponent={null}
@@ -88,6 +88,7 @@ export const SheetPanel = ({
           <BottomSheetScrollView
             ref={scroll}
             scrollEnabled={scrolls}
+            onContentSizeChange={(_, bodyHeight) => report({ bodyHeight })}
             keyboardShouldPersistTaps="always"
             contentContainerStyle={{ paddingBottom: bottom }}
           >

@@ -2,33 +2,29 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Row } from '../Layout/Row';
 import { Text } from '../Texts/Text';
+import { LiveRegion } from './LiveRegion';
 
-const Centered = styled.View`
-  position: absolute;
-  top: 0px;
-  right: 0px;
-  bottom: 0px;
-  left: 0px;
-  align-items: center;
-  justify-content: center;
-`;
+const CENTERED = { position: 'absolute', inset: 0, justifyContent: 'center' };
 
 const Pill = styled(Row)`
-  padding: ${({ $roomy }) => ($roomy ? '12px 20px' : '6px')};
+  align-self: center;
+  padding: 12px 20px;
   border: 1px solid ${({ theme }) => theme.colors.line};
   border-radius: 50px;
   background-color: ${({ theme }) => theme.colors.page};
 `;
 
-/** A spinner over the middle of its parent, with `text` beside it if given. */
-export const BusyMark = ({ text }) => (
-  <Centered pointerEvents="none">
-    <Pill $roomy={Boolean(text)}>
-      <ActivityIndicator
-        aria-label="Working"
-        color={useTheme().colors.accent}
-      />
-      {text && <Text $bold>{text}</Text>}
-    </Pill>
-  </Centered>
-);
+/** A spinner over the middle of its parent, while there is a `text` for it. */
+export const BusyMark = ({ text }) => {
+  const { colors } = useTheme();
+  return (
+    <LiveRegion text={text} pointerEvents="none" style={CENTERED}>
+      {text && (
+        <Pill>
+          <ActivityIndicator aria-label="Working" color={colors.accent} />
+          <Text $bold>{text}</Text>
+        </Pill>
+      )}
+    </LiveRegion>
+  );
+};

@@ -1,20 +1,16 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlayState } from '../../providers/OverlayProvider';
-import { topKeyOf } from '../../providers/overlays';
-import {
-  hideAllToasts,
-  hideToast,
-  setTopRoom,
-  useToast,
-} from '../../providers/toasts';
+import { topOverlayOf } from '../../providers/overlays';
+import { hideAllToasts, hideToast, useToast } from '../../providers/toasts';
 import { LiveRegion } from './LiveRegion';
 import { SlowLine } from './SlowLine';
 import { ToastCard } from './ToastCard';
 
 const GAP = 8;
+const TITLE_ROW = 60;
 // Given a style for its position, the library only fades the toast in place.
 const IN_PLACE = { position: 'relative' };
 
@@ -36,28 +32,37 @@ const marginsFor = (toast, addButton) =>
     ? { marginBottom: addButton }
     : { marginRight: addButton };
 
+const measure = (set) => (event) => set(event.nativeEvent.layout.height);
+
 /**
  * The toast and the line about a slow phone. They are at the bottom, clear of the
- * keyboard, the `tabBar` and the `addButton`, or at the top over a sheet or dialog.
+ * keyboard, the `tabBar` and the `addButton`. Over a sheet or dialog they are at the
+ * top, unless they would reach its title row there.
  */
-export const Notices = ({ clearOf: { tabBar = 0, addButton = 0 } }) => {
+export const Notices = ({ clearOf }) => {
   const toast = useToast();
   const insets = useSafeAreaInsets();
-  const atTop = useOverlayState((state) => topKeyOf(state) !== undefined);
+  const overlay = useOverlayState(topOverlayOf);
+  const [room, setRoom] = useState(0);
+  const [height, setHeight] = useState(0);
   useEffect(() => hideAllToasts, []);
-  const place = atTop
-    ? { paddingTop: insets.top }
-    : {
-        paddingBottom: insets.bottom + tabBar + GAP,
-        justifyContent: 'flex-end',
-      };
+
+  const { tabBar = 0, addButton = 0 } = overlay ? {} : clearOf;
+  const needed = insets.top + height + TITLE_ROW + (overlay?.bodyHeight ?? 0);
+  const place =
+    overlay && needed <= room
+      ? { paddingTop: insets.top }
+      : {
+          paddingBottom: insets.bottom + tabBar + GAP,
+          justifyContent: 'flex-end',
+        };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.host}>
-      <View style={[styles.room, place]}>
+      <View style={[styles.room, place]} onLayout={measure(setRoom)}>
         <View
-          style={[styles.passes, !atTop && marginsFor(toast, addButton)]}
-          onLayout={({ nativeEvent }) => setTopRoom(nativeEvent.layout.height)}
+          style={[styles.passes, marginsFor(toast, addButton)]}
+          onLayout={measure(setHeight)}
         >
           <SlowLine />
           <LiveRegion

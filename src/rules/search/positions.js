@@ -22,14 +22,3 @@ export const intersect = (a, b) => {
     return b[next] === position;
   });
 };
-
-/** The positions before `first`, and the rest. */
-export const splitAt = (positions, first) => {
-  let [low, high] = [0, positions.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (positions[middle] < first) low = middle + 1;
-    else high = middle;
-  }
-  return [positions.slice(0, low), positions.slice(low)];
-};

@@ -3,12 +3,11 @@ import { once } from 'es-toolkit/function/once';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { weakMapMemoize } from 'reselect';
 import { LABELS } from '../../config/labels';
-import { activeContacts, archivedContacts } from '../lists';
+import { activeContacts, archivedContacts, splitSorted } from '../lists';
 import { createCloseMatcher } from './close/closeMatches';
 import { createWordIndex } from './close/wordIndex';
 import { groupMatches } from './groups';
 import { createMatcher } from './matches';
-import { splitAt } from './positions';
 
 export const ALL_LABELS = 'all';
 export const NO_LABEL = 'none';
@@ -62,11 +61,12 @@ export const createSearch = (lists, region, wordIndex = createWordIndex()) => {
     wordIndex,
   );
   const count = chipCounter(contacts);
+  const isInActive = (position) => position < lists.Active.length;
   const contactAt = (position) => contacts[position];
 
   const find = (words, tab, chip = ALL_LABELS) => {
     const found = matcher.find(words);
-    const [active, archived] = splitAt(found, lists.Active.length);
+    const [active, archived] = splitSorted(found, isInActive);
     const [here, there] =
       tab === 'Active' ? [active, archived] : [archived, active];
 

@@ -1,12 +1,13 @@
 import { Button } from '../../components/Buttons/Button';
 import { Banner } from '../../components/Notices/Banner';
 import { useDates } from '../../hooks/useDates';
+import { sentence } from '../../rules/wording';
 
 export const ReminderBanner = ({ contact, commands, onDismiss }) => (
   <Banner
     testID="reminder-banner"
     icon="bell-ring-outline"
-    text={`${contact.name} expires on ${useDates().moment(contact.expiresAt)}. Keep this contact?`}
+    text={`${contact.name} expires on ${sentence(useDates().moment(contact.expiresAt))} Keep this contact?`}
   >
     <Button
       testID="detail-extend"

@@ -34,9 +34,7 @@ export const ListRow = ({
   if (!contact) {
     return (
       <Heading testID="list-heading" role="heading" aria-level={2}>
-        {group
-          ? (HEADINGS[group] ?? TABS[tab].otherHeading)
-          : dates.month(month)}
+        {group ? (HEADINGS[group] ?? TABS[tab].otherHeading) : month}
       </Heading>
     );
   }

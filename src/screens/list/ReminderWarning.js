@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { Touchable } from '../../components/Buttons/Touchable';
+import { BusyIcon } from '../../components/Icons/BusyIcon';
 import { Icon } from '../../components/Icons/Icon';
 import { Column } from '../../components/Layout/Column';
 import { LiveRegion } from '../../components/Notices/LiveRegion';
@@ -49,7 +50,7 @@ export const ReminderWarning = ({ warning }) => {
               {warning.text}
             </Text>
           </Column>
-          <Icon name={warning.icon} tone="warning" />
+          <BusyIcon name={warning.icon} tone="warning" />
         </Strip>
       )}
     </LiveRegion>

@@ -1,7 +1,8 @@
 import styled from 'styled-components/native';
 import { Touchable } from '../../components/Buttons/Touchable';
-import { Icon } from '../../components/Icons/Icon';
+import { BusyIcon } from '../../components/Icons/BusyIcon';
 import { Text } from '../../components/Texts/Text';
+import { PINNED_TEXT_SCALE } from '../../config/theme';
 
 /** `name` is the command's. */
 export const ROW_ACTIONS = [
@@ -53,13 +54,13 @@ export const SwipeActions = ({ contact, justMoved, onAction }) => (
               justMoved={justMoved}
               onPress={() => onAction(name)}
             >
-              <Icon name={icon} tone="page" />
+              <BusyIcon name={icon} tone="page" />
               <Text
                 $size="caption"
                 $bold
                 $center
                 $tone="page"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
               >
                 {label}
               </Text>

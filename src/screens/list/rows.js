@@ -1,24 +1,24 @@
 // Lays contacts out as a list's rows: { id, group, contact } for a card, and
 // { id, group } or { id, month } for a heading.
-import { startOfMonth } from 'date-fns/startOfMonth';
-import { archiveTimeOf } from '../../rules/lists';
+import { archiveTimeOf, splitSorted } from '../../rules/lists';
 
 const card = (contact, group) => ({ id: contact.id, group, contact });
 
 export const plainRows = (contacts) => contacts.map((contact) => card(contact));
 
-/** `archived` is newest first. */
-export const rowsByMonth = (archived) => {
-  const rows = [];
-  let month = Infinity;
-  for (const contact of archived) {
-    if (archiveTimeOf(contact) < month) {
-      month = startOfMonth(archiveTimeOf(contact)).getTime();
-      rows.push({ id: String(month), month });
-    }
-    rows.push(card(contact));
-  }
-  return rows;
+/**
+ * `archived` is newest first. A month ends where its name changes, since after a
+ * flight Hermes's Date keeps the old zone while its Intl takes the new.
+ */
+export const rowsByMonth = (archived, dates) => {
+  if (archived.length === 0) return [];
+  const monthOf = (contact) => dates.month(archiveTimeOf(contact));
+  const month = monthOf(archived[0]);
+  const [own, older] = splitSorted(archived, (each) => monthOf(each) === month);
+  return [{ id: month, month }].concat(
+    plainRows(own),
+    rowsByMonth(older, dates),
+  );
 };
 
 /** `groups` holds the contacts of each group, by its name. */

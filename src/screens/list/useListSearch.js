@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { weakMapMemoize } from 'reselect';
-import { useAppState, useRegion } from '../../providers/AppProvider';
+import { useDates } from '../../hooks/useDates';
+import { useRegion } from '../../providers/AppProvider';
 import { NO_FILTER } from '../../providers/FilterProvider';
 import { parseQuery } from '../../rules/search/query';
 import {
@@ -15,10 +16,12 @@ import { TABS } from './tabs';
 import { useCloseMatches } from './useCloseMatches';
 import { useListInputs } from './useListInputs';
 
-// Kept, so that clearing a query does not lay thousands of rows out again. Months
-// begin at local midnight, so callers add the time zone to the cache's key.
-const rowsUnder = weakMapMemoize((layOut, list, chip) =>
-  layOut(list.filter((contact) => underChip(contact, chip))),
+// Kept, so that clearing a query does not lay thousands of rows out again.
+const rowsUnder = weakMapMemoize((layOut, list, chip, dates) =>
+  layOut(
+    list.filter((contact) => underChip(contact, chip)),
+    dates,
+  ),
 );
 
 /** What a tab shows for its query and chip. */
@@ -48,7 +51,7 @@ export const useListSearch = (tab) => {
   if (revealId && allShownFor !== filterKey) setAllShownFor(filterKey);
   const limit = allShownFor === filterKey ? Infinity : FIRST_PAGE;
 
-  const timeZone = useAppState(({ locale }) => locale.timeZone);
+  const dates = useDates();
   const rows = useMemo(
     () =>
       found
@@ -56,8 +59,8 @@ export const useListSearch = (tab) => {
             ...found.groups(limit),
             close: close.map(({ contact }) => contact),
           })
-        : rowsUnder(layOut, list, chip, timeZone),
-    [found, limit, close, layOut, list, chip, timeZone],
+        : rowsUnder(layOut, list, chip, dates),
+    [found, limit, close, layOut, list, chip, dates],
   );
 
   const totals = countByChip(list);

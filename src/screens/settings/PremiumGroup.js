@@ -31,7 +31,7 @@ export const LimitGroup = () => (
 
 export const PremiumGroup = () => {
   const { upgrade } = useSettingsCommands();
-  const { restore, unrecorded } = usePremium();
+  const { restore, unrecorded, progress } = usePremium();
   const active = useAppState(({ data }) => data.settings.premiumActive);
   return (
     <Group title="Premium">
@@ -40,6 +40,7 @@ export const PremiumGroup = () => {
         title={active ? 'Premium is active' : 'Free plan'}
         caption={useAppState(describePlan)}
       />
+      {progress && <GroupRow {...progress} />}
       {unrecorded && (
         <GroupRow
           icon="alert-outline"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Buttons/Button';
 import { Column } from '../../components/Layout/Column';
 import { Sheet } from '../../components/Modals/Sheet';
+import { PINNED_TEXT_SCALE } from '../../config/theme';
 import { ContactFields } from './ContactFields';
 import { LabelPicker } from './LabelPicker';
 import { useNumberAdvice } from './useNumberAdvice';
@@ -42,6 +43,7 @@ export const ContactForm = ({
         <Button
           testID="save-contact"
           label="Save"
+          maxTextScale={PINNED_TEXT_SCALE}
           disabled={!form.valid || sheet.sheetProps.busy}
           onPress={save}
         />

@@ -3,11 +3,12 @@ import { Touchable } from '../../components/Buttons/Touchable';
 import { Column } from '../../components/Layout/Column';
 import { Row } from '../../components/Layout/Row';
 import { Caption } from '../../components/Texts/Caption';
+import { Text } from '../../components/Texts/Text';
 import { TIMERS } from '../../config/timers';
 import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
 import { expiryFrom, reminderFor } from '../../rules/expiry';
-import { Text } from '../../components/Texts/Text';
+import { sentence } from '../../rules/wording';
 
 const Track = styled(Row)`
   border-radius: ${({ theme }) => theme.radius}px;
@@ -34,9 +35,9 @@ const describeOutcome = (
   let reminder =
     at > now ? 'No reminder: they are turned off.' : 'No reminder.';
   if (coming && notificationPermission !== 'denied') {
-    reminder = `Reminder on ${dates.day(at)}.`;
+    reminder = sentence(`Reminder on ${dates.day(at)}`);
   }
-  return `Expires ${dates.moment(expiry)}. ${reminder}`;
+  return `Expires ${sentence(dates.moment(expiry))} ${reminder}`;
 };
 
 const Outcome = ({ timer }) => {

@@ -1,7 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Button } from '../../components/Buttons/Button';
 import { TryAgain } from '../../components/Buttons/TryAgain';
+import { GroupRow } from '../../components/Layout/GroupRow';
 import { Row } from '../../components/Layout/Row';
+import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
 import { REFUSAL_MESSAGES } from '../../config/messages';
 import { useApp } from '../../providers/AppProvider';
@@ -29,7 +31,7 @@ const useOffer = () => {
 export const PremiumOffer = () => {
   const { openLink } = useApp().device;
   const { offer, failed, load } = useOffer();
-  const { buy, restore, unrecorded } = usePremium();
+  const { buy, restore, unrecorded, progress } = usePremium();
   const restoreButton = (kind) => (
     <Button kind={kind} label="Restore purchases" onPress={restore} />
   );
@@ -80,6 +82,9 @@ export const PremiumOffer = () => {
         {link('Terms of use', offer.termsUrl)}
         {link('Privacy policy', offer.privacyUrl)}
       </Row>
+      <LiveRegion text={progress.title}>
+        {progress && <GroupRow {...progress} />}
+      </LiveRegion>
       <Button testID="buy-premium" label="Buy Premium" onPress={buy} />
       {restoreButton('outlined')}
     </>

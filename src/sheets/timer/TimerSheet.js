@@ -36,9 +36,9 @@ export const TimerSheet = ({ contact, onTimer, onAsBefore, onUpgrade }) => {
       ? {
           icon: 'timer-alert-outline',
           caption: `${until}, sooner than its current expiry`,
-          tone: 'warning',
+          tone: 'muted',
         }
-      : { icon: 'timer-outline', caption: until };
+      : { icon: 'timer-plus-outline', caption: until, standsOut: true };
   };
   const apply = (timer) => submit(() => onTimer(timer));
 

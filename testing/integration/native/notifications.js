@@ -120,8 +120,9 @@ export const createNotifications = (system) => {
         },
 
         getNotificationSettings: settings,
-        requestPermission() {
+        async requestPermission() {
           self.timesAsked += 1;
+          await self.ownersAnswer;
           if (status === NOT_DETERMINED)
             status = self.allows ? AUTHORIZED : DENIED;
           return settings();
@@ -131,6 +132,9 @@ export const createNotifications = (system) => {
         setNotificationCategories: async (given) => void (categories = given),
 
         async createTriggerNotification(notification, trigger) {
+          // As on iOS 27.
+          if (!isAndroid && status !== AUTHORIZED)
+            throw new Error('UNErrorDomain 2003');
           pending.set(notification.id, { notification, trigger });
         },
         getTriggerNotificationIds: () => listed([...pending.keys()]),
