@@ -1,11 +1,7 @@
 // Drives the preview in Chromium. testing/jestUser.js is its twin.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect } from '@playwright/test';
-import {
-  DOUBLE_TAP_MS,
-  isSecondTap,
-  STRAY_CALL_MS,
-} from '../src/providers/doubleTap';
+import { DOUBLE_TAP_MS, STRAY_CALL_MS } from '../src/config/waits';
 import { withShortcuts } from '../testing/journeys/shortcuts';
 import { aimAt, createFinger } from './finger';
 import { atRest } from './rest';
@@ -38,7 +34,7 @@ export const createBrowserUser = (page) => {
   let last;
   const click = async (locator, pause = DOUBLE_TAP_MS) => {
     const spot = await aimAt(locator);
-    if (isSecondTap(last, { ...spot, time: last?.time })) {
+    if (Math.hypot(spot.x - last?.x, spot.y - last?.y) < 44) {
       await sleep(last.time + pause - Date.now());
     }
     await locator.click();

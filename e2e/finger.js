@@ -1,7 +1,7 @@
 // Real touches. Unlike a locator's click, they wait for nothing, and land on
 // whatever is there.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DOUBLE_TAP_MS } from '../src/providers/doubleTap';
+import { DOUBLE_TAP_MS } from '../src/config/waits';
 import { atRest } from './rest';
 
 const PRESS_MS = 30;

@@ -10,9 +10,10 @@ import { useClock } from './hooks/useClock';
 import { Navigator } from './navigation/Navigator';
 import { BOTTOM_CONTROLS } from './navigation/Tabs';
 import { AppProvider, useAppState } from './providers/AppProvider';
-import { DraftProvider } from './providers/DraftProvider';
-import { FilterProvider } from './providers/FilterProvider';
+import { createTapGuard } from './providers/doubleTap';
+import { createFilters, FilterProvider } from './providers/FilterProvider';
 import { OverlayProvider } from './providers/OverlayProvider';
+import { createOverlays } from './providers/overlays';
 import { TapGuardProvider } from './providers/TapGuardProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
 import { UnopenedScreen } from './screens/unopened/UnopenedScreen';
@@ -46,18 +47,21 @@ const Content = () => {
 };
 
 /** `app` is from createApp. */
-export const App = ({ app }) => (
-  <AppProvider value={app}>
-    <ThemeProvider>
-      <TapGuardProvider>
-        <FilterProvider>
-          <DraftProvider>
-            <OverlayProvider>
+export const App = ({ app }) => {
+  const [tapGuard] = useState(createTapGuard);
+  const [filters] = useState(() => createFilters(app));
+  const [overlays] = useState(createOverlays);
+  return (
+    <AppProvider value={app}>
+      <ThemeProvider>
+        <TapGuardProvider value={tapGuard}>
+          <FilterProvider value={filters}>
+            <OverlayProvider value={overlays}>
               <Content />
             </OverlayProvider>
-          </DraftProvider>
-        </FilterProvider>
-      </TapGuardProvider>
-    </ThemeProvider>
-  </AppProvider>
-);
+          </FilterProvider>
+        </TapGuardProvider>
+      </ThemeProvider>
+    </AppProvider>
+  );
+};

@@ -1,8 +1,8 @@
 import { createStore as createState } from 'zustand/vanilla';
 import { launchSimulatedPhone } from '../preview/simulatedPhone';
 import { timerById } from '../src/config/timers';
-import { createMemoryStorage } from '../src/services/standIns/storage';
 import { newWorld } from '../src/services/standIns/world';
+import { createMemoryStorage } from './memoryStorage';
 
 /** A simulated phone in memory. Each `launch` is a fresh start of the app. */
 export const createTestPhone = ({ now = () => Date.now(), values } = {}) => {

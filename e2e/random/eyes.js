@@ -39,6 +39,7 @@ export const installEyes = () => {
 
   let meant = [];
   let last;
+  let runStart;
   let shift;
   const isCall = (control) => /^Call Name/.test(wordsOf(control));
 
@@ -48,6 +49,8 @@ export const installEyes = () => {
     const repeatsWithin = (ms) =>
       timeStamp - last?.timeStamp < ms &&
       Math.hypot(pageX - last.pageX, pageY - last.pageY) < 20;
+    // Whoever keeps tapping for this long means it.
+    if (timeStamp - runStart >= 1500) return true;
     if (repeatsWithin(450)) return false;
     if (!isCall(control)) return true;
     const shifted = performance.now() - shift?.time < 400;
@@ -61,7 +64,10 @@ export const installEyes = () => {
       const control = target.closest(CONTROL);
       if (!control || control.tagName === 'INPUT') return;
       const click = { control, pageX, pageY, timeStamp };
-      if (isMeant(click)) meant.push(describe(control));
+      if (isMeant(click)) {
+        meant.push(describe(control));
+        runStart = timeStamp;
+      }
       last = click;
     },
     true,

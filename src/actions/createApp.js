@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { createStore as createState } from 'zustand/vanilla';
-import { BACKGROUND_PATIENCE_MS, SLOW_MS } from '../config/waits';
+import { BACKGROUND_PATIENCE_MS, PROMPT_MS, SLOW_MS } from '../config/waits';
 import { createWriteQueue } from '../db/writeQueue';
 import { logError } from '../log';
 import { contactById, inSameOrder } from '../rules/lists';
@@ -41,16 +41,19 @@ export const createApp = (services) => {
     taps: [],
   }));
 
-  const onData = (data, { byTap }) =>
-    state.setState(({ data: before = data, reorders }) => ({
+  const onData = (data, tappedAt) => {
+    const { data: before = data, reorders } = state.getState();
+    const now = device.now();
+    // The owner expects the list to move right after a tap, and at no other time.
+    const isExpected =
+      now - tappedAt < PROMPT_MS || inSameOrder(before.contacts, data.contacts);
+    state.setState({
       data,
-      now: device.now(),
+      now,
       openFailure: undefined,
-      reorders:
-        byTap || inSameOrder(before.contacts, data.contacts)
-          ? reorders
-          : reorders + 1,
-    }));
+      reorders: isExpected ? reorders : reorders + 1,
+    });
+  };
   const queue = createWriteQueue({
     storage,
     now: device.now,
@@ -91,7 +94,8 @@ export const createApp = (services) => {
     notifications,
   };
   const premium = createPremiumActions(parts);
-  const { openNotification, ...taps } = createNotificationTaps(parts);
+  const { extend, ...contactActions } = createContactActions(parts);
+  const { openNotification, ...taps } = createNotificationTaps(parts, extend);
 
   scheduler.onTap((tap) => inBackground(openNotification(tap)));
   scheduler.runPeriodically(() => inBackground(sweep()));
@@ -112,7 +116,7 @@ export const createApp = (services) => {
       if (!isEqual(locale, state.getState().locale)) state.setState({ locale });
       return Promise.all([sweep(), premium.checkPremium()]);
     },
-    ...createContactActions(parts),
+    ...contactActions,
     ...createPhoneActions(parts),
     ...createSettingsActions(parts),
     ...premium,

@@ -1,22 +1,18 @@
 import { timerById } from '../config/timers';
-import { renewWithoutShortening } from '../rules/lifecycle';
 import { readNotificationId } from '../rules/notificationIds';
 
-export const createNotificationTaps = ({
-  change,
-  sweep,
-  notifications,
-  state,
-}) => {
+/** `extend(id, timer)` is an action that never shortens. */
+export const createNotificationTaps = (
+  { sweep, notifications, state },
+  extend,
+) => {
   // The system can report one tap twice.
   const extendedFrom = new Set();
 
   const extendFromNotification = async (id) => {
     const { contactId } = readNotificationId(id);
     extendedFrom.add(id);
-    const result = await change((data, moment) =>
-      renewWithoutShortening(data, moment, contactId, timerById('1w')),
-    );
+    const result = await extend(contactId, timerById('1w'));
     if (result.refused) extendedFrom.delete(id);
     return result;
   };

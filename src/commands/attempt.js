@@ -6,13 +6,14 @@ const LIFTED_BY_PREMIUM = ['cap', 'premium-only'];
 /**
  * `attempt(action, { about, undo })` runs an action, and resolves to its result,
  * or to undefined once a toast with those options has told of a refusal. If
- * premium would allow the action, it offers that and then finishes it.
+ * premium would allow the action, it offers that and then finishes it. A third
+ * argument is a first try that is already under way.
  */
 export const createAttempt =
   ({ open, rememberPlace }) =>
-  async (action, toast) => {
+  async (action, toast, firstTry = action()) => {
     const isStillThere = rememberPlace();
-    let result = await action();
+    let result = await firstTry;
     while (
       LIFTED_BY_PREMIUM.includes(result.refused) &&
       (await isStillThere())

@@ -58,6 +58,7 @@ export const createContactCommands = ({
   const { restoreAsBefore, ...editing } = createEditingCommands({
     app,
     filters,
+    forms: overlays.forms,
     open,
     openAbout,
     attempt,

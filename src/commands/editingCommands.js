@@ -1,4 +1,5 @@
 // The commands with a sheet: add, edit, extend and restore.
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { showToast } from '../providers/toasts';
 import { datesOf } from '../rules/dates';
 import { expiryOf } from '../rules/expiry';
@@ -11,6 +12,8 @@ import { PremiumModal } from '../sheets/premium/PremiumModal';
 import { DuplicateQuestion } from '../sheets/timer/DuplicateQuestion';
 import { TimerSheet } from '../sheets/timer/TimerSheet';
 
+const STILL_SAVING = 'Your last change is still being saved';
+
 export const createEditingCommands = ({
   app,
   open,
@@ -18,18 +21,22 @@ export const createEditingCommands = ({
   attempt,
   rememberPlace,
   filters,
+  forms,
   showContact,
 }) => {
-  /** Acts, tells `describe(result)`, and brings the contact's card into view. */
-  const saveAndReveal = async ({ name }, action, describe, ifRefused) => {
+  /** Tells `describe(result)` if the attempt works, and brings the card into view. */
+  const tellAndReveal = async (attempting, describe) => {
     const isStillThere = rememberPlace();
-    const result = await attempt(action, { about: name, ...ifRefused });
+    const result = await attempting;
     if (!result) return false;
     const { id, name: about } = result.contact;
     showToast(`${about} ${describe(result)}`, { about });
     if (await isStillThere()) filters.reveal(id);
     return true;
   };
+
+  const save = ({ name }, action, describe, toast) =>
+    tellAndReveal(attempt(action, { about: name, ...toast }), describe);
 
   // Extend counts from now, so only the date says what it did.
   const until = ({ expiresAt }) =>
@@ -43,28 +50,28 @@ export const createEditingCommands = ({
   };
 
   const addNew = (entry) =>
-    saveAndReveal(
+    save(
       entry,
       () => app.addContact(entry),
       () => `saved for ${entry.timer.name}`,
     );
 
   const saveEdits = (contact, edits) =>
-    saveAndReveal(
+    save(
       contact,
       () => app.editContact(contact.id, edits),
       () => 'updated',
     );
 
   const renewFor = (contact, timer, edits) =>
-    saveAndReveal(
+    save(
       contact,
       () => app.renewContact(contact.id, timer, edits),
       (result) => describeRenewal(result, timer),
     );
 
   const restoreAsBefore = (contact, ifRefused) =>
-    saveAndReveal(
+    save(
       contact,
       () => app.restoreAsBefore(contact.id),
       () => 'restored, as before',
@@ -90,57 +97,57 @@ export const createEditingCommands = ({
 
   const showChosen = (id) => id && showContact(id);
 
+  const add = (prefill) =>
+    open(AddSheet, { prefill, onSave: addNew, onRestore: renewFor }).then(
+      showChosen,
+    );
+
+  const edit = (contact) =>
+    openAbout(contact, (current) => (
+      <EditSheet
+        contact={current}
+        onSave={(edits) => saveEdits(current, edits)}
+      />
+    )).then(showChosen);
+
+  const renew = async (contact) => {
+    // No timer is worth choosing while there is no room.
+    const atCap = !isActive(contact) && isAtCap(app.state.getState().data);
+    if (atCap && !(await open(PremiumModal, { atCap }))) return;
+    await openAbout(contact, (current) => (
+      <TimerSheet
+        contact={current}
+        onTimer={(timer) =>
+          unlessDuplicate(current, () => renewFor(current, timer))
+        }
+        onAsBefore={() =>
+          unlessDuplicate(current, () => restoreAsBefore(current))
+        }
+        onUpgrade={() => open(PremiumModal)}
+      />
+    ));
+  };
+
+  // A form would start from data that the running save is about to change.
+  const unlessSaving = (openForm) => (subject) =>
+    forms.saving
+      ? showToast(STILL_SAVING, { icon: 'timer-sand' })
+      : openForm(subject);
+
   return {
+    ...mapValues({ add, edit, renew }, unlessSaving),
     restoreAsBefore,
 
-    add: (prefill) =>
-      open(AddSheet, { prefill, onSave: addNew, onRestore: renewFor }).then(
-        showChosen,
-      ),
-
-    edit: (contact) =>
-      openAbout(contact, (current) => (
-        <EditSheet
-          contact={current}
-          onSave={(edits) => saveEdits(current, edits)}
-        />
-      )).then(showChosen),
-
-    async renew(contact) {
-      // No timer is worth choosing while there is no room.
-      const atCap = !isActive(contact) && isAtCap(app.state.getState().data);
-      if (atCap && !(await open(PremiumModal, { atCap }))) return;
-      await openAbout(contact, (current) => (
-        <TimerSheet
-          contact={current}
-          onTimer={(timer) =>
-            unlessDuplicate(current, () => renewFor(current, timer))
-          }
-          onAsBefore={() =>
-            unlessDuplicate(current, () => restoreAsBefore(current))
-          }
-          onUpgrade={() => open(PremiumModal)}
-        />
-      ));
-    },
-
     /** Tells how a notification's Extend went, which ran with no screen. */
-    finishExtend(contact, { id, result }) {
-      let judged = result;
-      // It runs again only after a purchase, or if the data was not open yet.
-      const action = async () => {
-        const first = await judged;
-        judged = undefined;
-        const again = !first || first.refused === 'unreadable';
-        return {
-          contact,
-          ...(again ? await app.extendFromNotification(id) : first),
-        };
-      };
-      return saveAndReveal(
-        contact,
-        action,
-        () => `kept ${until(app.findContact(contact.id))}`,
+    finishExtend({ name }, { id, result }) {
+      const extend = () => app.extendFromNotification(id);
+      // The data may not have been open at the tap.
+      const firstTry = result.then((first) =>
+        first.refused === 'unreadable' ? extend() : first,
+      );
+      return tellAndReveal(
+        attempt(extend, { about: name }, firstTry),
+        ({ contact }) => `kept ${until(contact)}`,
       );
     },
   };

@@ -10,21 +10,19 @@ export const createPhoneCommands = ({
   archive,
 }) => {
   const reach =
-    (action, tellUncounted) =>
+    (action, uncounted) =>
     async ({ id, name: about }) => {
       const result = await attempt(() => action(id), { about });
       // Not awaited: the next call need not wait for this one's log entry.
       tellingErrors(async () => {
         const logged = await result?.logging;
-        if (logged?.refused === 'unwritable') tellUncounted({ about });
+        if (logged?.refused === 'unwritable') showRefusal(uncounted, { about });
       })();
     };
 
   return {
-    call: reach(app.call, (toast) => showRefusal('call-uncounted', toast)),
-    message: reach(app.message, (toast) =>
-      showRefusal('message-uncounted', toast),
-    ),
+    call: reach(app.call, 'call-uncounted'),
+    message: reach(app.message, 'message-uncounted'),
 
     /** Resolves to true once the contact is saved. */
     async saveToPhone(contact) {

@@ -1,6 +1,5 @@
 import { ConfirmModal } from '../components/Modals/ConfirmModal';
 import { useApp } from '../providers/AppProvider';
-import { useDrafts } from '../providers/DraftProvider';
 import { useFilters } from '../providers/FilterProvider';
 import { useOverlays } from '../providers/OverlayProvider';
 import { showRefusal, showToast } from '../providers/toasts';
@@ -23,9 +22,8 @@ const worked = ({ refused }) => {
 /** What the buttons do that concern no single contact. */
 export const useSettingsCommands = () => {
   const app = useApp();
-  const { open } = useOverlays();
+  const { open, forms } = useOverlays();
   const filters = useFilters();
-  const drafts = useDrafts();
 
   return {
     setReminders: (on) => app.setRemindersEnabled(on).then(worked),
@@ -37,7 +35,7 @@ export const useSettingsCommands = () => {
       if (!worked(await app.deleteAllData())) return;
       showToast('All data deleted');
       filters.clear();
-      drafts.clear();
+      forms.draft = undefined;
     },
   };
 };

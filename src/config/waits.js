@@ -1,6 +1,11 @@
 /** A tap that takes longer than this is no longer felt to act at once. */
 export const PROMPT_MS = 500;
 
+// How long a spot ignores a second tap, a stray call, and a run of either.
+export const DOUBLE_TAP_MS = 500;
+export const STRAY_CALL_MS = 1000;
+export const LONGEST_HOLD_MS = 1500;
+
 /** After this long, a line names the part of the phone that is slow. */
 export const SLOW_MS = 5000;
 

@@ -13,12 +13,10 @@ const NUMBER = /"phone":"(\+?\d+)"|(\+?\d{7,})/g;
 const captured = (text, pattern) =>
   [...text.matchAll(pattern)].map((match) => match[1] ?? match[2]);
 
-const belongsTo = (record, { id, phone }) => {
-  const ids = captured(record, ID);
-  return ids.length > 0
-    ? ids.includes(id)
-    : captured(record, NUMBER).some(sameNumberAs(phone));
-};
+// A contact that was lost and typed in again has a new id, but the same number.
+const belongsTo = (record, { id, phone }) =>
+  captured(record, ID).includes(id) ||
+  captured(record, NUMBER).some(sameNumberAs(phone));
 
 const cutOut = (text, deleted) =>
   text

@@ -37,6 +37,7 @@ test.each([
   ['a record cut at its id', json(ann).slice(0, 13)],
   ['her event', json({ id: 'event', contactId: ann.id })],
   ['her number with no id', json({ name: 'Kit', phone: ann.phone })],
+  ['her number under an earlier id', json({ ...ann, id: 'lost' })],
   ['her number in national form', 'not JSON 2025550143'],
 ])('Delete reaches %s from an earlier launch', async (_, text) => {
   const { app, sideTexts } = await open({
@@ -62,7 +63,6 @@ test('the others in a text that does not parse stay, launch after launch', async
 test.each([
   ['a longer name', { id: 'other', name: 'Alberta', phone: '5550199' }],
   ['the same name, with no id', { name: 'Al', phone: '5550199' }],
-  ['the same number, under another id', { id: 'other', phone: '2027' }],
   ['an id that holds his', { id: 'al-2', name: 'Al' }],
   ['a number that ends like his', { phone: '5552027' }],
   ['his digits in a date', { name: 'Cy', createdAt: '2027-01-06' }],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { contactRecord, eventRecords } from '../../testing/records';
 import { LABELS } from '../config/labels';
-import { createMemoryStorage } from '../services/standIns/storage';
+import { createMemoryStorage } from '../../testing/memoryStorage';
 import { emptyData } from './format';
 import released from './samples/format-1.json';
 import { createStore } from './store';

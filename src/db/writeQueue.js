@@ -1,6 +1,5 @@
 import { limitAsync } from 'es-toolkit/promise/limitAsync';
 import { nanoid } from 'nanoid';
-import { PROMPT_MS } from '../config/waits';
 import { logFailure } from '../log';
 import { archiveDue, changeSettings } from '../rules/lifecycle';
 import { stampNotificationIds } from '../rules/notificationIds';
@@ -18,7 +17,7 @@ const momentAt = (now) => ({ now, newId: nanoid });
 
 /**
  * The one road to the Store. Changes are written one at a time, however long
- * each takes, and `onData(data, { byTap })` sees one only once it is written.
+ * each takes, and `onData(data, tappedAt)` sees one only once it is written.
  * A change resolves to {} or { refused: reason }.
  */
 export const createWriteQueue = ({ storage, now, onData, onUnopened }) => {
@@ -28,9 +27,9 @@ export const createWriteQueue = ({ storage, now, onData, onUnopened }) => {
   let confirmed;
 
   // Expiry follows from the clock alone, so it shows without waiting for a write.
-  const show = (byTap = false) => {
+  const show = (tappedAt) => {
     const latest = momentAt(Math.max(now(), ...waitingSince));
-    onData(archiveDue(confirmed, latest), { byTap });
+    onData(archiveDue(confirmed, latest), tappedAt);
   };
 
   const opener = createOpener(storage, {
@@ -71,7 +70,7 @@ export const createWriteQueue = ({ storage, now, onData, onUnopened }) => {
         throw error;
       } finally {
         waitingSince.shift();
-        if (confirmed) show(now() - moment.now < PROMPT_MS);
+        if (confirmed) show(moment.now);
       }
     });
   };

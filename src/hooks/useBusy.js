@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useOverlayState, useOwnOverlay } from '../providers/OverlayProvider';
 import { topKeyOf } from '../providers/overlays';
-import { tellingErrors } from '../providers/toasts';
+import { noteToastSeen, tellingErrors } from '../providers/toasts';
 import { useSettled } from './useSettled';
 
 /**
@@ -17,9 +17,10 @@ export const useBusy = () => {
   const working = useOverlayState((state) =>
     topKeyOf(state) === ownKey ? running : undefined,
   );
-  const [settled] = useSettled(working);
+  const settled = useSettled(working);
 
   const run = tellingErrors(async (task) => {
+    noteToastSeen();
     const work = !isRunning.current && task();
     if (!work?.then) return;
     isRunning.current = true;

@@ -1,10 +1,7 @@
 import { useEffect, useState } from 'react';
 import { PROMPT_MS } from '../config/waits';
 
-/**
- * [settled, settleNow]. `settled` is false from each change of `value` until it
- * has stayed the same for half a second.
- */
+/** False from each change of `value` until it has stayed the same for half a second. */
 export const useSettled = (value, { settledAtFirst = true } = {}) => {
   const [lastSettled, setLastSettled] = useState(
     settledAtFirst ? value : undefined,
@@ -15,5 +12,5 @@ export const useSettled = (value, { settledAtFirst = true } = {}) => {
     const timer = setTimeout(() => setLastSettled(value), PROMPT_MS);
     return () => clearTimeout(timer);
   }, [settled, value]);
-  return [settled, () => setLastSettled(value)];
+  return settled;
 };

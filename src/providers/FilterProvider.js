@@ -1,8 +1,7 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext } from 'react';
 import { createStore as createState } from 'zustand';
 import { parseQuery } from '../rules/search/query';
 import { ALL_LABELS, searchOf, underChip } from '../rules/search/search';
-import { useApp } from './AppProvider';
 
 export const NO_FILTER = { query: '', chip: ALL_LABELS };
 
@@ -18,7 +17,7 @@ const isFound = (contact, query, { data, locale }) => {
 
 // The query and the chip, which both tabs share, and the id of a contact that
 // Active has yet to scroll to. They live in memory only.
-const createFilters = (app) => {
+export const createFilters = (app) => {
   const state = createState(() => NO_FILTER);
   const set = (fields) => state.setState({ revealId: undefined, ...fields });
 
@@ -47,10 +46,4 @@ const FilterContext = createContext();
 
 export const useFilters = () => useContext(FilterContext);
 
-export const FilterProvider = ({ children }) => {
-  const app = useApp();
-  const [filters] = useState(() => createFilters(app));
-  return (
-    <FilterContext.Provider value={filters}>{children}</FilterContext.Provider>
-  );
-};
+export const FilterProvider = FilterContext.Provider;

@@ -1,6 +1,5 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore as useSelected } from 'zustand';
-import { createOverlays } from './overlays';
 
 const OverlaysContext = createContext();
 const OwnOverlayContext = createContext();
@@ -16,17 +15,10 @@ export const useOverlayState = (select) =>
 
 /**
  * Inside a sheet or dialog: its { key, isOpen, close, leaving, onTop }, and
- * `report({ hasChanges, bodyHeight })`.
+ * `report({ stays, bodyHeight })`.
  */
 export const useOwnOverlay = () => useContext(OwnOverlayContext);
 
 export const OwnOverlayProvider = OwnOverlayContext.Provider;
 
-export const OverlayProvider = ({ children }) => {
-  const [overlays] = useState(createOverlays);
-  return (
-    <OverlaysContext.Provider value={overlays}>
-      {children}
-    </OverlaysContext.Provider>
-  );
-};
+export const OverlayProvider = OverlaysContext.Provider;

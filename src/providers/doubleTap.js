@@ -1,6 +1,6 @@
 // Tells the second half of a double tap from a tap that is meant.
-export const DOUBLE_TAP_MS = 500;
-export const STRAY_CALL_MS = 1000;
+import { DOUBLE_TAP_MS, LONGEST_HOLD_MS, STRAY_CALL_MS } from '../config/waits';
+
 // A finger that taps twice lands well within this; the next button does not.
 const SAME_SPOT_PX = 30;
 
@@ -21,7 +21,7 @@ const repeats = (first, touch, withinMs) =>
   Math.abs(touch.y - first.y) <= SAME_SPOT_PX;
 
 /** A touch names its `control`, which may be tapped again at once if it `toggles`. */
-export const isSecondTap = (first, touch) =>
+const isSecondTap = (first, touch) =>
   repeats(first, touch, DOUBLE_TAP_MS) &&
   !(touch.toggles && touch.control === first.control);
 
@@ -29,7 +29,24 @@ export const isSecondTap = (first, touch) =>
  * A slow second tap on a button that has gone, such as Save, can land on a
  * stranger's Call. So a control that `dials` stays wary of that spot for longer.
  */
-export const isStrayCall = (first, touch) =>
+const isStrayCall = (first, touch) =>
   Boolean(touch.dials) &&
   repeats(first, touch, STRAY_CALL_MS) &&
   touch.control !== first.control;
+
+/** `admit(event, { control, toggles, dials })` says whether a press may act. */
+export const createTapGuard = () => {
+  let last;
+  return (event, traits) => {
+    const place = touchOf(event);
+    if (!place) return true;
+    const touch = { ...place, ...traits, since: place.time };
+    const first = place.time - last?.since < LONGEST_HOLD_MS ? last : undefined;
+    const second = isSecondTap(first, touch);
+    const stray = isStrayCall(first, touch);
+    // A third tap is no more meant than the second, wherever that one drifted.
+    if (second) last = { ...first, ...place };
+    else last = stray ? { ...touch, since: first.since } : touch;
+    return !second && !stray;
+  };
+};

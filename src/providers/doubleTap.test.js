@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { isSecondTap, isStrayCall, touchOf } from './doubleTap';
+import { createTapGuard, touchOf } from './doubleTap';
 
 test.each([
   [
@@ -22,47 +22,52 @@ test.each([
   expect(touchOf({ nativeEvent })).toEqual(touch),
 );
 
-const first = { x: 100, y: 200, time: 1000 };
+const SAVE = { control: 'save' };
+const CALL = { control: 'call', dials: true };
+const CHIP = { control: 'chip', toggles: true };
+
+/** Whether each of the taps acts. */
+const admitted = (...taps) => {
+  const admit = createTapGuard();
+  return taps.map(({ x = 100, y = 200, time = 0, ...traits }) =>
+    admit({ nativeEvent: { pageX: x, pageY: y, timestamp: time } }, traits),
+  );
+};
 
 test.each([
-  [{ time: 1499 }, true],
-  [{ time: 1500 }, false],
-  [{ x: 130, y: 170 }, true],
-  [{ x: 69 }, false],
-  [{ y: 231 }, false],
-])('%j after a tap is its second half: %s', (change, second) =>
-  expect(isSecondTap(first, { ...first, ...change })).toBe(second),
+  [{ time: 499 }, false],
+  [{ time: 500 }, true],
+  [{ x: 130, y: 170 }, false],
+  [{ x: 69 }, true],
+  [{ y: 231 }, true],
+  [CHIP, false],
+  [{ ...CALL, time: 999 }, false],
+  [{ ...CALL, time: 1000 }, true],
+  [{ ...CALL, x: 131 }, true],
+])('after a tap on Save, %j acts: %s', (tap, acts) =>
+  expect(admitted(SAVE, { ...SAVE, ...tap })).toEqual([true, acts]),
 );
 
-const control = fc.constantFrom('save', 'call');
+test('a toggle may be tapped again at once, and Call after half a second', () => {
+  expect(admitted(CHIP, CHIP)).toEqual([true, true]);
+  expect(admitted(CALL, { ...CALL, time: 500 })).toEqual([true, true]);
+});
 
-test('only the same toggle may be tapped again at once', () =>
+test('ignored taps hold a spot for less than a second and a half in all', () =>
   fc.assert(
-    fc.property(control, fc.boolean(), fc.nat(499), (next, toggles, later) => {
-      const touch = {
-        ...first,
-        time: first.time + later,
-        control: next,
-        toggles,
-      };
-      expect(isSecondTap(undefined, touch)).toBe(false);
-      expect(isSecondTap({ ...first, control: 'save' }, touch)).toBe(
-        !toggles || next !== 'save',
-      );
-    }),
-  ));
-
-test.each([
-  [{ time: 1999 }, true],
-  [{ time: 2000 }, false],
-  [{ x: 131 }, false],
-  [{ control: 'save' }, false],
-  [{ dials: false }, false],
-])('after a tap on Save, a call with %j is a stray: %s', (change, stray) =>
-  expect(
-    isStrayCall(
-      { ...first, control: 'save' },
-      { ...first, control: 'call', dials: true, ...change },
+    fc.property(
+      fc.array(fc.integer({ min: 100, max: 700 }), { minLength: 10 }),
+      (gaps) => {
+        let time = 0;
+        const taps = gaps.map((gap) => ({ ...CALL, time: (time += gap) }));
+        let lastActed = 0;
+        admitted(SAVE, ...taps)
+          .slice(1)
+          .forEach((acts, at) => {
+            const held = taps[at].time - lastActed;
+            expect(acts ? held >= 500 : held < 1500).toBe(true);
+            if (acts) lastActed = taps[at].time;
+          });
+      },
     ),
-  ).toBe(stray),
-);
+  ));

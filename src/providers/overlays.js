@@ -6,8 +6,10 @@ const LEAVE_MS = 250;
 
 const openOverlays = ({ stack }) => stack.filter(({ leaving }) => !leaving);
 
-/** The key of the overlay in front, or undefined if a screen is. */
-export const topKeyOf = (state) => openOverlays(state).at(-1)?.key;
+/** The overlay in front, or undefined if a screen is. */
+export const topOverlayOf = (state) => openOverlays(state).at(-1);
+
+export const topKeyOf = (state) => topOverlayOf(state)?.key;
 
 export const createOverlays = () => {
   const state = createState(() => ({ stack: [] }));
@@ -26,7 +28,11 @@ export const createOverlays = () => {
         openOverlays(state.getState()).some((each) => each.key === key);
       // By the clock, not by the animation, which may never report its end.
       const close = (answer) => {
+        if (!isOpen()) return;
         update(key, { leaving: true });
+        // A question that it asked goes with it.
+        const above = topOverlayOf(state.getState());
+        if (above?.key > key) above.close();
         setTimeout(
           () => change((stack) => stack.filter((each) => each.key !== key)),
           LEAVE_MS,
@@ -41,12 +47,12 @@ export const createOverlays = () => {
     });
 
   /**
-   * Cancels all but forms that hold changes. If there is such a form, it resolves
+   * Cancels all but a form that `stays`. If there is such a form, it resolves
    * to true once that has gone, and so after whatever closing it led to.
    */
   const interrupt = async () => {
-    for (const { hasChanges, close } of openOverlays(state.getState())) {
-      if (!hasChanges) close();
+    for (const { stays, close } of openOverlays(state.getState())) {
+      if (!stays) close();
     }
     if (!topKeyOf(state.getState())) return false;
     return new Promise((resolve) => {
@@ -58,5 +64,8 @@ export const createOverlays = () => {
     });
   };
 
-  return { state, open, interrupt };
+  // What outlasts a form: its save, and what Quick add held when closed at the cap.
+  const forms = { saving: false, draft: undefined };
+
+  return { state, open, interrupt, forms };
 };

@@ -3,42 +3,41 @@ import { createStore as createState, useStore as useSelected } from 'zustand';
 import { REFUSAL_MESSAGES } from '../config/messages';
 import { logError } from '../log';
 
-const TIME_TO_NOTICE_MS = 1500;
-
 // The last toast is the one on screen.
 const state = createState(() => ({ toasts: [] }));
 let lastKey = 0;
+let seen;
+
+const onScreen = ({ toasts }) => toasts.at(-1);
 
 const keepToasts = (isKept, ...added) =>
   state.setState(({ toasts }) => ({
     toasts: [...toasts.filter(isKept), ...added],
   }));
 
-// After a slow write, several results can come at once. A failure that another
-// contact's toast covers before it could be read comes back after it.
-const show = (toast) => {
-  const time = Date.now();
-  keepToasts(
-    (earlier) =>
-      earlier.failed &&
-      earlier.about &&
-      earlier.about !== toast.about &&
-      time - earlier.time < TIME_TO_NOTICE_MS,
-    { ...toast, time, key: (lastKey += 1) },
-  );
-};
+/** The owner has pressed something with the toast in view, perhaps to try again. */
+export const noteToastSeen = () => (seen = onScreen(state.getState()));
 
-export const useToast = () => useSelected(state, ({ toasts }) => toasts.at(-1));
+// A covered failure comes back, unless this is the result of trying it again.
+const show = (toast) =>
+  keepToasts(
+    (old) => old.failed && !(old === seen && old.about === toast.about),
+    { ...toast, key: (lastKey += 1) },
+  );
+
+export const useToast = () => useSelected(state, onScreen);
 
 /** By default, the one on screen. */
-export const hideToast = (key = state.getState().toasts.at(-1)?.key) =>
+export const hideToast = (key = onScreen(state.getState())?.key) =>
   keepToasts((toast) => toast.key !== key);
+
+export const hideGoodNews = () => keepToasts(({ failed }) => failed);
 
 export const hideAllToasts = () => keepToasts(() => false);
 
 /** `about` is the name of the contact that it concerns; `undo` adds a button. */
-export const showToast = (message, { about, undo } = {}) =>
-  show({ message, about, undo, duration: undo ? 10_000 : 3000 });
+export const showToast = (message, { about, undo, icon } = {}) =>
+  show({ message, about, undo, icon, duration: undo ? 10_000 : 3000 });
 
 export const showRefusal = (reason, { about, undo } = {}) =>
   show({
@@ -48,12 +47,6 @@ export const showRefusal = (reason, { about, undo } = {}) =>
     failed: true,
     duration: undo ? 10_000 : 6000,
   });
-
-/** Adds a sentence to the toast that is on screen. */
-export const addToToast = (sentence) => {
-  const toast = state.getState().toasts.at(-1);
-  if (toast) show({ ...toast, message: `${toast.message}. ${sentence}` });
-};
 
 /** Wraps `task`, so that an error in it is told and logged instead of lost. */
 export const tellingErrors =

@@ -54,12 +54,3 @@ export const contactById = (contacts, id) =>
 /** Newest first by the order of logging, which a clock change cannot upset. */
 export const timelineOf = (events, contactId) =>
   events.filter((event) => event.contactId === contactId).reverse();
-
-/** An entry in the address book has the old number once that is edited here. */
-export const isInAddressBook = (contact, events) =>
-  contact.savedToPhone &&
-  timelineOf(events, contact.id).find(
-    ({ type, detail }) =>
-      type === 'saved_to_phone' ||
-      (type === 'edited' && detail?.includes('number')),
-  )?.type !== 'edited';

@@ -1,5 +1,9 @@
 import { contactRecord, DAY } from '../../testing/records';
-import { readNotificationId, stampNotificationIds } from './notificationIds';
+import {
+  notificationId,
+  readNotificationId,
+  stampNotificationIds,
+} from './notificationIds';
 
 const now = Date.UTC(2027, 0, 6);
 
@@ -23,7 +27,7 @@ test.each([
   '%i ms left with reminders %s: ids for %j',
   (left, remindersEnabled, kinds) => {
     const idOf = (kind) =>
-      kinds.includes(kind) ? `${kind}.${now + left}.id-Mira` : null;
+      kinds.includes(kind) ? notificationId(kind, now + left, 'id-Mira') : null;
     const right = contactRecord('Mira', {
       now,
       left,

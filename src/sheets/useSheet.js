@@ -1,59 +1,64 @@
 import { useLayoutEffect } from 'react';
 import { ConfirmModal } from '../components/Modals/ConfirmModal';
 import { useBusy } from '../hooks/useBusy';
-import { useDrafts } from '../providers/DraftProvider';
+import { useAppState } from '../providers/AppProvider';
 import { useOverlays, useOwnOverlay } from '../providers/OverlayProvider';
-import { addToToast } from '../providers/toasts';
+import { hideToast } from '../providers/toasts';
+
+const discardQuestion = (name) => ({
+  title: 'Discard what you typed?',
+  message: name
+    ? `Your changes to ${name} have not been saved.`
+    : 'It has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+});
+
+const stillSavingQuestion = (name = 'this contact') => ({
+  title: `Still saving ${name}`,
+  message: 'If you close the form and saving fails, what you typed is lost.',
+  confirmLabel: 'Close',
+  cancelLabel: 'Keep waiting',
+});
 
 /**
- * For a sheet that saves, about the contact called `name`. `draft` is what was
- * typed into it, as { form, values }, and is kept if a save fails after it closed.
+ * For a sheet that saves, about the contact called `name`. It stays until its save
+ * answers, and can be left sooner only once storage is said to be slow.
  */
-export const useSheet = ({ changed, draft, name }) => {
-  const { open } = useOverlays();
+export const useSheet = ({ changed, name }) => {
+  const { open, forms } = useOverlays();
   const { isOpen, close, leaving, report } = useOwnOverlay();
-  const drafts = useDrafts();
   // A save that stops to ask a question is not `saving` until that is answered.
   const { run, working: saving, busy } = useBusy();
+  const isSlow = useAppState(({ slowCalls }) =>
+    slowCalls.some(({ part }) => part === 'storage'),
+  );
+  const locked = saving && !isSlow;
 
-  // What is being saved cannot be discarded, and holds up no notification.
-  const unsaved = changed && !saving;
-  useLayoutEffect(() => report({ hasChanges: unsaved }), [report, unsaved]);
+  const stays = changed || saving;
+  useLayoutEffect(() => report({ stays }), [report, stays]);
 
-  const discard = async (answer) => {
-    const agreed = await open(ConfirmModal, {
-      title: 'Discard what you typed?',
-      message: name
-        ? `Your changes to ${name} have not been saved.`
-        : 'It has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
-    if (agreed) close(answer);
+  const leave = async (answer) => {
+    if (locked) return;
+    const question = saving ? stillSavingQuestion : discardQuestion;
+    if (!changed || (await open(ConfirmModal, question(name)))) close(answer);
   };
 
   const save = async (task) => {
-    if (await task()) {
-      close();
-      // An earlier draft for this contact is out of date now.
-      if (name)
-        drafts.forEach(
-          (each) => each.form === draft.form && drafts.delete(each),
-        );
-    } else if (draft && !isOpen()) {
-      drafts.add(draft);
-      addToToast('What you typed is kept in the form');
-    }
+    // What it said of the last try is about to be out of date.
+    hideToast();
+    forms.saving = true;
+    if (await task().finally(() => (forms.saving = false))) close();
   };
 
   return {
     saving,
     leaving,
     /** For the Sheet. */
-    sheetProps: { saving, busy, onLeave: unsaved ? discard : undefined },
+    sheetProps: { saving, busy, locked, onLeave: stays ? leave : undefined },
     /** Closes with that answer, asking first if there is anything to lose. */
-    leave: unsaved ? discard : close,
+    leave,
     close,
     /** Runs one task at a time, and closes the sheet if it resolves to true. */
     submit(task) {

@@ -166,6 +166,18 @@ export const pasting = {
     user.expect(await user.value('name-input')).toBe('');
   },
 
+  async 'at the cap, a newer draft replaces the older'(user) {
+    await user.startWith({ contacts: contactRecords(25) });
+    await user.fillIn('Older', '5550100');
+    await user.press('Cancel');
+    await user.type('search-input', 'Newer');
+    await user.press('Add as a new contact');
+    await user.press('Cancel');
+    await user.press('Clear filters');
+    await user.tap('add-contact');
+    user.expect(await user.value('name-input')).toBe('Newer');
+  },
+
   async 'Delete all forgets a kept draft'(user) {
     await user.startWith({ contacts: contactRecords(25) });
     await user.fillIn('Pat', '5550100');
@@ -212,7 +224,7 @@ export const pasting = {
       .toEqual([{ kind: 'call', number: '2025550143' }]);
   },
 
-  async 'an edited number is no longer said to be in the address book'(user) {
+  async 'a saved contact says that edits do not reach the address book'(user) {
     await user.add('Mira', '5550101');
     await user.openRow('Mira');
     await user.tap('detail-save-to-phone');
@@ -222,7 +234,8 @@ export const pasting = {
     await user.type('phone-input', '5550102');
     await user.tap('save-contact');
     await user.seeTimeline('Edited number', 'Saved to phone', 'Created');
-    await user.seeNo('Address book');
+    await user.seeFact('Address bookSaved');
+    await user.see('Edits here do not reach your address book.');
   },
 
   async 'a stored number that would be refused today does not block Edit'(

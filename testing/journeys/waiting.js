@@ -19,14 +19,13 @@ const seeDialled = async (user, count) => {
   );
 };
 
-/** Saves the open form while storage hangs, and closes it. */
-const saveAndClose = async (user, control = 'save-contact') => {
+/** Saves the open form while storage hangs, and asks to leave once that is slow. */
+const saveAndCancel = async (user, control = 'save-contact') => {
   await user.phone.set({ writesAnswer: false });
   await user.tap(control);
-  await user.see('Saving…');
+  await user.wait(5000);
+  await user.see(SLOW_STORAGE);
   await user.press('Cancel');
-  await user.seeNo('Saving…');
-  await user.seeNo('Discard what you typed?');
 };
 
 export const waiting = {
@@ -58,6 +57,7 @@ export const waiting = {
     await user.tap('save-contact');
     await user.see('Saving…');
     user.expect(await user.isDisabled('save-contact')).toBe(true);
+    await user.tapOutside();
     user.expect(await user.isEditable('phone-input')).toBe(false);
     await user.wait(20_000);
     await user.see(SLOW_STORAGE);
@@ -67,96 +67,80 @@ export const waiting = {
     await user.seeRows('Host');
   },
 
-  async 'a slow Save or Extend is closed without a question, and goes on'(
+  async 'a form left in mid-save lets no other open until the save answers'(
     user,
   ) {
+    await withAnnaAndBob(user);
     await user.fillIn('Host', '5550100');
-    await saveAndClose(user);
-    await user.phone.set({ writesAnswer: true });
-    await user.openRow('Host');
+    await saveAndCancel(user);
+    await user.press('Close');
+    await user.tap('add-contact');
+    await user.see('Your last change is still being saved');
+    await user.openRow('Anna');
+    await user.press('Edit');
     await user.tap('detail-extend');
-    await saveAndClose(user, 'timer-1w');
+    await user.seeList(/^(name-input|timer-1d)$/);
+    await user.back();
     await user.phone.set({ writesAnswer: true });
-    await user.see(/^Host extended until /);
-  },
-
-  async 'saves that fail after their forms closed are each told, and kept'(
-    user,
-  ) {
-    for (const name of ['Kit', 'Noor']) {
-      await user.fillIn(name, '5550100', '1h');
-      await saveAndClose(user);
-    }
-    await user.phone.set({ writes: false, writesAnswer: true });
-    for (const name of ['Noor', 'Kit']) {
-      await user.seeList(
-        'toast',
-        `${name}Could not save. What you typed is kept`,
-      );
-      await user.press(/Could not save/);
-    }
-    await user.phone.set({ writes: true });
-    for (const name of ['Kit', 'Noor']) {
-      await user.tap('add-contact');
-      user.expect(await user.value('name-input')).toBe(name);
-      await (name === 'Kit'
-        ? user.tap('save-contact')
-        : user.press('Save anyway'));
-      await user.see(`${name} saved for 1 hour`);
-    }
-  },
-
-  async 'an edit that fails after its form closed is kept too'(user) {
-    await withAnnaAndBob(user);
-    await user.openRow('Anna');
-    await user.press('Edit');
-    await user.type('name-input', 'Anna Berg');
-    await saveAndClose(user);
-    await user.phone.set({ writes: false, writesAnswer: true });
-    await user.seeList('toast', 'AnnaCould not save');
-    await user.press('Edit');
-    user.expect(await user.value('name-input')).toBe('Anna Berg');
-  },
-
-  async 'a second edit behind a slow one does not undo it'(user) {
-    await withAnnaAndBob(user);
-    await user.openRow('Anna');
-    await user.press('Edit');
-    await user.type('phone-input', '5550199');
-    await saveAndClose(user);
-    await user.press('Edit');
-    await user.tap('label-gig');
-    await saveAndClose(user);
-    await user.phone.set({ writesAnswer: true });
-    await user.seeTimeline('Edited label', 'Edited number');
-    await user.see('5550199');
-  },
-
-  async 'a kept edit gives way to a later one that was saved'(user) {
-    await withAnnaAndBob(user);
-    await user.openRow('Anna');
-    await user.press('Edit');
-    await user.type('name-input', 'Old try');
-    await saveAndClose(user);
-    await user.press('Edit');
-    await user.phone.set({ writes: false, writesAnswer: true });
-    await user.seeList('toast', 'Could not save');
-    await user.phone.set({ writes: true });
-    await user.type('name-input', 'Anna Berg');
-    await user.tap('save-contact');
-    await user.see('Anna Berg updated');
-    await user.press('Edit');
-    user.expect(await user.value('name-input')).toBe('Anna Berg');
-  },
-
-  async 'a contact typed again is a duplicate once its slow save has landed'(
-    user,
-  ) {
+    await user.see('Host saved for 1 day');
     await user.fillIn('Host', '5550100');
-    await saveAndClose(user);
-    await user.fillIn('Host', '5550100');
-    await user.phone.set({ writesAnswer: true });
     await user.see(/already saved as Host$/);
+  },
+
+  async 'a slow Extend is left without a question, and goes on'(user) {
+    await withAnnaAndBob(user);
+    await user.openRow('Anna');
+    await user.tap('detail-extend');
+    await saveAndCancel(user, 'timer-1m');
+    await user.seeFact('Calls0');
+    await user.phone.set({ writesAnswer: true });
+    await user.see(/^Anna extended until /);
+  },
+
+  async 'a save that lands takes the question about leaving with it'(user) {
+    await user.fillIn('Host', '5550100');
+    await saveAndCancel(user);
+    await user.see(/^Still saving/);
+    await user.phone.set({ writesAnswer: true });
+    await user.seeRows('Host');
+  },
+
+  async 'a slow save fails in its own form, though a reminder was tapped'(
+    user,
+  ) {
+    await withAnnaAndBob(user);
+    await user.fillIn('Host', '5550100');
+    await user.phone.set({ writesAnswer: false });
+    await user.tap('save-contact');
+    await user.phone.tap((await user.phone.pending())[0].id);
+    await user.phone.set({ writes: false, writesAnswer: true });
+    await user.see('Could not save');
+    await user.phone.set({ writes: true });
+    await user.type('name-input', 'Lisbon host');
+    await user.tap('save-contact');
+    await user.see(/^Anna expires on /);
+    await user.press(/saved for 1 day$/);
+    await user.seeList('toast');
+  },
+
+  async 'two failures about one contact are both told, and a retry ends one'(
+    user,
+  ) {
+    await withAnnaAndBob(user);
+    await user.openRow('Anna');
+    await user.phone.set({ writesAnswer: false });
+    await user.press('Delete');
+    await user.tap('confirm');
+    await user.tap('detail-call');
+    await seeDialled(user, 1);
+    await user.phone.set({ writes: false, writesAnswer: true });
+    await user.press(/the call was not counted$/);
+    await user.seeList('toast', 'AnnaCould not delete');
+    await user.phone.set({ writes: true });
+    await user.press('Delete');
+    await user.tap('confirm');
+    await user.press(/Anna deleted$/);
+    await user.seeList('toast');
   },
 
   async 'a notification’s Extend that was refused is not tried behind a later change'(

@@ -1,10 +1,10 @@
+import { TextInput } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { FIELD_CAPACITY } from '../../config/limits';
 import { Column } from '../Layout/Column';
 import { LiveRegion } from '../Notices/LiveRegion';
 import { Caption } from '../Texts/Caption';
 import { Text } from '../Texts/Text';
-import { GuardedInput } from './GuardedInput';
 
 const Below = styled.View`
   padding-top: 2px;
@@ -15,6 +15,7 @@ const Below = styled.View`
  * the place of the line that shows the error.
  */
 export const Field = ({
+  Input = TextInput,
   label,
   error,
   hint,
@@ -26,7 +27,7 @@ export const Field = ({
   return (
     <Column $gap={0}>
       <Caption>{label}</Caption>
-      <GuardedInput
+      <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
         maxLength={FIELD_CAPACITY}

@@ -2,9 +2,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { FIELD_CAPACITY } from '../../config/limits';
 import { IconButton } from '../Buttons/IconButton';
 import { Icon } from '../Icons/Icon';
-import { Column } from '../Layout/Column';
 import { Row } from '../Layout/Row';
-import { GuardedInput } from './GuardedInput';
 
 const Outline = styled(Row)`
   margin: 10px 10px 8px;
@@ -12,7 +10,9 @@ const Outline = styled(Row)`
   border-radius: ${({ theme }) => theme.radius}px;
 `;
 
-const Input = styled(GuardedInput)`
+const Input = styled.TextInput`
+  flex: 1;
+  min-width: 0px;
   min-height: 46px;
   padding: 0px 12px;
   border-radius: ${({ theme }) => theme.radius}px;
@@ -27,23 +27,22 @@ const Slot = styled.View`
 
 export const SearchBox = ({ value, onChange, onFocus }) => (
   <Outline $gap={0}>
-    <Column $fill>
-      <Input
-        testID="search-input"
-        aria-label="Search by name or number"
-        placeholder="Search"
-        placeholderTextColor={useTheme().colors.muted}
-        value={value}
-        onChangeText={onChange}
-        onFocus={onFocus}
-        maxLength={FIELD_CAPACITY}
-        numberOfLines={1}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
-      />
-    </Column>
+    <Input
+      testID="search-input"
+      aria-label="Search by name or number"
+      placeholder="Search"
+      placeholderTextColor={useTheme().colors.muted}
+      value={value}
+      onChangeText={onChange}
+      onFocus={onFocus}
+      maxLength={FIELD_CAPACITY}
+      numberOfLines={1}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+    />
+
     <Slot>
       {value ? (
         <IconButton

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { PINNED_TEXT_SCALE } from '../../config/theme';
 import { useKeyboardGone } from '../../hooks/useKeyboardGone';
 import { useOwnOverlay } from '../../providers/OverlayProvider';
-import { hideAllToasts } from '../../providers/toasts';
+import { hideGoodNews } from '../../providers/toasts';
 import { IconButton } from '../Buttons/IconButton';
 import { Column } from '../Layout/Column';
 import { Row } from '../Layout/Row';
@@ -28,8 +28,8 @@ const Body = styled(Column)`
 
 /**
  * `onLeave` decides in place of closing on Cancel, a tap outside or Android's
- * Back, and turns off swiping down. Its body is locked while it is `saving`,
- * and says so once it is `busy`.
+ * Back, and turns off swiping down. Its body is inert while it is `saving`. Once
+ * it is `busy` it says so, and dims a Cancel that is `locked`.
  */
 export const Sheet = ({
   title,
@@ -37,6 +37,7 @@ export const Sheet = ({
   onLeave,
   saving,
   busy,
+  locked,
   endsInField,
   children,
 }) => {
@@ -45,7 +46,7 @@ export const Sheet = ({
   // The library hears only of a keyboard that rises after it has mounted.
   const ready = useKeyboardGone();
   // An earlier toast could lie over it.
-  useLayoutEffect(() => hideAllToasts(), []);
+  useLayoutEffect(() => hideGoodNews(), []);
   return (
     <ModalFrame onLeave={leave}>
       {ready && (
@@ -66,6 +67,7 @@ export const Sheet = ({
                 icon="close"
                 label="Cancel"
                 size={44}
+                disabled={busy && locked}
                 onPress={leave}
               />
               {action}

@@ -27,7 +27,7 @@ const Words = styled(Touchable)`
 
 /** A tap dismisses it, and never reaches what it hides. */
 export const ToastCard = ({
-  message: { key, message, about, failed, undo },
+  message: { key, message, about, failed, undo, icon = 'check-circle' },
 }) => (
   <Surface
     testID="toast"
@@ -37,9 +37,7 @@ export const ToastCard = ({
     $justify="flex-end"
   >
     <Words accessibilityHint="Dismisses" onPress={() => hideToast(key)}>
-      {!undo && (
-        <Icon name={failed ? 'alert-circle' : 'check-circle'} tone="onToast" />
-      )}
+      {!undo && <Icon name={failed ? 'alert-circle' : icon} tone="onToast" />}
       <Column $fill $gap={0}>
         {failed && about && (
           <Text $size="small" $tone="onToast" numberOfLines={2}>

@@ -7,7 +7,7 @@ import { Column } from '../../components/Layout/Column';
 import { Caption } from '../../components/Texts/Caption';
 import { useContact } from '../../hooks/useContact';
 import { useAppState } from '../../providers/AppProvider';
-import { isActive, isInAddressBook, timelineOf } from '../../rules/lists';
+import { isActive, timelineOf } from '../../rules/lists';
 import { expiryOf } from '../../rules/expiry';
 import { DetailActions } from './DetailActions';
 import { Facts } from './Facts';
@@ -25,10 +25,6 @@ export const DetailScreen = ({ route, navigation }) => {
   const { bottom } = useSafeAreaInsets();
   const contact = useContact(contactId);
   const [dismissed, setDismissed] = useState();
-  const inAddressBook = useMemo(
-    () => contact && isInAddressBook(contact, events),
-    [contact, events],
-  );
   const timeline = useMemo(
     () => timelineOf(events, contactId),
     [events, contactId],
@@ -68,7 +64,7 @@ export const DetailScreen = ({ route, navigation }) => {
             commands={commands}
             reminded={reminded}
           />
-          <Facts contact={contact} inAddressBook={inAddressBook} />
+          <Facts contact={contact} />
           <Caption role="heading">Activity</Caption>
         </Column>
       }

@@ -10,7 +10,7 @@ const Fact = styled(Row)`
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
-const factsOf = (contact, inAddressBook, dates) => {
+const factsOf = (contact, dates) => {
   const expiry = dates.moment(contact.expiresAt);
   const pastTense = ranOut(contact) ? 'Expired' : 'Would have expired';
   return [
@@ -18,13 +18,13 @@ const factsOf = (contact, inAddressBook, dates) => {
     ['Created', dates.moment(contact.createdAt)],
     ['Calls', contact.callCount],
     ['Messages', contact.messageCount],
-    ...(inAddressBook ? [['Address book', 'Saved']] : []),
+    ...(contact.savedToPhone ? [['Address book', 'Saved']] : []),
   ];
 };
 
-export const Facts = ({ contact, inAddressBook }) => (
+export const Facts = ({ contact }) => (
   <Group>
-    {factsOf(contact, inAddressBook, useDates()).map(([name, value]) => (
+    {factsOf(contact, useDates()).map(([name, value]) => (
       <Fact key={name} testID="fact" accessible $wrap $justify="space-between">
         <Text $size="small" $tone="muted">
           {name}
@@ -32,5 +32,12 @@ export const Facts = ({ contact, inAddressBook }) => (
         <Text $size="small">{value}</Text>
       </Fact>
     ))}
+    {contact.savedToPhone && (
+      <Fact>
+        <Text $size="small" $tone="muted">
+          Edits here do not reach your address book.
+        </Text>
+      </Fact>
+    )}
   </Group>
 );

@@ -31,7 +31,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const warning = useReminderWarning();
   // These move the cards without the owner's doing.
   const reorders = useAppState((state) => state.reorders);
-  const [steady] = useSettled(`${reorders} ${Boolean(warning)}`);
+  const steady = useSettled(`${reorders} ${Boolean(warning)}`);
   const { query, chip, words, rows, counts, totals } = search;
   const onlyOthersShown =
     words.length > 0 && counts[chip] === 0 && rows.length > 0;

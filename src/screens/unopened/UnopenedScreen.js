@@ -32,7 +32,7 @@ export const UnopenedScreen = () => {
   const { readAgain } = useApp();
   const problem = useAppState(problemOf);
   // An ordinary launch is over before a spinner would show.
-  const [waited] = useSettled('opening', { settledAtFirst: false });
+  const waited = useSettled('opening', { settledAtFirst: false });
   if (!problem) return waited && <BusyMark text="Opening your contacts…" />;
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1 }}>

@@ -1,17 +1,15 @@
 import { pickBy } from 'es-toolkit/object/pickBy';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Banner } from '../../components/Notices/Banner';
 import { timerById } from '../../config/timers';
 import { useAppState } from '../../providers/AppProvider';
-import { useDrafts, useResumedDraft } from '../../providers/DraftProvider';
+import { useOverlays } from '../../providers/OverlayProvider';
 import { isAtCap } from '../../rules/lifecycle';
 import { describeCap } from '../../rules/wording';
 import { useSheet } from '../useSheet';
 import { ContactForm } from './ContactForm';
 import { TimerControl } from './TimerControl';
 import { useContactForm } from './useContactForm';
-
-const FORM = 'add';
 
 /** What keeps the owner from saving, if anything did when the sheet opened. */
 const useCapNotice = () => {
@@ -24,12 +22,11 @@ const useCapNotice = () => {
 };
 
 /**
- * Quick add, starting with `prefill` or else with a kept draft. It answers with
+ * Quick add, starting with `prefill` or else with the draft from the cap. It answers with
  * the id of a contact that the owner chose to open.
  */
 export const AddSheet = ({ prefill, onSave, onRestore }) => {
-  const drafts = useDrafts();
-  const resumed = useResumedDraft(prefill ? undefined : FORM);
+  const { forms } = useOverlays();
   const lastTimer = useAppState(({ data }) => data.settings.lastTimerChoice);
   const [start] = useState({
     name: '',
@@ -38,16 +35,18 @@ export const AddSheet = ({ prefill, onSave, onRestore }) => {
     timer: timerById(lastTimer),
     ...prefill,
   });
-  const form = useContactForm({ start, resumed });
+  const form = useContactForm({ start, draft: prefill ? start : forms.draft });
+  useEffect(() => {
+    if (!prefill) forms.draft = undefined;
+  }, [forms, prefill]);
   const { values } = form;
   const { phone, timer, ...others } = form.entry;
 
-  const draft = { form: FORM, values };
-  const sheet = useSheet({ draft, changed: form.changed });
+  const sheet = useSheet({ changed: form.changed });
   const capNotice = useCapNotice();
 
   const leaveAtCap = () => {
-    if (values.name || values.phone) drafts.add(draft);
+    if (values.name || values.phone) forms.draft = values;
     sheet.close();
   };
 

@@ -19,14 +19,10 @@ const remarkOn = (read, region, hasCursor) => {
   };
 };
 
-/**
- * The values and checks of the form behind Quick add and Edit. A field shows its
- * value in `start`, as that is now, until something is `typed` or `resumed` there.
- */
-export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
+/** The values and checks of the form behind Quick add and Edit. */
+export const useContactForm = ({ start, draft = start, storedPhone }) => {
   const region = useRegion();
-  const [typed, setTyped] = useState(resumed);
-  const values = { ...start, ...typed };
+  const [values, setValues] = useState(draft);
   const [touched, setTouched] = useState({
     name: values.name !== '',
     phone: values.phone !== '',
@@ -37,7 +33,7 @@ export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
 
   const touch = (field) => setTouched((all) => ({ ...all, [field]: true }));
   const set = (field, value) => {
-    setTyped((all) => ({ ...all, [field]: value }));
+    setValues((all) => ({ ...all, [field]: value }));
     touch(field);
   };
   const setName = (text) => {
@@ -69,7 +65,6 @@ export const useContactForm = ({ start, resumed = {}, storedPhone }) => {
 
   return {
     values,
-    typed,
     set,
     setName,
     touch,

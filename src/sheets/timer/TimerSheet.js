@@ -6,7 +6,6 @@ import { Text } from '../../components/Texts/Text';
 import { TIMERS } from '../../config/timers';
 import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
-import { useResumedDraft } from '../../providers/DraftProvider';
 import { expiryFrom, expiryOf } from '../../rules/expiry';
 import { canRestoreAsBefore } from '../../rules/lifecycle';
 import { isActive } from '../../rules/lists';
@@ -15,12 +14,9 @@ import { CustomDays } from './CustomDays';
 
 /** Extend or Restore. A tap on a timer applies it. */
 export const TimerSheet = ({ contact, onTimer, onAsBefore, onUpgrade }) => {
-  const form = `days ${contact.id}`;
-  const [days, setDays] = useState(useResumedDraft(form) ?? '');
-  const changed = days !== '';
+  const [days, setDays] = useState('');
   const { submit, saving, sheetProps } = useSheet({
-    changed,
-    draft: changed && { form, values: days },
+    changed: days !== '',
     name: contact.name,
   });
   const now = useAppState((state) => state.now);
