@@ -20,10 +20,10 @@ export const createPhoneActions = ({
   dialer,
   deviceContacts,
 }) => {
-  // By contact id: each save that is under way, and each entry that was made in
-  // the address book but could not be recorded here.
+  // By contact id: each save that is under way, and each that reached the address
+  // book but could not be recorded here.
   const saving = new Map();
-  const unrecorded = new Map();
+  const unrecorded = new Set();
 
   const withContact = (action) => async (id) => {
     const contact = findContact(id);
@@ -49,22 +49,13 @@ export const createPhoneActions = ({
       }
     });
 
-  /** The id of an entry that is right for the contact, and only needs recording. */
-  const unrecordedEntry = ({ id, name, phone }) => {
-    const made = unrecorded.get(id);
-    return made?.name === name && made.phone === phone
-      ? made.entryId
-      : undefined;
-  };
-
   const save = async (contact) => {
-    const { id, name, phone } = contact;
-    let entryId = unrecordedEntry(contact);
+    let entryId;
     try {
       if (!(await deviceContacts.requestPermission())) {
         return { refused: 'contacts-denied' };
       }
-      entryId ??= await watch(
+      entryId = await watch(
         'addressBook',
         deviceContacts.create(entryOf(contact)),
       );
@@ -72,15 +63,13 @@ export const createPhoneActions = ({
       logFailure(error);
       return { refused: 'address-book-failed' };
     }
-    unrecorded.set(id, { name, phone, entryId });
     const { refused } = await change((data, moment) =>
-      markSavedToPhone(data, moment, id, entryId),
+      markSavedToPhone(data, moment, contact.id, entryId),
     );
     // A contact that was deleted meanwhile has nothing to record it on.
-    if (refused && refused !== 'missing')
-      return { refused: 'saved-unrecorded' };
-    unrecorded.delete(id);
-    return {};
+    if (!refused || refused === 'missing') return {};
+    unrecorded.add(contact.id);
+    return { refused: 'saved-unrecorded' };
   };
 
   return {
@@ -102,7 +91,6 @@ export const createPhoneActions = ({
     /** Whether Save to phone would give the contact a second entry there. */
     wouldSaveTwice: (contact) =>
       !saving.has(contact.id) &&
-      !unrecordedEntry(contact) &&
       (contact.savedToPhone || unrecorded.has(contact.id)),
   };
 };

@@ -6,12 +6,12 @@ const LIFTED_BY_PREMIUM = ['cap', 'premium-only'];
 /**
  * `attempt(action, { about, undo })` runs an action, and resolves to its result,
  * or to undefined once a toast with those options has told of a refusal. If
- * premium would allow the action, it offers that and then finishes it. A third
- * argument is a first try that is already under way.
+ * premium would allow the action, it offers that and then finishes it. The option
+ * `firstTry` is a run of it that has already started.
  */
 export const createAttempt =
   ({ open, rememberPlace }) =>
-  async (action, toast, firstTry = action()) => {
+  async (action, { firstTry = action(), ...toast }) => {
     const isStillThere = rememberPlace();
     let result = await firstTry;
     while (

@@ -24,19 +24,16 @@ export const createEditingCommands = ({
   forms,
   showContact,
 }) => {
-  /** Tells `describe(result)` if the attempt works, and brings the card into view. */
-  const tellAndReveal = async (attempting, describe) => {
+  /** Acts, tells `describe(result)`, and brings the contact's card into view. */
+  const save = async ({ name }, action, describe, options) => {
     const isStillThere = rememberPlace();
-    const result = await attempting;
+    const result = await attempt(action, { about: name, ...options });
     if (!result) return false;
     const { id, name: about } = result.contact;
     showToast(`${about} ${describe(result)}`, { about });
     if (await isStillThere()) filters.reveal(id);
     return true;
   };
-
-  const save = ({ name }, action, describe, toast) =>
-    tellAndReveal(attempt(action, { about: name, ...toast }), describe);
 
   // Extend counts from now, so only the date says what it did.
   const until = ({ expiresAt }) =>
@@ -139,16 +136,14 @@ export const createEditingCommands = ({
     restoreAsBefore,
 
     /** Tells how a notification's Extend went, which ran with no screen. */
-    finishExtend({ name }, { id, result }) {
+    finishExtend(contact, { id, result }) {
       const extend = () => app.extendFromNotification(id);
       // The data may not have been open at the tap.
       const firstTry = result.then((first) =>
         first.refused === 'unreadable' ? extend() : first,
       );
-      return tellAndReveal(
-        attempt(extend, { about: name }, firstTry),
-        ({ contact }) => `kept ${until(contact)}`,
-      );
+      const describe = (done) => `kept ${until(done.contact)}`;
+      return save(contact, extend, describe, { firstTry });
     },
   };
 };

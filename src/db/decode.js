@@ -43,7 +43,8 @@ const hasWrongValue = (record, shape) =>
   shape.some(([field, holds]) => field in record && !holds(record[field]));
 
 /** { records, intact }: `intact` if the text needs no rewrite. */
-const decodeRecords = (key, text, list, shape, damage) => {
+const decodeRecords = (key, text, damage, list = parse(text)) => {
+  const shape = SHAPES[key.split('.')[0]];
   if (!Array.isArray(list)) {
     damage.push({ key, text });
     return { records: [] };
@@ -77,13 +78,7 @@ const decodeList = (key, values, damage) => {
   // Parts are found by their keys, so nothing in the list's key can cost them.
   const keys = storedPartKeys(key, values);
   if (keys.length === 0 && Array.isArray(head)) {
-    const { records, intact } = decodeRecords(
-      key,
-      text,
-      head,
-      SHAPES[key],
-      damage,
-    );
+    const { records, intact } = decodeRecords(key, text, damage, head);
     return intact ? inOneKey(key, records, text) : { list: records };
   }
 
@@ -93,9 +88,7 @@ const decodeList = (key, values, damage) => {
   if (!complete && (text !== undefined || keys.length > 0)) {
     damage.push({ key, text: text ?? '' });
   }
-  const decoded = keys.map((each) =>
-    decodeRecords(each, values[each], parse(values[each]), SHAPES[key], damage),
-  );
+  const decoded = keys.map((each) => decodeRecords(each, values[each], damage));
   const parts = decoded.map(({ records }) => records);
   const list = [].concat(...parts);
   if (complete && decoded.every(({ intact }) => intact)) {

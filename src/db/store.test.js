@@ -3,7 +3,9 @@ import { contactRecord, eventRecords } from '../../testing/records';
 import { LABELS } from '../config/labels';
 import { createMemoryStorage } from '../../testing/memoryStorage';
 import { emptyData } from './format';
-import released from './samples/format-1.json';
+import { describeEvent } from '../rules/wording';
+import unevenParts from './samples/format-1-uneven.json';
+import firstRelease from './samples/format-1.json';
 import { createStore } from './store';
 
 const contacts = [contactRecord('Mira'), contactRecord('Host')];
@@ -36,22 +38,39 @@ test('a first launch writes the four keys, with labels and a version', async () 
   expect(JSON.parse(storage.values.get('settings')).formatVersion).toBe(1);
 });
 
-test('the released format opens whole', async () => {
-  const storage = createMemoryStorage(released);
-  const data = await reopen(storage);
-  const { formatVersion, ...settings } = JSON.parse(released.settings);
-  // A field that was added since takes its default.
-  expect(data).toMatchObject({
-    contacts: JSON.parse(released.contacts),
-    events: [
-      ...JSON.parse(released['events.0']),
-      ...JSON.parse(released['events.1']),
-    ],
-    settings,
-    labels: JSON.parse(released.labels),
-  });
-  expect(data.contacts).toHaveLength(3);
-  expect(sideTexts(storage)).toEqual([]);
+// The samples were written with lower limits, so that their parts are small.
+test.each([
+  ['1.0.0', firstRelease],
+  ['1.2.0', unevenParts],
+])(
+  'what version %s wrote opens whole, launch after launch',
+  async (_, released) => {
+    const listOf = (key) =>
+      Object.keys(released)
+        .filter((each) => each.startsWith(key))
+        .sort()
+        .map((each) => JSON.parse(released[each]))
+        .filter(Array.isArray)
+        .flat();
+    const { formatVersion, ...settings } = JSON.parse(released.settings);
+    const storage = createMemoryStorage(released);
+    for (const data of [await reopen(storage), await reopen(storage)]) {
+      // A field that was added since takes its default.
+      expect(data).toMatchObject({
+        contacts: listOf('contacts'),
+        events: listOf('events'),
+        settings,
+        labels: listOf('labels'),
+      });
+      expect(data.contacts).toHaveLength(3);
+    }
+    expect(sideTexts(storage)).toEqual([]);
+  },
+);
+
+test('a timer that version 1.2.0 shortened still reads so', async () => {
+  const { events } = await reopen(createMemoryStorage(unevenParts));
+  expect(events.map(describeEvent)).toContain('Shortened to 1 week');
 });
 
 test('a newer format is refused', async () => {

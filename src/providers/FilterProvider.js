@@ -38,7 +38,7 @@ export const createFilters = (app) => {
       });
     },
 
-    noteRevealed: () => set({}),
+    stopRevealing: () => state.getState().revealId && set({}),
   };
 };
 

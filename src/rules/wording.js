@@ -3,6 +3,7 @@ import { EVENT_TYPES } from '../config/events';
 import { FREE_ACTIVE_CONTACTS } from '../config/limits';
 import { REFUSAL_MESSAGES } from '../config/messages';
 import { timerById } from '../config/timers';
+import { datesOf } from './dates';
 import { countdown, expiresSoon } from './expiry';
 import { activeContacts, archiveTimeOf, isActive } from './lists';
 
@@ -56,10 +57,9 @@ export const describePeriod = (period) => {
 };
 
 /** { status, soon }: a countdown or an archive date, and whether it is amber. */
-export const describeStatus = (contact, now, dates) =>
-  isActive(contact)
-    ? { status: countdown(contact, now), soon: expiresSoon(contact, now) }
-    : {
-        status: `Archived ${dates.day(archiveTimeOf(contact))}`,
-        soon: false,
-      };
+export const describeStatus = (contact, { now, locale }) => ({
+  status: isActive(contact)
+    ? countdown(contact, now)
+    : `Archived ${datesOf({ now, locale }).day(archiveTimeOf(contact))}`,
+  soon: isActive(contact) && expiresSoon(contact, now),
+});

@@ -46,12 +46,11 @@ test.each([
 test.each([
   [5 * DAY, '5d left', false],
   [2 * DAY, '2d left', true],
-  [-DAY, 'Archived on day 9', false],
+  [-DAY, 'Archived Jan 10', false],
 ])('a contact with %i ms left reads %s', (left, status, soon) => {
   const now = 10 * DAY;
-  const dates = { day: (time) => `on day ${time / DAY}` };
   expect(
-    describeStatus(contactRecord('Kit', { now, left }), now, dates),
+    describeStatus(contactRecord('Kit', { now, left }), { now, locale: {} }),
   ).toEqual({ status, soon });
 });
 

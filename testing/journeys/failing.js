@@ -37,7 +37,7 @@ export const failing = {
     await user.see(/^Test subscription/);
     await user.phone.set({ writes: false });
     await user.tap('buy-premium');
-    await user.see(/You have paid.*not charged again/);
+    await user.see(/not charged again/);
     await user.seeList('buy-premium');
     await user.phone.set({ writes: true });
     await user.press('Restore purchases');
@@ -50,7 +50,7 @@ export const failing = {
     await openOffer(user);
     await user.phone.set({ writes: false });
     await user.tap('buy-premium');
-    await user.see(/You have paid.*not charged again/);
+    await user.see(/not charged again/);
     await user.press('Not now');
     await user.see('Premium is paid for');
     await user.seeNo('Buy Premium');

@@ -1,14 +1,7 @@
 import { Platform, Pressable } from 'react-native';
 import { useBusy } from '../../hooks/useBusy';
-import { useGuardedPress } from '../../hooks/useGuardedPress';
+import { useGuardedPress } from '../../providers/TapGuardProvider';
 import { BusyContext } from '../Icons/BusyIcon';
-
-const UNLISTED = {
-  role: 'none',
-  'aria-hidden': true,
-  accessible: false,
-  tabIndex: -1,
-};
 
 const opacityOf = (pressed, disabled) => {
   if (disabled) return 0.45;
@@ -23,7 +16,6 @@ const opacityOf = (pressed, disabled) => {
  * - `toggles`: it may be tapped again at once.
  * - `dials`: it ignores a slower second tap too, if another control got the first.
  * - `justMoved`: it ignores touches, which were aimed at what was there before.
- * - `unlisted`: screen readers and keyboards skip it.
  */
 export const Touchable = ({
   style,
@@ -31,19 +23,13 @@ export const Touchable = ({
   toggles,
   dials,
   justMoved,
-  unlisted,
   children,
   ...props
 }) => {
   const { disabled } = props;
   const { run, busy } = useBusy();
-  const handlers = useGuardedPress({
-    onPress: () => run(onPress),
-    disabled,
-    toggles,
-    dials,
-    justMoved,
-  });
+  const press = () => run(onPress);
+  const handlers = useGuardedPress(press, { toggles, dials, justMoved });
   return (
     <Pressable
       role="button"
@@ -53,8 +39,9 @@ export const Touchable = ({
       ]}
       // Android would keep "busy" as the control's name for good.
       aria-busy={(busy && Platform.OS !== 'android') || undefined}
+      // Without this, VoiceOver activates a control by faking a touch on it.
+      onAccessibilityTap={disabled ? undefined : press}
       {...handlers}
-      {...(unlisted && UNLISTED)}
       {...props}
     >
       <BusyContext value={busy}>{children}</BusyContext>

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 import styled from 'styled-components/native';
 import { labelById } from '../../config/labels';
+import { useStatus } from '../../hooks/useStatus';
 import { useRegion } from '../../providers/AppProvider';
 import { isActive } from '../../rules/lists';
 import { formatPhone } from '../../rules/numbers/format';
@@ -32,51 +33,30 @@ const AvatarSlot = styled.View`
   left: 9px;
 `;
 
-// Parsing is slow, and a contact moves from card to card as a query is typed.
+// Parsing is slow, and cards come and go as a query is typed.
 const shownPhone = weakMapMemoize(({ phone }, region) =>
   formatPhone(phone, region),
 );
 
 /** `words` are the query's, to highlight. `children` is the button at the right. */
-export const ContactCard = ({
-  contact,
-  status,
-  soon,
-  words,
-  testID,
-  children,
-  ...press
-}) => {
+export const ContactCard = ({ contact, words, testID, children, ...press }) => {
   const { name, phone, labelId } = contact;
   const quiet = !isActive(contact);
+  const { status, soon } = useStatus(contact);
   const activeFill = soon ? 'warningCard' : 'card';
   const region = useRegion();
   const shown = shownPhone(contact, region);
-  const byNumber = words.some(({ groups }) => groups);
   const spoken = [name, shown, labelById(labelId)?.name, status];
   return (
     <Surface testID={testID} $fill={quiet ? 'page' : activeFill} $gap={0}>
       <Main aria-label={spoken.filter(Boolean).join(', ')} {...press}>
         <Text $bold $tone={quiet ? 'muted' : 'text'}>
-          {words.length > 0 ? (
-            <Highlighted runs={highlightName(name, words)} />
-          ) : (
-            name
-          )}
+          <Highlighted runs={highlightName(name, words)} />
         </Text>
         <Text $tone={quiet ? 'muted' : 'accent'}>
-          {byNumber ? (
-            <Highlighted runs={highlightPhone(shown, phone, words, region)} />
-          ) : (
-            shown
-          )}
+          <Highlighted runs={highlightPhone(shown, phone, words, region)} />
         </Text>
-        <ContactStatus
-          labelId={labelId}
-          status={status}
-          soon={soon}
-          quiet={quiet}
-        />
+        <ContactStatus contact={contact} quiet={quiet} />
       </Main>
       <AvatarSlot pointerEvents="none">
         <Avatar name={name} labelId={labelId} quiet={quiet} />

@@ -42,7 +42,10 @@ export const ModalFrame = ({ onLeave, children }) => {
     >
       <Touchable
         testID="backdrop"
-        unlisted
+        role="none"
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
         style={styles.backdrop}
         onPress={onLeave}
       >

@@ -5,7 +5,7 @@ import {
 } from 'libphonenumber-js/max';
 import { internationalDigits, parseInRegion } from './numberForms';
 import { readDialled } from './plans';
-import { bareOf } from './run';
+import { bareOf, validPlusForm } from './run';
 
 /** Groups a + number, or one that is valid in the region. No digit changes. */
 export const formatPhone = (phone, region) => {
@@ -17,6 +17,12 @@ export const formatPhone = (phone, region) => {
   // Slower, but it keeps a prefix that the usual form adds or leaves out.
   const asTyped = formatIncompletePhoneNumber(phone, region);
   return bareOf(asTyped) === phone ? asTyped : phone;
+};
+
+/** Only a number that starts with 00 has said which country it is from. */
+export const suggestedPlusForm = (phone) => {
+  const form = phone.startsWith('00') && validPlusForm(`+${phone.slice(2)}`);
+  return form ? formatPhone(form) : undefined;
 };
 
 const LENGTH_HINTS = {

@@ -1,4 +1,4 @@
-import { doubtAbout, formatPhone } from './format';
+import { doubtAbout, formatPhone, suggestedPlusForm } from './format';
 
 test.each([
   ['+12025550143', 'DE', '+1 202 555 0143'],
@@ -64,4 +64,16 @@ test.each([
   ['912345678', 'UN', undefined],
 ])('the doubt about %s in %s', (phone, region, doubt) =>
   expect(doubtAbout(phone, region)).toStrictEqual(doubt),
+);
+
+test.each([
+  ['00442079460123', '+44 20 7946 0123'],
+  ['0014155550143', '+1 415 555 0143'],
+  ['004420794601', undefined],
+  ['2025550143', undefined],
+  ['01713920012', undefined],
+  ['011442079460123', undefined],
+  ['+12025550143', undefined],
+])('the + form to suggest for %s is %s', (phone, form) =>
+  expect(suggestedPlusForm(phone)).toBe(form),
 );

@@ -5,7 +5,7 @@ import { Metadata } from 'libphonenumber-js/core';
 import parsePhone, { isSupportedCountry } from 'libphonenumber-js/max';
 import plans from 'libphonenumber-js/max/metadata';
 import { SHORTEST_FULL_NUMBER } from '../../config/limits';
-import { digitsOf, validPlusForm } from './run';
+import { digitsOf } from './run';
 
 // Private in libphonenumber-js, so an upgrade may change them: `hasCallingCode`,
 // `selectNumberingPlan` given a calling code, and most of `numberingPlan`. No
@@ -64,10 +64,6 @@ export const parseInRegion = (phone, region) => {
     ? parsePhone(phone, planOfRegion(region) && region)
     : parsePhone(`+${digits}`);
 };
-
-/** Only a number that starts with 00 has said which country it is from. */
-export const suggestedPlusForm = (phone) =>
-  phone.startsWith('00') ? validPlusForm(`+${phone.slice(2)}`) : undefined;
 
 // Chat apps show a mobile digit that callers leave out, or the reverse: 1 in
 // Mexico, 9 in Argentina, and 9 after the area code in Brazil.

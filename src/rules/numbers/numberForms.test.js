@@ -7,7 +7,6 @@ import {
   planOfInternational,
   planOfRegion,
   sameNumberAs,
-  suggestedPlusForm,
 } from './numberForms';
 
 const sameBothWays = (a, b, region) =>
@@ -105,18 +104,6 @@ test('a number that cannot be parsed is the same as itself alone', () => {
 
 test('leading zeros do not hide a probable double', () =>
   expect(isProbablySameNumber('00351912345678', '+351912345678')).toBe(true));
-
-test.each([
-  ['00442079460123', '+442079460123'],
-  ['0014155550143', '+14155550143'],
-  ['004420794601', undefined],
-  ['2025550143', undefined],
-  ['01713920012', undefined],
-  ['011442079460123', undefined],
-  ['+12025550143', undefined],
-])('the + form to suggest for %s is %s', (phone, form) =>
-  expect(suggestedPlusForm(phone)).toBe(form),
-);
 
 test.each([
   ['+12025550143', '2025550143', 'US', true],

@@ -40,8 +40,9 @@ const readingsOf = ({ text, groups = [] }, part) => [
   ...divisionsOf(groups).map((division) => division[part]),
 ];
 
-export const highlightName = (name, words) =>
-  toRuns(name, (folded, spaced) =>
+export const highlightName = (name, words) => {
+  if (words.length === 0) return [{ text: name, matched: false }];
+  return toRuns(name, (folded, spaced) =>
     words.map((word) => {
       const needle =
         readingsOf(word, 'inName').find((each) => folded.includes(each)) ??
@@ -50,6 +51,7 @@ export const highlightName = (name, words) =>
       return [start < 0 ? folded.indexOf(needle) : start, needle.length];
     }),
   );
+};
 
 // A number found in another form shares its end with the form on screen.
 const spanOf = (typed, digits) => {
@@ -60,14 +62,14 @@ const spanOf = (typed, digits) => {
 };
 
 export const highlightPhone = (shown, phone, words, region) => {
+  const typedDigits = words.filter(({ groups }) => groups);
+  if (typedDigits.length === 0) return [{ text: shown, matched: false }];
   const numbers = createNumberIndex([phone], region);
-  const found = words
-    .filter(({ groups }) => groups)
-    .flatMap(
-      (word) =>
-        readingsOf(word, 'inNumber').find(
-          (typed) => numbers.find(typed).length > 0,
-        ) ?? [],
-    );
+  const found = typedDigits.flatMap(
+    (word) =>
+      readingsOf(word, 'inNumber').find(
+        (typed) => numbers.find(typed).length > 0,
+      ) ?? [],
+  );
   return toRuns(shown, (digits) => found.map((typed) => spanOf(typed, digits)));
 };

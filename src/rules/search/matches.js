@@ -5,6 +5,7 @@ import { createNumberIndex, LAST_DIGITS, startsNumber } from './numberIndex';
 import { intersect, unite } from './positions';
 import { divisionsOf } from './query';
 
+// The longest word leaves the fewest for the next.
 const longestFirst = (words) =>
   [...words].sort((a, b) => b.text.length - a.text.length);
 
@@ -19,6 +20,7 @@ export const createMatcher = (contacts, region) => {
   );
 
   const findWord = ({ text, groups }, within) => {
+    if (within?.length === 0) return within;
     const inNames = names().find(text, within);
     if (!groups) return inNames;
     const divided = divisionsOf(groups).map(({ inName, inNumber }) => {
@@ -29,20 +31,11 @@ export const createMatcher = (contacts, region) => {
   };
 
   /** The positions of the contacts that match all of one or more words. */
-  const find = (words) => {
-    const done = [];
-    let found;
-    // The longest word leaves the fewest, and implies any word inside it.
-    for (const word of longestFirst(words)) {
-      if (!word.groups && done.some((text) => text.includes(word.text))) {
-        continue;
-      }
-      found = findWord(word, found);
-      if (found.length === 0) break;
-      done.push(word.text);
-    }
-    return found;
-  };
+  const find = (words) =>
+    longestFirst(words).reduce(
+      (within, word) => findWord(word, within),
+      undefined,
+    );
 
   const edgeTest = ({ text, groups }, found) => {
     const startsWord = names().wordStartTest(text);

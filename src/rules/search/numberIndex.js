@@ -103,7 +103,7 @@ export const createNumberIndex = (phones, region) => {
       .filter(([trunk]) => typed.startsWith(trunk) || trunk.startsWith(typed))
       .map(([trunk, codes]) =>
         findPattern(
-          `\\+(?:${[...codes].join('|')})${typed.slice(trunk.length)}`,
+          `\\+(?:${codes.join('|')})${typed.slice(trunk.length)}`,
           within,
         ),
       );

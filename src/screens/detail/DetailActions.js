@@ -48,16 +48,14 @@ const DELETE = {
   tone: 'danger',
 };
 
-// The first row is the main one.
-const ACTIVE_ROWS = [
-  [CALL, MESSAGE],
-  [EXTEND, SAVE],
-  [EDIT, ARCHIVE, DELETE],
-];
-// The reminder's banner has the two that are left out.
-const REMINDED_ROWS = [ACTIVE_ROWS[0], [], ACTIVE_ROWS[2]];
-const ARCHIVED_ROWS = [[RESTORE], [SAVE, DELETE]];
-const KIND_BY_ROW = ['filled', 'outlined', 'plain'];
+// By the kind of their buttons. The reminder's banner has Extend and Save to phone.
+const ACTIVE_ROWS = {
+  filled: [CALL, MESSAGE],
+  outlined: [EXTEND, SAVE],
+  plain: [EDIT, ARCHIVE, DELETE],
+};
+const REMINDED_ROWS = { filled: ACTIVE_ROWS.filled, plain: ACTIVE_ROWS.plain };
+const ARCHIVED_ROWS = { filled: [RESTORE], outlined: [SAVE, DELETE] };
 
 const Wide = styled(Button)`
   flex-grow: 1;
@@ -66,23 +64,21 @@ const Wide = styled(Button)`
 
 export const DetailActions = ({ contact, commands, reminded }) => {
   const activeRows = reminded ? REMINDED_ROWS : ACTIVE_ROWS;
+  const rows = isActive(contact) ? activeRows : ARCHIVED_ROWS;
   return (
     <Column>
-      {(isActive(contact) ? activeRows : ARCHIVED_ROWS).map(
-        (actions, row) =>
-          actions.length > 0 && (
-            <Row key={row} $wrap>
-              {actions.map(({ command, ...button }) => (
-                <Wide
-                  key={command}
-                  kind={KIND_BY_ROW[row]}
-                  onPress={() => commands[command](contact)}
-                  {...button}
-                />
-              ))}
-            </Row>
-          ),
-      )}
+      {Object.entries(rows).map(([kind, actions]) => (
+        <Row key={kind} $wrap>
+          {actions.map(({ command, ...button }) => (
+            <Wide
+              key={command}
+              kind={kind}
+              onPress={() => commands[command](contact)}
+              {...button}
+            />
+          ))}
+        </Row>
+      ))}
     </Column>
   );
 };

@@ -21,7 +21,6 @@ export const DetailScreen = ({ route, navigation }) => {
   const { contactId, remindedOf, tapNumber } = route.params;
   const commands = useContactCommands();
   const events = useAppState(({ data }) => data.events);
-  const now = useAppState((state) => state.now);
   const { bottom } = useSafeAreaInsets();
   const contact = useContact(contactId);
   const [dismissed, setDismissed] = useState();
@@ -58,7 +57,7 @@ export const DetailScreen = ({ route, navigation }) => {
               onDismiss={() => setDismissed(tapNumber)}
             />
           )}
-          <Identity contact={contact} now={now} />
+          <Identity contact={contact} />
           <DetailActions
             contact={contact}
             commands={commands}

@@ -3,10 +3,8 @@ import { ContactStatus } from '../../components/Cards/ContactStatus';
 import { Avatar } from '../../components/Icons/Avatar';
 import { Column } from '../../components/Layout/Column';
 import { Text } from '../../components/Texts/Text';
-import { useDates } from '../../hooks/useDates';
 import { useRegion } from '../../providers/AppProvider';
 import { formatPhone } from '../../rules/numbers/format';
-import { describeStatus } from '../../rules/wording';
 
 const Centered = styled(Column)`
   align-items: center;
@@ -16,7 +14,7 @@ const Line = styled(Text)`
   align-self: stretch;
 `;
 
-export const Identity = ({ contact, now }) => (
+export const Identity = ({ contact }) => (
   <Centered $padding={4} $gap={6}>
     <Avatar name={contact.name} labelId={contact.labelId} size={64} />
     <Line $size="title" $bold $center role="heading">
@@ -25,9 +23,6 @@ export const Identity = ({ contact, now }) => (
     <Line $size="large" $tone="accent" $center selectable>
       {formatPhone(contact.phone, useRegion())}
     </Line>
-    <ContactStatus
-      labelId={contact.labelId}
-      {...describeStatus(contact, now, useDates())}
-    />
+    <ContactStatus contact={contact} />
   </Centered>
 );

@@ -1,34 +1,42 @@
-import { memo, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton } from '../../components/Buttons/IconButton';
 import { ContactCard } from '../../components/Cards/ContactCard';
+import { hideToast } from '../../providers/toasts';
 import { ROW_ACTIONS, SwipeActions } from './SwipeActions';
-import { SwipeFrame } from './SwipeFrame';
+
+// The default, half the actions' width, is out of reach from the left of a card.
+const SWIPE_TO_OPEN_PX = 40;
 
 const ACCESSIBILITY_ACTIONS = ROW_ACTIONS.map(({ name, label }) => ({
   name,
   label,
 }));
 
-export const ActiveRow = memo(function ActiveRow({
-  commands,
-  openRow,
-  justMoved,
-  ...card
-}) {
+/** A list has one open row at most, which it names by `setOpenId`. */
+export const ActiveRow = memo(function ActiveRow(props) {
+  const { commands, isOpen, setOpenId, justMoved, ...card } = props;
   const { contact } = card;
   const swipeable = useRef();
+  // Also true while it slides back.
   const [swiped, setSwiped] = useState(false);
-  const onOpening = useCallback(() => {
-    setSwiped(true);
-    openRow.noteOpening(swipeable);
-  }, [openRow]);
-  const onClosed = useCallback(() => {
-    setSwiped(false);
-    openRow.noteClosed(swipeable);
-  }, [openRow]);
 
-  // A row that goes is no longer open.
-  useEffect(() => onClosed, [onClosed]);
+  useEffect(() => {
+    if (swiped && !isOpen) swipeable.current.close();
+  }, [swiped, isOpen]);
+
+  // A row that closes or goes is no longer the open one.
+  useEffect(() => {
+    if (!swiped) return undefined;
+    return () => setOpenId((id) => (id === contact.id ? undefined : id));
+  }, [swiped, contact.id, setOpenId]);
+
+  const onOpening = () => {
+    setSwiped(true);
+    setOpenId(contact.id);
+    // It could cover the actions.
+    hideToast();
+  };
 
   // The row stays open meanwhile, so that its button can show that it is busy.
   const runAction = async (name) => {
@@ -39,22 +47,24 @@ export const ActiveRow = memo(function ActiveRow({
   // Letting go of a swipe also presses whatever is under the finger.
   const press = (command) => () => {
     if (swiped) return undefined;
-    openRow.close();
+    setOpenId(undefined);
     return command(contact);
   };
 
   return (
-    <SwipeFrame
+    <Swipeable
       ref={swipeable}
-      onOpening={onOpening}
-      onClosed={onClosed}
-      actions={
+      overshootRight={false}
+      rightThreshold={SWIPE_TO_OPEN_PX}
+      onSwipeableOpenStartDrag={onOpening}
+      onSwipeableClose={() => setSwiped(false)}
+      renderRightActions={() => (
         <SwipeActions
           contact={swiped && contact}
           justMoved={justMoved}
           onAction={runAction}
         />
-      }
+      )}
     >
       <ContactCard
         {...card}
@@ -74,6 +84,6 @@ export const ActiveRow = memo(function ActiveRow({
           onPress={press(commands.call)}
         />
       </ContactCard>
-    </SwipeFrame>
+    </Swipeable>
   );
 });

@@ -1,5 +1,4 @@
 import styled from 'styled-components/native';
-import { useStore as useSelected } from 'zustand';
 import { IconButton } from '../../components/Buttons/IconButton';
 
 const SIZE = 60;
@@ -15,16 +14,14 @@ const Floating = styled(IconButton)`
   box-shadow: 0px 2px 8px rgba(0, 0, 0, 0.35);
 `;
 
-/** Steps aside for a swiped row, whose actions it could cover. */
-export const AddButton = ({ openRow, onPress }) =>
-  useSelected(openRow.state, ({ row }) => !row) && (
-    <Floating
-      testID="add-contact"
-      icon="plus"
-      label="Add contact"
-      size={SIZE}
-      tone="page"
-      fill="accent"
-      onPress={onPress}
-    />
-  );
+export const AddButton = ({ onPress }) => (
+  <Floating
+    testID="add-contact"
+    icon="plus"
+    label="Add contact"
+    size={SIZE}
+    tone="page"
+    fill="accent"
+    onPress={onPress}
+  />
+);

@@ -12,17 +12,15 @@ const heightIn = ({ nativeEvent }) => nativeEvent.layout.height;
 
 export const ContactList = ({
   search,
-  openRow,
+  onDrag,
   renderRow,
-  onRevealed,
   header,
-  footer,
-  whenEmpty,
+  ...props
 }) => {
   const { rows, showAll } = search;
   const list = useRef();
   const [layout] = useState(createRowLayout);
-  const scrolling = useReveal(list, layout, search, onRevealed);
+  const scrolling = useReveal(list, layout, search);
 
   return (
     <FlatList
@@ -44,21 +42,21 @@ export const ContactList = ({
           {header}
         </View>
       }
-      ListFooterComponent={footer}
-      ListEmptyComponent={whenEmpty}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      // A keystroke draws every mounted card again.
+      windowSize={search.words.length > 0 ? 3 : 5}
       onEndReached={showAll}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => {
         Keyboard.dismiss();
-        openRow.close();
-        if (search.revealId) onRevealed();
+        onDrag();
+        search.stopRevealing();
       }}
       contentContainerStyle={styles.rows}
       {...scrolling}
+      {...props}
     />
   );
 };

@@ -1,9 +1,7 @@
 import { Button } from '../../components/Buttons/Button';
-import { Column } from '../../components/Layout/Column';
 import { EmptyState } from '../../components/Notices/EmptyState';
 import { Text } from '../../components/Texts/Text';
 import { counted } from '../../rules/wording';
-import { AddFromQuery } from './AddFromQuery';
 import { TABS } from './tabs';
 
 export const EmptyList = ({ tab, search, onAdd, onOpenOther }) => {
@@ -14,14 +12,11 @@ export const EmptyList = ({ tab, search, onAdd, onOpenOther }) => {
   // The result line above has already said that nothing matches.
   if (filtering) {
     return (
-      <Column $padding={16} $gap={16}>
-        <Text $center $tone="muted">
-          {words.length > 0
-            ? 'No active or archived contact has that name or number.'
-            : TABS[tab].noneUnderChip}
-        </Text>
-        {words.length > 0 && <AddFromQuery onPress={onAdd} />}
-      </Column>
+      <Text $center $tone="muted" style={{ padding: 16 }}>
+        {words.length > 0
+          ? 'No active or archived contact has that name or number.'
+          : TABS[tab].noneUnderChip}
+      </Text>
     );
   }
 

@@ -1,10 +1,7 @@
 import styled from 'styled-components/native';
 import { Caption } from '../../components/Texts/Caption';
-import { useDates } from '../../hooks/useDates';
-import { useAppState } from '../../providers/AppProvider';
 import { isActive } from '../../rules/lists';
 import { underChip } from '../../rules/search/search';
-import { describeStatus } from '../../rules/wording';
 import { ActiveRow } from './ActiveRow';
 import { ArchivedRow } from './ArchivedRow';
 import { TABS } from './tabs';
@@ -21,35 +18,22 @@ const Heading = styled(Caption)`
 `;
 
 /** A card or a heading, from a row of rows.js. */
-export const ListRow = ({
-  row: { contact, group, month },
-  tab,
-  chip,
-  openRow,
-  ...rest
-}) => {
-  const now = useAppState((state) => state.now);
-  const dates = useDates();
-
+export const ListRow = ({ row, tab, chip, openId, setOpenId, ...rest }) => {
+  const { contact, group, month } = row;
   if (!contact) {
     return (
       <Heading testID="list-heading" role="heading" aria-level={2}>
-        {group ? (HEADINGS[group] ?? TABS[tab].otherHeading) : month}
+        {month ?? HEADINGS[group] ?? TABS[tab].otherHeading}
       </Heading>
     );
   }
   const isOwn =
     isActive(contact) === (tab === 'Active') && underChip(contact, chip);
   const matchId = isOwn ? 'contact-row' : 'elsewhere-row';
-  const card = {
-    testID: group === 'close' ? 'suggestion-row' : matchId,
-    contact,
-    ...describeStatus(contact, now, dates),
-    ...rest,
-  };
-  return isActive(contact) ? (
-    <ActiveRow {...card} openRow={openRow} />
-  ) : (
-    <ArchivedRow {...card} />
+  const testID = group === 'close' ? 'suggestion-row' : matchId;
+  const card = { contact, testID, ...rest };
+  if (!isActive(contact)) return <ArchivedRow {...card} />;
+  return (
+    <ActiveRow {...card} isOpen={openId === row.id} setOpenId={setOpenId} />
   );
 };

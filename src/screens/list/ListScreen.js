@@ -1,6 +1,9 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
 import { useContactCommands } from '../../commands/useContactCommands';
+import { Button } from '../../components/Buttons/Button';
 import { SearchBox } from '../../components/Inputs/SearchBox';
 import { labelById } from '../../config/labels';
 import { useSettled } from '../../hooks/useSettled';
@@ -8,7 +11,6 @@ import { useAppState, useRegion } from '../../providers/AppProvider';
 import { useFilters } from '../../providers/FilterProvider';
 import { prefillFrom } from '../../rules/numbers/offers';
 import { AddButton } from './AddButton';
-import { AddFromQuery } from './AddFromQuery';
 import { ContactList } from './ContactList';
 import { DamageNotice } from './DamageNotice';
 import { EmptyList } from './EmptyList';
@@ -18,7 +20,6 @@ import { ReminderWarning, useReminderWarning } from './ReminderWarning';
 import { ResultLine } from './ResultLine';
 import { TABS } from './tabs';
 import { useListSearch } from './useListSearch';
-import { useOpenRow } from './useOpenRow';
 
 /** Both the Active list and the Archive. */
 export const ListScreen = ({ route: { name: tab }, navigation }) => {
@@ -26,15 +27,18 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
   const isHome = tab === 'Active';
   const commands = useContactCommands();
   const filters = useFilters();
-  const search = useListSearch(tab);
-  const openRow = useOpenRow();
+  const inFront = useIsFocused();
+  const search = useListSearch(tab, inFront);
+  // The card that is swiped open. The add button could cover its actions.
+  const [openId, setOpenId] = useState();
+  if (openId && !inFront) setOpenId(undefined);
   const warning = useReminderWarning();
   // These move the cards without the owner's doing.
   const reorders = useAppState((state) => state.reorders);
   const steady = useSettled(`${reorders} ${Boolean(warning)}`);
   const { query, chip, words, rows, counts, totals } = search;
-  const onlyOthersShown =
-    words.length > 0 && counts[chip] === 0 && rows.length > 0;
+  const noneHere =
+    words.length > 0 && counts[chip] === 0 && !search.awaitsClose;
 
   const region = useRegion();
   const addFromQuery = () =>
@@ -50,7 +54,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={useHeaderHeight()}
-      style={styles.screen}
+      style={{ flex: 1 }}
     >
       {isHome && <ReminderWarning warning={warning} />}
       {search.anyContacts && (
@@ -71,7 +75,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
       />
       <ContactList
         search={search}
-        openRow={openRow}
+        onDrag={() => setOpenId(undefined)}
         renderRow={(row) => (
           <ListRow
             row={row}
@@ -80,15 +84,23 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
             words={search.wordsFor(row.contact)}
             commands={commands}
             justMoved={!steady}
-            openRow={openRow}
+            openId={openId}
+            setOpenId={setOpenId}
           />
         )}
-        onRevealed={filters.noteRevealed}
         header={isHome && <DamageNotice />}
-        footer={
-          onlyOthersShown ? <AddFromQuery quiet onPress={addFromQuery} /> : null
+        ListFooterComponent={
+          noneHere ? (
+            <Button
+              icon="plus"
+              label="Add as a new contact"
+              kind={rows.length > 0 ? 'plain' : 'filled'}
+              style={{ alignSelf: 'center' }}
+              onPress={addFromQuery}
+            />
+          ) : null
         }
-        whenEmpty={
+        ListEmptyComponent={
           <EmptyList
             tab={tab}
             search={search}
@@ -97,9 +109,7 @@ export const ListScreen = ({ route: { name: tab }, navigation }) => {
           />
         }
       />
-      {isHome && <AddButton openRow={openRow} onPress={add} />}
+      {isHome && !openId && <AddButton onPress={add} />}
     </KeyboardAvoidingView>
   );
 };
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,20 +1,7 @@
-import styled from 'styled-components/native';
-import { Touchable } from '../../components/Buttons/Touchable';
-import { BusyIcon } from '../../components/Icons/BusyIcon';
 import { Icon } from '../../components/Icons/Icon';
-import { Column } from '../../components/Layout/Column';
+import { GroupRow } from '../../components/Layout/GroupRow';
 import { LiveRegion } from '../../components/Notices/LiveRegion';
-import { Text } from '../../components/Texts/Text';
 import { useApp, useAppState } from '../../providers/AppProvider';
-
-const Strip = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 8px;
-  min-height: ${({ theme }) => theme.touch}px;
-  padding: 0px 14px;
-  background-color: ${({ theme }) => theme.colors.warningCard};
-`;
 
 const OFF = {
   text: 'Reminders off',
@@ -40,18 +27,15 @@ export const ReminderWarning = ({ warning }) => {
   return (
     <LiveRegion text={warning === FAILING && warning.text}>
       {warning && (
-        <Strip
+        <GroupRow
+          icon="bell-off-outline"
+          tone="warning"
+          title={warning.text}
           accessibilityHint={warning.hint}
           onPress={() => warning.mend(app)}
         >
-          <Icon name="bell-off-outline" size={20} tone="warning" />
-          <Column $fill>
-            <Text $size="small" $bold $tone="warning">
-              {warning.text}
-            </Text>
-          </Column>
-          <BusyIcon name={warning.icon} tone="warning" />
-        </Strip>
+          <Icon name={warning.icon} tone="warning" />
+        </GroupRow>
       )}
     </LiveRegion>
   );

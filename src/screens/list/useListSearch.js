@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { weakMapMemoize } from 'reselect';
 import { useDates } from '../../hooks/useDates';
 import { useRegion } from '../../providers/AppProvider';
-import { NO_FILTER } from '../../providers/FilterProvider';
+import { NO_FILTER, useFilters } from '../../providers/FilterProvider';
 import { parseQuery } from '../../rules/search/query';
 import {
   ALL_LABELS,
@@ -25,13 +25,13 @@ const rowsUnder = weakMapMemoize((layOut, list, chip, dates) =>
 );
 
 /** What a tab shows for its query and chip. */
-export const useListSearch = (tab) => {
+export const useListSearch = (tab, inFront) => {
   const { select, layOut, other } = TABS[tab];
   const region = useRegion();
-  const { contacts, filter } = useListInputs();
+  const { contacts, filter } = useListInputs(inFront);
   const { query, chip } = contacts.length > 0 ? filter : NO_FILTER;
   const filterKey = `${chip} ${query}`;
-  const revealId = tab === 'Active' ? filter.revealId : undefined;
+  const revealId = inFront && tab === 'Active' && filter.revealId;
   const list = select(contacts);
 
   // `found` is undefined without a query.
@@ -69,6 +69,7 @@ export const useListSearch = (tab) => {
     chip,
     filterKey,
     revealId,
+    stopRevealing: useFilters().stopRevealing,
     words,
     rows,
     counts: found?.counts ?? totals,

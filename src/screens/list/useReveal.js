@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { ADD_BUTTON_REACH } from './AddButton';
 
@@ -6,13 +5,12 @@ import { ADD_BUTTON_REACH } from './AddButton';
 const SETTLING_MS = 800;
 
 /**
- * Scrolls `list` to its top for each new filter, and to the card of `revealId`
- * once the tab is in front. Returns handlers for the list.
+ * Scrolls `list` to its top for each new filter, and to the card of `revealId`.
+ * Returns handlers for the list.
  */
-export const useReveal = (list, layout, search, onRevealed) => {
-  const { rows, filterKey, revealId } = search;
+export const useReveal = (list, layout, search) => {
+  const { rows, filterKey, revealId, stopRevealing } = search;
   const view = useRef({ offset: 0, height: 0 });
-  const wanted = useIsFocused() && revealId;
 
   const scrollTo = (offset) => {
     view.current.offset = offset;
@@ -20,9 +18,7 @@ export const useReveal = (list, layout, search, onRevealed) => {
   };
 
   const reveal = () => {
-    const index = wanted
-      ? rows.findIndex(({ contact }) => contact?.id === wanted)
-      : -1;
+    const index = revealId ? rows.findIndex(({ id }) => id === revealId) : -1;
     const { offset: top, height } = view.current;
     if (index < 0 || height === 0) return;
     const { offset, length } = layout.of(rows, index);
@@ -35,14 +31,13 @@ export const useReveal = (list, layout, search, onRevealed) => {
   useEffect(() => void toTop(), [filterKey]);
 
   const onRows = useEffectEvent(reveal);
-  useEffect(() => onRows(), [wanted, rows]);
+  useEffect(() => onRows(), [revealId, rows]);
 
-  const finish = useEffectEvent(onRevealed);
   useEffect(() => {
-    if (!wanted) return undefined;
-    const timer = setTimeout(() => finish(), SETTLING_MS);
+    if (!revealId) return undefined;
+    const timer = setTimeout(stopRevealing, SETTLING_MS);
     return () => clearTimeout(timer);
-  }, [wanted]);
+  }, [revealId, stopRevealing]);
 
   return {
     onScroll({ nativeEvent }) {

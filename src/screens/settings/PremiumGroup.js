@@ -31,7 +31,7 @@ export const LimitGroup = () => (
 
 export const PremiumGroup = () => {
   const { upgrade } = useSettingsCommands();
-  const { restore, unrecorded, progress } = usePremium();
+  const { restore, isPaid, progress } = usePremium();
   const active = useAppState(({ data }) => data.settings.premiumActive);
   return (
     <Group title="Premium">
@@ -41,15 +41,7 @@ export const PremiumGroup = () => {
         caption={useAppState(describePlan)}
       />
       {progress && <GroupRow {...progress} />}
-      {unrecorded && (
-        <GroupRow
-          icon="alert-outline"
-          tone="warning"
-          title="Premium is paid for"
-          caption="It is not recorded on this phone yet. Restore purchases to finish."
-        />
-      )}
-      {!active && !unrecorded && (
+      {!active && !isPaid && (
         <GroupRow icon="cart-outline" title="Buy Premium" onPress={upgrade} />
       )}
       <GroupRow icon="restore" title="Restore purchases" onPress={restore} />

@@ -5,8 +5,6 @@ import { Row } from '../../components/Layout/Row';
 import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { useRegion } from '../../providers/AppProvider';
-import { formatPhone } from '../../rules/numbers/format';
 
 const PASTE_TIP = 'You can paste a whole message into either field.';
 
@@ -35,7 +33,7 @@ const offerButtons = (offers, onAccept) =>
     onPress: () => onAccept(offer),
   }));
 
-const hintsFor = ({ form, advice, mustChoose, region, on }) => {
+const hintsFor = ({ form, advice, mustChoose, on }) => {
   const { activeDuplicate, archivedDuplicate, plusForm } = advice;
   const { offers, remark } = form;
   if (offers.length > 0) {
@@ -63,33 +61,24 @@ const hintsFor = ({ form, advice, mustChoose, region, on }) => {
     };
   }
 
-  const buttons = [
-    archivedDuplicate && {
-      icon: 'restore',
-      label: 'Restore',
-      onPress: on.restore,
-    },
-    plusForm && {
-      icon: 'earth',
-      label: `Use ${formatPhone(plusForm, region)}`,
-      onPress: () => form.set('phone', formatPhone(plusForm, region)),
-    },
-  ].filter(Boolean);
-  if (archivedDuplicate)
+  if (archivedDuplicate) {
     return {
       text: `In the Archive as ${archivedDuplicate.name}`,
-      buttons,
+      buttons: [{ icon: 'restore', label: 'Restore', onPress: on.restore }],
     };
-  if (remark.text) return { ...remark, buttons };
-  return { tip: form.values.phone === '' && PASTE_TIP, buttons };
+  }
+  if (plusForm) {
+    const onPress = () => form.set('phone', plusForm);
+    return { buttons: [{ icon: 'earth', label: `Use ${plusForm}`, onPress }] };
+  }
+  return remark.text ? remark : { tip: form.values.phone === '' && PASTE_TIP };
 };
 
 /** All that is said under the number. Its room is kept, so nothing moves. */
 export const NumberHints = (props) => {
-  const region = useRegion();
   const cramped =
     useWindowDimensions().height - useKeyboardHeight() < CRAMPED_BELOW;
-  const { text, tip, tone = 'muted', buttons } = hintsFor({ ...props, region });
+  const { text, tip, tone = 'muted', buttons = [] } = hintsFor(props);
   return (
     <Column
       $gap={cramped ? 0 : 4}

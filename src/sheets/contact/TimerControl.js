@@ -5,8 +5,8 @@ import { Row } from '../../components/Layout/Row';
 import { Caption } from '../../components/Texts/Caption';
 import { Text } from '../../components/Texts/Text';
 import { TIMERS } from '../../config/timers';
-import { useDates } from '../../hooks/useDates';
 import { useAppState } from '../../providers/AppProvider';
+import { datesOf } from '../../rules/dates';
 import { expiryFrom, reminderFor } from '../../rules/expiry';
 import { sentence } from '../../rules/wording';
 
@@ -25,11 +25,9 @@ const Segment = styled(Touchable)`
     $chosen ? theme.colors.accent : 'transparent'};
 `;
 
-const describeOutcome = (
-  { now, data, notificationPermission },
-  timer,
-  dates,
-) => {
+const describeOutcome = (state, timer) => {
+  const { now, data, notificationPermission } = state;
+  const dates = datesOf(state);
   const expiry = expiryFrom(now, timer);
   const { at, coming } = reminderFor(expiry, data.settings, now);
   let reminder =
@@ -40,14 +38,11 @@ const describeOutcome = (
   return `Expires ${sentence(dates.moment(expiry))} ${reminder}`;
 };
 
-const Outcome = ({ timer }) => {
-  const dates = useDates();
-  return (
-    <Text $size="caption" $tone="muted">
-      {useAppState((state) => describeOutcome(state, timer, dates))}
-    </Text>
-  );
-};
+const Outcome = ({ timer }) => (
+  <Text $size="caption" $tone="muted">
+    {useAppState((state) => describeOutcome(state, timer))}
+  </Text>
+);
 
 export const TimerControl = ({ value, onChange }) => (
   <Column $gap={4}>

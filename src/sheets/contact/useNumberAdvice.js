@@ -1,10 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useAppState, useRegion } from '../../providers/AppProvider';
 import { isActive } from '../../rules/lists';
-import {
-  contactsWithNumber,
-  suggestedPlusForm,
-} from '../../rules/numbers/numberForms';
+import { suggestedPlusForm } from '../../rules/numbers/format';
+import { contactsWithNumber } from '../../rules/numbers/numberForms';
 
 /**
  * Who has a number that is new to the form, and its + form. The contacts are

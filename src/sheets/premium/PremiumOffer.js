@@ -5,7 +5,6 @@ import { GroupRow } from '../../components/Layout/GroupRow';
 import { Row } from '../../components/Layout/Row';
 import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
-import { REFUSAL_MESSAGES } from '../../config/messages';
 import { useApp } from '../../providers/AppProvider';
 import { describePeriod } from '../../rules/wording';
 import { usePremium } from './usePremium';
@@ -31,22 +30,8 @@ const useOffer = () => {
 export const PremiumOffer = () => {
   const { openLink } = useApp().device;
   const { offer, failed, load } = useOffer();
-  const { buy, restore, unrecorded, progress } = usePremium();
-  const restoreButton = (kind) => (
-    <Button kind={kind} label="Restore purchases" onPress={restore} />
-  );
+  const { buy, restore, isPaid, progress } = usePremium();
 
-  if (unrecorded) {
-    return (
-      <>
-        <Text $bold>
-          {REFUSAL_MESSAGES['purchase-unrecorded']}. Restore purchases to
-          finish: you are not charged again.
-        </Text>
-        {restoreButton('filled')}
-      </>
-    );
-  }
   if (failed) {
     return (
       <>
@@ -85,8 +70,10 @@ export const PremiumOffer = () => {
       <LiveRegion text={progress.title}>
         {progress && <GroupRow {...progress} />}
       </LiveRegion>
-      <Button testID="buy-premium" label="Buy Premium" onPress={buy} />
-      {restoreButton('outlined')}
+      {!isPaid && (
+        <Button testID="buy-premium" label="Buy Premium" onPress={buy} />
+      )}
+      <Button kind="outlined" label="Restore purchases" onPress={restore} />
     </>
   );
 };

@@ -14,22 +14,25 @@ const PENDING = {
   title: 'Payment pending',
   caption: 'Premium starts once the store confirms your payment.',
 };
-
-const progressOf = ({ billingDialogs, paymentPending, data }) => {
-  if (billingDialogs > 0) return WAITING;
-  return paymentPending && !data.settings.premiumActive && PENDING;
+const UNRECORDED = {
+  ...AMBER,
+  title: 'Premium is paid for',
+  caption: 'Restore purchases to finish. You are not charged again.',
 };
 
+const progressOf = (state) => {
+  if (state.data.settings.premiumActive) return false;
+  if (state.purchaseUnrecorded) return UNRECORDED;
+  return state.billingDialogs > 0 ? WAITING : state.paymentPending && PENDING;
+};
+
+/** `progress` is the row to show while a purchase is unfinished. */
 export const usePremium = () => {
   const app = useApp();
-  const unrecorded = useAppState(
-    ({ purchaseUnrecorded, data }) =>
-      purchaseUnrecorded && !data.settings.premiumActive,
-  );
+  const progress = useAppState(progressOf);
   return {
-    unrecorded,
-    /** The row to show while a purchase is under way. */
-    progress: useAppState(progressOf),
+    progress,
+    isPaid: progress === UNRECORDED,
     buy: () => app.buyPremium().then(report),
     restore: () => app.restorePremium().then(report),
   };
