@@ -9,6 +9,8 @@ import { divisionsOf } from './query';
 const longestFirst = (words) =>
   [...words].sort((a, b) => b.text.length - a.text.length);
 
+const both = (a, b) => (position) => a(position) && b(position);
+
 /** Names are indexed at the first word, and numbers at the first digit. */
 export const createMatcher = (contacts, region) => {
   const names = once(() => createNameIndex(contacts.map(({ name }) => name)));
@@ -65,10 +67,8 @@ export const createMatcher = (contacts, region) => {
    * A test for the positions in `found`: whether every word starts a word of the
    * name, or is at either end of the number.
    */
-  const bestMatchTest = (words, found) => {
-    const tests = words.map((word) => edgeTest(word, found));
-    return (position) => tests.every((test) => test(position));
-  };
+  const bestMatchTest = (words, found) =>
+    words.map((word) => edgeTest(word, found)).reduce(both);
 
   /** Those of `found` whose names have every word as a whole word. */
   const withWholeWords = (words, found) =>

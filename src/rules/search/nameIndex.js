@@ -6,7 +6,7 @@ const KOREAN_VOWEL = '[\u1161-\u1175]';
 const TWO_INITIALS = new RegExp(`${KOREAN_CONSONANT}{2}`);
 
 // Words of one or two letters, between spaces and the ends of names.
-const SHORT_WORDS = /[ \uFFFF](?:[^ \uFFFF]{1,2}[ \uFFFF])+/g;
+const SHORT_WORDS = /[ \uFFFF](?:.[ \uFFFF]|..[ \uFFFF])+/g;
 
 /** Finds folded text in names, whatever spaces they have. */
 export const createNameIndex = (names) => {
