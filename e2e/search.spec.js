@@ -12,6 +12,14 @@ const seeWhole = async (user, locator) => {
   await user.expect(locator).toBeInViewport({ ratio: 0.99 });
 };
 
+const scrollToOtherTab = (user) =>
+  user.until(async () => {
+    await user.byId('contact-list').evaluate((list) => list.scrollBy(0, 1e6));
+    await user
+      .expect(user.byId('elsewhere-row'))
+      .toBeInViewport({ timeout: 200 });
+  });
+
 // Every third name wraps, so rows are of several heights.
 const crowd = (count) =>
   contactRecords(count).map((contact, at) => ({
@@ -64,6 +72,7 @@ test('restoring a card from the other tab leaves it in view', async ({
   const marek = contactRecord('Guest Marek', { left: -DAY });
   await user.startWith({ contacts: [...crowd(12), marek] });
   await user.type('search-input', 'guest');
+  await scrollToOtherTab(user);
   await user.press('Restore Guest Marek');
   await user.tap('timer-1h');
   await seeWhole(user, card(user, 'contact-row', 'Guest Marek'));
@@ -88,12 +97,7 @@ test('scrolling reaches every match, and then the other tab', async ({
   await user.startWith({ contacts: [...crowd(300), marek] });
   await user.type('search-input', 'guest');
   await user.see('300 in Active · 1 in Archive');
-  await user.until(async () => {
-    await user.byId('contact-list').evaluate((list) => list.scrollBy(0, 1e6));
-    await user
-      .expect(user.byId('elsewhere-row'))
-      .toBeInViewport({ timeout: 200 });
-  });
+  await scrollToOtherTab(user);
   await user.type('search-input', 'guest 2');
   await user.expect(user.byId('list-heading').first()).toBeInViewport();
 });
