@@ -3,6 +3,8 @@ const { haste } = require('@react-native/jest-preset');
 const shared = {
   testEnvironment: './testing/environment.js',
   setupFilesAfterEnv: ['./testing/failOnConsole.js'],
+  // A global is slow to look up in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'RegExp', 'Symbol'],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|nanoid|any-ascii)/)',
   ],
