@@ -8,6 +8,19 @@ export const openOffer = async (user) => {
 export const storedNames = async (user) =>
   (await user.phone.stored()).contacts.map(({ name }) => name);
 
+/** Buys at the cap under those switches, and opens the prompt again with no store. */
+const buyAndReopenOffline = async (user, switches) => {
+  await user.startWith({ contacts: contactRecords(25) });
+  await user.fillIn('Host', '5550100');
+  await user.tap('save-contact');
+  await user.see(/^Test subscription/);
+  await user.phone.set(switches);
+  await user.tap('buy-premium');
+  await user.press('Not now');
+  await user.phone.set({ storeReachable: false, writes: true });
+  await user.tap('save-contact');
+};
+
 export const failing = {
   async 'a purchase that the store refuses says so'(user) {
     await user.phone.set({ payments: false });
@@ -44,6 +57,18 @@ export const failing = {
     await user.until(async () =>
       user.expect(await storedNames(user)).toContain('Host'),
     );
+  },
+
+  async 'a pending payment shows without a price'(user) {
+    await buyAndReopenOffline(user, { paymentsClear: false });
+    await user.see('Payment pending');
+  },
+
+  async 'an unrecorded payment offers Restore without a price'(user) {
+    await buyAndReopenOffline(user, { writes: false });
+    await user.see(/not charged again/);
+    await user.see('Restore purchases');
+    await user.seeList('buy-premium');
   },
 
   async 'Settings offers no Buy once it is paid for'(user) {

@@ -1,9 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Button } from '../../components/Buttons/Button';
 import { TryAgain } from '../../components/Buttons/TryAgain';
-import { GroupRow } from '../../components/Layout/GroupRow';
 import { Row } from '../../components/Layout/Row';
-import { LiveRegion } from '../../components/Notices/LiveRegion';
 import { Text } from '../../components/Texts/Text';
 import { useApp } from '../../providers/AppProvider';
 import { describePeriod } from '../../rules/wording';
@@ -30,8 +28,12 @@ const useOffer = () => {
 export const PremiumOffer = () => {
   const { openLink } = useApp().device;
   const { offer, failed, load } = useOffer();
-  const { buy, restore, isPaid, progress } = usePremium();
+  const { buy, restore, isPaid } = usePremium();
+  const restoreButton = (
+    <Button kind="outlined" label="Restore purchases" onPress={restore} />
+  );
 
+  if (isPaid) return restoreButton;
   if (failed) {
     return (
       <>
@@ -67,13 +69,8 @@ export const PremiumOffer = () => {
         {link('Terms of use', offer.termsUrl)}
         {link('Privacy policy', offer.privacyUrl)}
       </Row>
-      <LiveRegion text={progress.title}>
-        {progress && <GroupRow {...progress} />}
-      </LiveRegion>
-      {!isPaid && (
-        <Button testID="buy-premium" label="Buy Premium" onPress={buy} />
-      )}
-      <Button kind="outlined" label="Restore purchases" onPress={restore} />
+      <Button testID="buy-premium" label="Buy Premium" onPress={buy} />
+      {restoreButton}
     </>
   );
 };
