@@ -11,9 +11,9 @@ const LIFTED_BY_PREMIUM = ['cap', 'premium-only'];
  */
 export const createAttempt =
   ({ open, rememberPlace }) =>
-  async (action, { firstTry = action(), ...toast }) => {
+  async (action, { firstTry, ...toast }) => {
     const isStillThere = rememberPlace();
-    let result = await firstTry;
+    let result = await (firstTry ?? action());
     while (
       LIFTED_BY_PREMIUM.includes(result.refused) &&
       (await isStillThere())

@@ -42,11 +42,11 @@ const shownPhone = weakMapMemoize(({ phone }, region) =>
 export const ContactCard = ({ contact, words, testID, children, ...press }) => {
   const { name, phone, labelId } = contact;
   const quiet = !isActive(contact);
-  const { status, soon } = useStatus(contact);
-  const activeFill = soon ? 'warningCard' : 'card';
+  const timer = useStatus(contact);
+  const activeFill = timer.soon ? 'warningCard' : 'card';
   const region = useRegion();
   const shown = shownPhone(contact, region);
-  const spoken = [name, shown, labelById(labelId)?.name, status];
+  const spoken = [name, shown, labelById(labelId)?.name, timer.status];
   return (
     <Surface testID={testID} $fill={quiet ? 'page' : activeFill} $gap={0}>
       <Main aria-label={spoken.filter(Boolean).join(', ')} {...press}>
@@ -56,7 +56,7 @@ export const ContactCard = ({ contact, words, testID, children, ...press }) => {
         <Text $tone={quiet ? 'muted' : 'accent'}>
           <Highlighted runs={highlightPhone(shown, phone, words, region)} />
         </Text>
-        <ContactStatus contact={contact} quiet={quiet} />
+        <ContactStatus labelId={labelId} quiet={quiet} {...timer} />
       </Main>
       <AvatarSlot pointerEvents="none">
         <Avatar name={name} labelId={labelId} quiet={quiet} />

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
 import { labelById } from '../../config/labels';
-import { useStatus } from '../../hooks/useStatus';
 import { Icon } from '../Icons/Icon';
 import { Row } from '../Layout/Row';
 import { Text } from '../Texts/Text';
@@ -24,10 +23,10 @@ const Fitted = styled(Row)`
   max-width: 100%;
 `;
 
-/** The label chip, and the countdown or archive date. */
-export const ContactStatus = memo(function ContactStatus({ contact, quiet }) {
-  const { status, soon } = useStatus(contact);
-  const label = labelById(contact.labelId);
+/** The label chip, and the countdown or archive date from `useStatus`. */
+export const ContactStatus = memo(function ContactStatus(props) {
+  const { labelId, status, soon, quiet } = props;
+  const label = labelById(labelId);
   return (
     <Fitted $wrap $gap={6}>
       {label && (

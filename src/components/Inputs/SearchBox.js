@@ -42,7 +42,6 @@ export const SearchBox = ({ value, onChange, onFocus }) => (
       autoCorrect={false}
       enterKeyHint="search"
     />
-
     <Slot>
       {value ? (
         <IconButton

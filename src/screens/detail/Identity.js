@@ -3,6 +3,7 @@ import { ContactStatus } from '../../components/Cards/ContactStatus';
 import { Avatar } from '../../components/Icons/Avatar';
 import { Column } from '../../components/Layout/Column';
 import { Text } from '../../components/Texts/Text';
+import { useStatus } from '../../hooks/useStatus';
 import { useRegion } from '../../providers/AppProvider';
 import { formatPhone } from '../../rules/numbers/format';
 
@@ -23,6 +24,6 @@ export const Identity = ({ contact }) => (
     <Line $size="large" $tone="accent" $center selectable>
       {formatPhone(contact.phone, useRegion())}
     </Line>
-    <ContactStatus contact={contact} />
+    <ContactStatus labelId={contact.labelId} {...useStatus(contact)} />
   </Centered>
 );
