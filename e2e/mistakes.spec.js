@@ -111,6 +111,21 @@ for (const [width, height] of [
   });
 }
 
+test('with room for both, a failure is clear of the dialog', async ({
+  user,
+  page,
+}) => {
+  await user.phone.set({ payments: false });
+  await user.tap('tab-settings');
+  await user.press('Buy Premium');
+  await user.tap('buy-premium');
+  await user.see(/The store refused the purchase/);
+  await user.atRest();
+  const toast = await user.byId('toast').boundingBox();
+  const dialog = await page.getByRole('dialog').boundingBox();
+  user.expect(apart(toast, dialog)).toBe(true);
+});
+
 test('the line about slow storage leaves the last card’s Call free', async ({
   user,
   page,

@@ -37,7 +37,7 @@ const measure = (set) => (event) => set(event.nativeEvent.layout.height);
 /**
  * The toast and the line about a slow phone. They are at the bottom, clear of the
  * keyboard, the `tabBar` and the `addButton`. Over a sheet or dialog they are at the
- * top, unless they would reach its title row there.
+ * top, unless they would reach a sheet's title row there.
  */
 export const Notices = ({ clearOf }) => {
   const toast = useToast();
