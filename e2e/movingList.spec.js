@@ -137,16 +137,22 @@ test('typing a search and tapping Call at once calls that person', async ({
   await seeOutcome(user, ['called'], ['5550103']);
 });
 
+const expectSwipeClosedBy = async (user, finger, leave) => {
+  await user.startWith({ contacts: PEOPLE });
+  await finger.swipeLeft(user.byId('contact-row').first());
+  await user.seeList('swiped-name', 'Ann');
+  await leave();
+  await user.seeList('swiped-name');
+  await user.expect(user.byId('add-contact')).toBeVisible();
+};
+
 test('a search that hides the open row brings + back', async ({
   user,
   finger,
 }) => {
-  await user.startWith({ contacts: PEOPLE });
-  await finger.swipeLeft(user.byId('contact-row').first());
-  await user.seeList('swiped-name', 'Ann');
-  await user.type('search-input', 'cy');
-  await user.seeList('swiped-name');
-  await user.expect(user.byId('add-contact')).toBeVisible();
+  await expectSwipeClosedBy(user, finger, () =>
+    user.type('search-input', 'cy'),
+  );
   await finger.tap(user.button('Call Cy'));
   await seeOutcome(user, ['called'], ['5550103']);
 });
@@ -155,13 +161,10 @@ test('a swiped card is closed after a visit to another tab', async ({
   user,
   finger,
 }) => {
-  await user.startWith({ contacts: PEOPLE });
-  await finger.swipeLeft(user.byId('contact-row').first());
-  await user.seeList('swiped-name', 'Ann');
-  await user.tap('tab-archive');
-  await user.tap('tab-active');
-  await user.seeList('swiped-name');
-  await user.expect(user.byId('add-contact')).toBeVisible();
+  await expectSwipeClosedBy(user, finger, async () => {
+    await user.tap('tab-archive');
+    await user.tap('tab-active');
+  });
   await finger.tap(user.button('Call Ann'));
   await seeOutcome(user, ['called'], ['5550101']);
 });

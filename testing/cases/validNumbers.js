@@ -12,6 +12,18 @@ export const MOBILES = getCountries().map((region) => ({
   number: getExampleNumber(region, examples),
 }));
 
+export const anyRegion = fc.constantFrom(...getCountries(), 'UN');
+
+/** Its national, + and 00 forms. */
+export const formsOf = (number) => {
+  const abroad = number.formatInternational();
+  return [number.formatNational(), abroad, abroad.replace('+', '00')];
+};
+
+/** What a field holds after each key. */
+export const keyByKey = (text) =>
+  [...text].map((_, at) => text.slice(0, at + 1));
+
 // The less is kept of a region's mobile, the more kinds and lengths come up.
 const redraw = ({ number }, digits, length) => {
   const { nationalNumber, countryCallingCode } = number;

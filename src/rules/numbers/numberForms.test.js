@@ -8,6 +8,7 @@ import {
   planOfRegion,
   sameNumberAs,
 } from './numberForms';
+import { digitsOf } from './run';
 
 const sameBothWays = (a, b, region) =>
   [
@@ -64,7 +65,7 @@ test.each(['US', 'DE', 'AU', 'BR', 'UN'])(
   (region) => {
     const missed = Object.keys(examples).filter((country) => {
       const parsed = getExampleNumber(country, examples);
-      const national = parsed.formatNational().replace(/\D/g, '');
+      const national = digitsOf(parsed.formatNational());
       return sameBothWays(parsed.number, national, region).includes(false);
     });
     expect(missed).toEqual([]);

@@ -2,7 +2,10 @@ import fc from 'fast-check';
 import { getCountries, isValidPhoneNumber } from 'libphonenumber-js/max';
 import { ACCEPTED, REFUSED } from '../../../testing/cases/numbers';
 import {
+  anyRegion,
+  formsOf,
   grouping,
+  keyByKey,
   MOBILES,
   validNumber,
 } from '../../../testing/cases/validNumbers';
@@ -81,11 +84,6 @@ test('a megabyte is refused, even when it starts with a number', () =>
 const EXAMPLES = MOBILES.map(({ number }) => number);
 const bareOf = (text) => text.replace(/[^\d+]/g, '');
 
-const formsOf = (number) => {
-  const abroad = number.formatInternational();
-  return [number.formatNational(), abroad, abroad.replace('+', '00')];
-};
-
 const CHAT_FORMS = [
   '+52 1 55 1234 5678',
   '+55 31 8888-0100',
@@ -107,7 +105,7 @@ test.each(
 test('past its first two digits, no mobile gets a warning while it is typed', () => {
   const warned = MOBILES.flatMap(({ number, region }) =>
     formsOf(number)
-      .flatMap((text) => [...text].map((_, at) => text.slice(0, at + 1)))
+      .flatMap(keyByKey)
       .filter((typed) => {
         const read = readPhone(typed, region);
         const remark = read.phone ? doubtAbout(read.phone, region) : read;
@@ -116,8 +114,6 @@ test('past its first two digits, no mobile gets a warning while it is typed', ()
   );
   expect(warned).toEqual([]);
 });
-
-const anyRegion = fc.constantFrom(...getCountries(), 'UN');
 
 test('a valid number in any groups is saved, or abroad at least offered whole', () =>
   fc.assert(

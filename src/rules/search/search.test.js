@@ -1,13 +1,19 @@
 import { mapValues, partition } from 'es-toolkit';
 import fc from 'fast-check';
 import examples from 'libphonenumber-js/examples.mobile.json';
-import { getCountries, getExampleNumber } from 'libphonenumber-js/max';
+import { getExampleNumber } from 'libphonenumber-js/max';
 import {
   CLOSE_NAMES,
   MORE_SEARCH_CASES,
   SEARCH_CASES,
 } from '../../../testing/cases/search';
-import { validNumber } from '../../../testing/cases/validNumbers';
+import {
+  anyRegion,
+  formsOf,
+  keyByKey,
+  validNumber,
+} from '../../../testing/cases/validNumbers';
+import { digitsOf } from '../numbers/run';
 import { fold, withoutSpaces } from './fold';
 import { parseQuery } from './query';
 import { ALL_LABELS, createSearch, SCREENFUL, underChip } from './search';
@@ -52,7 +58,7 @@ test.each(['US', 'DE', 'AU', 'UN'])(
       const parsed = getExampleNumber(country, examples);
       const [plus, national] = [
         parsed.number,
-        parsed.formatNational().replace(/\D/g, ''),
+        digitsOf(parsed.formatNational()),
       ];
       return !(
         matches(person('Kit', { phone: national }), plus, region) &&
@@ -64,28 +70,19 @@ test.each(['US', 'DE', 'AU', 'UN'])(
 );
 
 test('a number is in view from the fourth digit of its national part, in any form', () => {
-  const digitsOf = (text) => text.replace(/\D/g, '');
   // Their national forms hold digits that their + forms lack.
   const written = validNumber.filter(({ region }) => !/AR|BY/.test(region));
-  const anyRegion = fc.constantFrom(...getCountries(), 'UN');
   fc.assert(
     fc.property(written, anyRegion, ({ number, region }, abroad) => {
-      const [national, plus] = [
-        number.formatNational(),
-        number.formatInternational(),
-      ];
       const toCome = number.nationalNumber.length - 4;
-      const queries = [national, plus, plus.replace('+', '00')].flatMap(
-        (form) =>
-          [...form]
-            .map((_, at) => form.slice(0, at + 1))
-            .filter(
-              ({ length }) => digitsOf(form.slice(length)).length <= toCome,
-            ),
+      const queries = formsOf(number).flatMap((form) =>
+        keyByKey(form).filter(
+          ({ length }) => digitsOf(form.slice(length)).length <= toCome,
+        ),
       );
       for (const [phone, on] of [
         [number.number, abroad],
-        [digitsOf(national), region],
+        [digitsOf(number.formatNational()), region],
       ]) {
         const kit = person('Kit', { phone });
         expect(queries.filter((query) => !matches(kit, query, on))).toEqual([]);
